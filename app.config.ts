@@ -1,0 +1,24 @@
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+/** Expo's template and modules declare these, and the app uses none of them. */
+const UNUSED_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+];
+
+/** Only a development build needs the network, to reach Metro. */
+const NETWORK_PERMISSIONS = ['INTERNET', 'CHANGE_WIFI_MULTICAST_STATE'];
+
+export default function appConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const release = process.env.APP_VARIANT === 'release';
+  const blocked = [...UNUSED_PERMISSIONS, ...(release ? NETWORK_PERMISSIONS : [])];
+  return {
+    ...config,
+    android: {
+      ...config.android,
+      blockedPermissions: blocked.map((name) => `android.permission.${name}`),
+    },
+  };
+}

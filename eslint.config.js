@@ -1,0 +1,78 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.*', 'tests/**'];
+
+/** The folders of `src` that each folder may import. */
+const MAY_IMPORT = {
+  features: ['components', 'store', 'services', 'domain', 'styles', 'utils'],
+  components: ['styles', 'utils'],
+  store: ['services', 'domain', 'utils'],
+  services: ['domain', 'utils'],
+  domain: ['utils'],
+  styles: [],
+  utils: [],
+};
+const FOLDERS = ['shell', ...Object.keys(MAY_IMPORT)];
+const PURE = ['domain', 'utils'];
+
+const importDirections = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  files: [`src/${folder}/**`],
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^(@/|(\\.\\./)+)(${FOLDERS.filter((name) => !allowed.includes(name)).join('|')})(/|$)`,
+            message: `src/${folder} may import: ${allowed.join(', ') || 'nothing in src'}.`,
+          },
+          ...(folder === 'features'
+            ? [{ regex: '^\\.\\./', message: 'A feature never imports another.' }]
+            : []),
+          ...(PURE.includes(folder)
+            ? [{ regex: '^(react|expo|@react-native)', message: `src/${folder} stays pure.` }]
+            : []),
+        ],
+      },
+    ],
+  },
+}));
+
+const SIZE_NAMES =
+  '/^(padding|margin|font|lineHeight|gap|rowGap|columnGap|top|right|bottom|left|size|strokeWidth)|(Radius|[wW]idth|[hH]eight)$/';
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
+  expo,
+  { files: ['*.js', 'scripts/**'], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  ...importDirections,
+  {
+    files: ['src/**'],
+    ignores: ['src/styles/**', ...TESTS],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*|white|black|transparent)$/i]',
+          message: 'Colours live in src/styles.',
+        },
+        {
+          selector: `:matches(Property[key.name=${SIZE_NAMES}], JSXAttribute[name.name=${SIZE_NAMES}] > JSXExpressionContainer) > Literal[value>0]`,
+          message: 'Sizes live in src/styles.',
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,31 @@
+const alias = { '^@/(.*)$': '<rootDir>/src/$1', '^@tests/(.*)$': '<rootDir>/tests/$1' };
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js', '<rootDir>/tests/support/setupPhone.js'],
+  moduleNameMapper: {
+    ...alias,
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|immer|@reduxjs|react-redux))',
+  ],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'rules',
+      testEnvironment: '<rootDir>/tests/support/zonedEnvironment.js',
+      testMatch: ['<rootDir>/src/**/*.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+      moduleNameMapper: alias,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

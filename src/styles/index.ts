@@ -1,0 +1,5 @@
+export type { ColorName, Colors } from './colors';
+export * from './layout';
+export * from './scales';
+export * from './text';
+export * from './theme';

@@ -1,0 +1,33 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { size, space } from './scales';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  /** Two things at the ends of a line, which wrap when they do not fit. */
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  /** Things side by side, which stack when they do not fit. */
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  stack: { gap: space.md },
+  /** A screen's content: gutters on a phone, a centred column on a tablet. */
+  content: {
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+});
+
+/** The room inside `layout.content`, and how much the driver has enlarged text. */
+export function useContentSize(): { width: number; fontScale: number } {
+  const { width, fontScale } = useWindowDimensions();
+  return { width: Math.min(width, size.content) - 2 * space.lg, fontScale };
+}

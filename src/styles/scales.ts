@@ -1,0 +1,33 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { sm: 8, md: 12, lg: 16, round: 999 } as const;
+
+export const stroke = { thin: 1, medium: 2, chart: 2.5, donut: 20 } as const;
+
+export const size = {
+  touch: 48,
+  field: 52,
+  chip: 40,
+  tabBar: 60,
+  iconSmall: 16,
+  icon: 22,
+  iconLarge: 36,
+  badge: 40,
+  badgeLarge: 80,
+  swatch: 12,
+  bar: 8,
+  dot: 3.5,
+  dotSelected: 6,
+  chartHeight: 120,
+  chartAxis: 40,
+  donut: 184,
+  /** Below this, times the text scale, things side by side stack instead. */
+  column: 128,
+  dialog: 400,
+  content: 640,
+} as const;
+
+export const opacity = { disabled: 0.5, scrim: 0.55 } as const;
+
+/** Milliseconds. */
+export const duration = { sheet: 180, toast: 3_500 } as const;

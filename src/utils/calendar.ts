@@ -1,0 +1,78 @@
+/** A calendar day, `YYYY-MM-DD`. Days and months compare correctly as strings. */
+export type Day = string;
+/** A calendar month, `YYYY-MM`. */
+export type Month = string;
+
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+
+const DAY = /^(?:19|2\d)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+
+export function twoDigits(value: number): string {
+  return value < 10 ? `0${value}` : String(value);
+}
+
+export function daysIn(month: Month): number {
+  return new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)), 0)).getUTCDate();
+}
+
+export function dayOfMonth(day: Day): number {
+  return Number(day.slice(8, 10));
+}
+
+/** Whether the text is a day that exists, in 1900 or later. */
+export function isDay(text: string): boolean {
+  if (!DAY.test(text)) return false;
+  const date = dayOfMonth(text);
+  return date <= 28 || date <= daysIn(monthOf(text));
+}
+
+/** The day that a timestamp or a wall-clock time starts with. */
+export function dayOf(dated: string): Day {
+  return dated.slice(0, 10);
+}
+
+export function monthOf(dated: string): Month {
+  return dated.slice(0, 7);
+}
+
+export function previousMonth(month: Month): Month {
+  const year = Number(month.slice(0, 4));
+  const number = Number(month.slice(5, 7));
+  return number === 1 ? `${year - 1}-12` : `${year}-${twoDigits(number - 1)}`;
+}
+
+export function monthName(dated: string): string {
+  return MONTH_NAMES[Number(dated.slice(5, 7)) - 1] ?? '';
+}
+
+export function shortMonthName(dated: string): string {
+  return monthName(dated).slice(0, 3);
+}
+
+/** `March 2026` */
+export function formatMonth(month: Month): string {
+  return `${monthName(month)} ${month.slice(0, 4)}`;
+}
+
+/** `5 Mar` */
+export function formatShortDay(day: Day): string {
+  return `${dayOfMonth(day)} ${shortMonthName(day)}`;
+}
+
+/** `5 Mar 2026` */
+export function formatDay(day: Day): string {
+  return `${formatShortDay(day)} ${day.slice(0, 4)}`;
+}

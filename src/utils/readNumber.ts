@@ -1,0 +1,58 @@
+export type DecimalSign = '.' | ',';
+
+export type NumberReading =
+  /** `sign` is the decimal sign that the spelling proves its writer uses, if it proves one. */
+  | { kind: 'number'; value: string; sign: DecimalSign | null }
+  /** A lone sign before exactly three digits: `12,450` is 12450 or 12.45. */
+  | { kind: 'ambiguous'; sign: DecimalSign; asDecimal: string; asGrouped: string }
+  | { kind: 'invalid' };
+
+const INVALID: NumberReading = { kind: 'invalid' };
+const SIMPLE = /^(\d*)(?:([.,])(\d*))?$/;
+/** Groups of three, or of two before the last as in 1,23,456, then any decimals. */
+const GROUPED = /^([1-9]\d{0,2}([.,\s'’])(?:\d{2,3}\2)*\d{3})(?:(?!\2)([.,])(\d*))?$/;
+/** Arabic, Persian and Devanagari digits, which keypads in those languages type. */
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u066b]/g;
+
+function toLatin(character: string): string {
+  if (character === '\u066b') return '.';
+  const code = character.charCodeAt(0);
+  return String((code >= 0x966 ? code - 0x966 : code) % 16);
+}
+
+function plain(whole: string, fraction: string): string {
+  const left = whole[0] === '0' ? whole.replace(/^0+/, '') : whole;
+  const right = fraction.endsWith('0') ? fraction.replace(/0+$/, '') : fraction;
+  return right ? `${left || '0'}.${right}` : left || '0';
+}
+
+const LONGEST = 40;
+
+/** Reads an unsigned decimal number, written with a point or a comma and any usual grouping. */
+export function readNumber(input: string): NumberReading {
+  if (input.length > LONGEST) return INVALID;
+  const simple = SIMPLE.exec(input);
+  if (simple) {
+    const whole = simple[1] ?? '';
+    const sign = (simple[2] ?? null) as DecimalSign | null;
+    const fraction = simple[3] ?? '';
+    if (!whole && !fraction) return INVALID;
+    const value = plain(whole, fraction);
+    return sign && fraction.length === 3 && Number(whole) > 0
+      ? { kind: 'ambiguous', sign, asDecimal: value, asGrouped: plain(whole + fraction, '') }
+      : { kind: 'number', value, sign };
+  }
+
+  const tidied = input.trim().replace(OTHER_DIGITS, toLatin);
+  if (tidied !== input) return readNumber(tidied);
+
+  const grouped = GROUPED.exec(input);
+  if (!grouped) return INVALID;
+  const [, whole = '', group, sign, fraction = ''] = grouped;
+  const implied = group === ',' ? '.' : group === '.' ? ',' : null;
+  return {
+    kind: 'number',
+    value: plain(whole.replace(/\D/g, ''), fraction),
+    sign: (sign as DecimalSign | undefined) ?? implied,
+  };
+}

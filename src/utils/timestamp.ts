@@ -1,0 +1,53 @@
+import { type Day, dayOf, isDay, twoDigits } from './calendar';
+
+/** An instant with the offset where it happened: `2026-04-30T21:00:00-05:00`. */
+export type Timestamp = string;
+/** What a clock on the wall shows, with no offset: `2026-04-30T21:00`, seconds optional. */
+export type WallTime = string;
+
+const TIME = /^T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?[+-](?:0\d|1[0-4]):[0-5]\d$/;
+export const MS_PER_DAY = 86_400_000;
+
+export function isTimestamp(text: string): boolean {
+  return TIME.test(text.slice(10)) && isDay(dayOf(text));
+}
+
+export function instantOf(timestamp: Timestamp): number {
+  return Date.parse(timestamp);
+}
+
+export function offsetOf(timestamp: Timestamp): string {
+  return timestamp.slice(-6);
+}
+
+/** To the minute, as date pickers take it. */
+export function wallTimeOf(timestamp: Timestamp): WallTime {
+  return timestamp.slice(0, 16);
+}
+
+/** An instant in the device's time zone, to the second. */
+export function localTimestamp(instant: number): Timestamp {
+  const east = -Math.round(new Date(instant).getTimezoneOffset());
+  const wall = new Date(instant + east * 60_000).toISOString().slice(0, 19);
+  const minutes = Math.abs(east);
+  const offset = `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+  return `${wall}${east < 0 ? '-' : '+'}${offset}`;
+}
+
+export function localDay(instant: number): Day {
+  return dayOf(localTimestamp(instant));
+}
+
+/** The moment at which the device's clock shows a wall time, or the start of a day. */
+export function localDate(wall: WallTime | Day): Date {
+  const [year = NaN, month = NaN, day = NaN, hour = 0, minute = 0, second = 0] = wall
+    .split(/\D/)
+    .map(Number);
+  return new Date(year, month - 1, day, hour, minute, second);
+}
+
+/** Gives a wall time an offset: the one stated, or else the device's at that time. */
+export function withOffset(wall: WallTime, offset?: string): Timestamp {
+  const whole = wall.length === 16 ? `${wall}:00` : wall;
+  return whole + (offset ?? offsetOf(localTimestamp(localDate(wall).getTime() || 0)));
+}
