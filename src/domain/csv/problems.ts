@@ -1,0 +1,56 @@
+import { MAX_BYTES, MAX_ROWS } from './format';
+
+export interface Problem {
+  /** Counted as a spreadsheet counts them, from 1. Absent where the whole file is at fault. */
+  row?: number;
+  column?: string;
+  message: string;
+}
+
+export function placeOf({ row, column }: Problem): string {
+  return [row && `Row ${row}`, column].filter(Boolean).join(', ');
+}
+
+/** Refuses a file. Nothing has changed when this is thrown. */
+export class BadFile extends Error {
+  constructor(
+    /** The first few. */
+    readonly problems: readonly Problem[],
+    readonly total = problems.length,
+    /** Whether all that is needed is to know if the day or the month comes first. */
+    readonly needsDateOrder = false,
+  ) {
+    super(problems[0]?.message);
+  }
+}
+
+export function refusal(message: string): BadFile {
+  return new BadFile([{ message }]);
+}
+
+export function tooManyBytes(): BadFile {
+  return refusal(`This file is too large. The limit is ${MAX_BYTES / 1e6} MB.`);
+}
+
+export function tooManyRows(): BadFile {
+  return refusal(`This file has too many rows. The limit is ${MAX_ROWS / 1000},000.`);
+}
+
+const MOST_LISTED = 50;
+
+export class ProblemList {
+  private readonly listed: Problem[] = [];
+  private total = 0;
+
+  add(problem: Problem): void {
+    if (this.total++ < MOST_LISTED) this.listed.push(problem);
+  }
+
+  throwIfAny(): void {
+    if (this.total === 0) return;
+    throw new BadFile(
+      this.listed.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
+      this.total,
+    );
+  }
+}

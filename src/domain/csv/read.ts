@@ -1,0 +1,219 @@
+import { inBatches } from '@/utils/grouping';
+import { noProgress, type Progress, stage } from '@/utils/progress';
+import type { DateOrder } from '@/utils/readDate';
+import { readNumber } from '@/utils/readNumber';
+import { MS_PER_DAY } from '@/utils/timestamp';
+
+import { KIND_LABELS } from '../labels';
+import { type LiveRecord, RECORD_KINDS, type RecordKind } from '../records';
+import type { Settings } from '../settings';
+import { BadCell, CellReader, quoted, readChoice } from './cells';
+import {
+  type Column,
+  CSV_VERSION,
+  EXPORTED_SETTINGS,
+  FIELDS,
+  type FieldValues,
+  SETTING_CELLS,
+} from './format';
+import { BadFile, type Problem, ProblemList, refusal } from './problems';
+import { cellOf, readTable, type Row, type Table } from './table';
+
+export interface FileRecord {
+  row: number;
+  /** Its `updatedAt` is the time of reading where the file gave none. */
+  record: LiveRecord;
+  hasUpdatedAt: boolean;
+}
+
+/** A file that is valid in itself. */
+export interface ImportFile {
+  records: FileRecord[];
+  settings: Partial<Settings>;
+  columns: ReadonlySet<Column>;
+  zonelessDates: number;
+}
+
+export interface ReadOptions {
+  now: number;
+  /** The driver's answer, for a file whose dates do not tell. */
+  dateOrder?: DateOrder;
+  /** Whether a vehicle that the file does not hold is in the garage. */
+  hasVehicle?: (id: string) => boolean;
+  progress?: Progress;
+}
+
+const ROW_TYPES = [...RECORD_KINDS, 'setting'] as const;
+const ROWS_PER_BATCH = 500;
+
+export function decodeCsv(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw refusal(
+      'This file is not UTF-8 text, so it cannot be decoded. In your spreadsheet, save it as “CSV UTF-8”.',
+    );
+  }
+}
+
+export function unknownVehicle(row: number, vehicleId: string): Problem {
+  const message = `Unknown vehicle: ${quoted(vehicleId)} is neither in this file nor in your garage.`;
+  return { row, column: 'vehicleId', message };
+}
+
+class FileReader {
+  private readonly problems = new ProblemList();
+  private readonly cells: CellReader;
+  private readonly records: FileRecord[] = [];
+  private readonly settings: Record<string, unknown> = {};
+  private readonly rowOfId = new Map<string, number>();
+  private readonly vehicleIds = new Set<string>();
+  private readonly missingColumns = new Set<Column>();
+  private unclearDate: Problem | null = null;
+
+  constructor(
+    private readonly table: Table,
+    private readonly options: ReadOptions,
+  ) {
+    this.cells = new CellReader(table, options.dateOrder);
+  }
+
+  readRow(row: Row): void {
+    const width = this.table.header.cells.length;
+    if (row.cells.length > width && row.cells.slice(width).join('').trim() !== '') {
+      const message =
+        'This row has more cells than the header. Put text that holds a separator in quotation marks.';
+      this.problems.add({ row: row.number, message });
+      return;
+    }
+    this.checkVersion(row);
+    const type = this.value(row, 'recordType', (cell) => readChoice(cell, ROW_TYPES));
+    if (type === 'setting') this.readSetting(row);
+    else if (type) this.readRecord(row, type);
+  }
+
+  finish(): ImportFile {
+    const { records, table, vehicleIds, options } = this;
+    for (const { row, record } of records) {
+      if (record.kind === 'vehicle' || !record.vehicleId || vehicleIds.has(record.vehicleId))
+        continue;
+      if (!options.hasVehicle?.(record.vehicleId))
+        this.problems.add(unknownVehicle(row, record.vehicleId));
+    }
+    this.problems.throwIfAny();
+    if (this.unclearDate) throw new BadFile([this.unclearDate], 1, true);
+    return {
+      records,
+      settings: this.settings,
+      columns: new Set(Object.keys(table.positions) as Column[]),
+      zonelessDates: this.cells.zonelessDates,
+    };
+  }
+
+  /** A newer file may differ in any way, so nothing else about it is judged. */
+  private checkVersion(row: Row): void {
+    const cell = cellOf(this.table, row, 'formatVersion');
+    if (cell === '' || cell === String(CSV_VERSION)) return;
+    const reading = readNumber(cell);
+    const version = reading.kind === 'number' ? Number(reading.value) : NaN;
+    const place = { row: row.number, column: 'formatVersion' };
+    if (version > CSV_VERSION) {
+      const message = `This file is in a newer format (${version}). Update the app to import it.`;
+      throw new BadFile([{ ...place, message }]);
+    }
+    if (version !== CSV_VERSION)
+      this.problems.add({ ...place, message: `${quoted(cell)} is not a format version.` });
+  }
+
+  private readSetting(row: Row): void {
+    const name = this.value(row, 'name', (cell) => readChoice(cell, EXPORTED_SETTINGS));
+    if (name)
+      this.settings[name] = this.value(row, 'value', (cell) =>
+        this.cells.read(cell, SETTING_CELLS[name]),
+      );
+  }
+
+  private readRecord(row: Row, kind: RecordKind): void {
+    const { table, cells } = this;
+    const stamp = cellOf(table, row, 'updatedAt');
+    const updatedAt = stamp ? this.accept(row, 'updatedAt', cells.instant(stamp)) : undefined;
+    const values: FieldValues & Partial<LiveRecord> = {
+      kind,
+      deleted: false,
+      updatedAt: updatedAt ?? this.options.now,
+    };
+    for (const field of FIELDS[kind]) {
+      const { column } = field;
+      if (!field.optionalColumn && !this.hasColumn(column, row)) continue;
+      (values as FieldValues)[column] = this.accept(
+        row,
+        column,
+        cells.read(cellOf(table, row, column), field),
+      );
+    }
+    // A field is undefined only after a problem, and then the file is refused.
+    const record = values as LiveRecord;
+    this.checkId(row, record);
+    this.checkDate(row, record);
+    this.records.push({ row: row.number, record, hasUpdatedAt: stamp !== '' });
+  }
+
+  private checkId(row: Row, { id, kind }: LiveRecord): void {
+    if (!id) return;
+    if (kind === 'vehicle') this.vehicleIds.add(id);
+    const first = this.rowOfId.get(id);
+    if (first === undefined) this.rowOfId.set(id, row.number);
+    else
+      this.problems.add({
+        row: row.number,
+        column: 'id',
+        message: `Repeated id: row ${first} has ${quoted(id)} too.`,
+      });
+  }
+
+  /** A date that had come when its record was saved passes, so an export outlives a wrong clock. */
+  private checkDate(row: Row, record: LiveRecord): void {
+    if (record.kind === 'vehicle' || !record.date) return;
+    if (Date.parse(record.date) <= Math.max(this.options.now, record.updatedAt) + MS_PER_DAY)
+      return;
+    const message = `This ${KIND_LABELS[record.kind]} is dated in the future.`;
+    this.problems.add({ row: row.number, column: 'date', message });
+  }
+
+  private hasColumn(column: Column, neededBy: Row): boolean {
+    if (this.table.positions[column] !== undefined) return true;
+    if (!this.missingColumns.has(column)) {
+      this.missingColumns.add(column);
+      const message = `This column is missing, and row ${neededBy.number} needs it.`;
+      this.problems.add({ row: this.table.header.number, column, message });
+    }
+    return false;
+  }
+
+  private value<T>(row: Row, column: Column, read: (cell: string) => T | BadCell): T | undefined {
+    return this.hasColumn(column, row)
+      ? this.accept(row, column, read(cellOf(this.table, row, column)))
+      : undefined;
+  }
+
+  private accept<T>(row: Row, column: Column, value: T | BadCell): T | undefined {
+    if (!(value instanceof BadCell)) return value;
+    const problem = { row: row.number, column, message: value.message };
+    if (value.needsDateOrder) this.unclearDate ??= problem;
+    else this.problems.add(problem);
+    return undefined;
+  }
+}
+
+/** Reads and checks a whole file, or throws `BadFile`. */
+export async function readCsv(text: string, options: ReadOptions): Promise<ImportFile> {
+  const { progress = noProgress } = options;
+  const table = await readTable(text, stage(progress, 0, 0.3));
+  const reader = new FileReader(table, options);
+  const batches = inBatches(table.rows, ROWS_PER_BATCH);
+  for (const [index, batch] of batches.entries()) {
+    for (const row of batch) reader.readRow(row);
+    await progress(0.3 + (0.7 * (index + 1)) / batches.length);
+  }
+  return reader.finish();
+}

@@ -1,0 +1,39 @@
+import { type Day, isDay } from '@/utils/calendar';
+import {
+  instantOf,
+  isTimestamp,
+  localDay,
+  localTimestamp,
+  offsetOf,
+  type Timestamp,
+  type WallTime,
+  wallTimeOf,
+  withOffset,
+} from '@/utils/timestamp';
+
+import type { Read } from './form';
+
+const FUTURE = { error: 'The date cannot be in the future.' };
+
+/** Null is a date left untouched: the original's, or else the moment of saving. */
+export function readMoment(
+  picked: WallTime | null,
+  now: number,
+  original?: Timestamp,
+): Read<Timestamp> {
+  if (picked === null) return { value: original ?? localTimestamp(now) };
+  if (original && picked === wallTimeOf(original)) return { value: original };
+
+  // An entry made in another time zone is corrected on that zone's clock.
+  const madeAway = original && offsetOf(original) !== offsetOf(localTimestamp(instantOf(original)));
+  const value = withOffset(picked, madeAway ? offsetOf(original) : undefined);
+  if (!isTimestamp(value)) return { error: 'Enter a complete date and time.' };
+  return instantOf(value) > now ? FUTURE : { value };
+}
+
+/** Null is a date left untouched: the original's, or else the day of saving. */
+export function readDay(picked: Day | null, now: number, original?: Day): Read<Day> {
+  if (picked === null || picked === original) return { value: original ?? localDay(now) };
+  if (!isDay(picked)) return { error: 'Enter a complete date.' };
+  return picked > localDay(now) ? FUTURE : { value: picked };
+}

@@ -1,0 +1,19 @@
+import { withUnixLineEnds } from '@/utils/text';
+
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../records';
+import type { Read } from './form';
+
+function readText(typed: string, longest: number, original?: string): Read<string> {
+  if (typed === original) return { value: typed };
+  const value = withUnixLineEnds(typed).trim();
+  return value.length > longest ? { error: `Keep this to ${longest} characters.` } : { value };
+}
+
+export function readName(typed: string, original?: string): Read<string> {
+  if (typed.trim() === '') return { error: 'Give the vehicle a name.' };
+  return readText(typed, MAX_NAME_LENGTH, original);
+}
+
+export function readNote(typed: string, original?: string): Read<string> {
+  return readText(typed, MAX_NOTE_LENGTH, original);
+}

@@ -1,0 +1,32 @@
+import type { CategoryId, FuelType, RecordKind, VehicleType } from './records';
+
+export const VEHICLE_TYPE_LABELS: Record<VehicleType, string> = {
+  car: 'Car',
+  bike: 'Bike',
+  truck: 'Truck',
+  van: 'Van',
+  other: 'Other',
+};
+
+export const FUEL_TYPE_LABELS: Record<FuelType, string> = {
+  petrol: 'Petrol',
+  diesel: 'Diesel',
+  cng: 'CNG',
+  lpg: 'LPG',
+  electric: 'Electric',
+  other: 'Other',
+};
+
+export const CATEGORY_LABELS: Record<CategoryId, string> = {
+  service: 'Service',
+  insurance: 'Insurance',
+  tolls: 'Tolls',
+  parking: 'Parking',
+  other: 'Other',
+};
+
+export const KIND_LABELS: Record<RecordKind, string> = {
+  vehicle: 'vehicle',
+  fillUp: 'fill-up',
+  expense: 'expense',
+};
