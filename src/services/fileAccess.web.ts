@@ -1,0 +1,15 @@
+import type * as Phone from './fileAccess';
+
+/** Long enough for the browser to have read the file. */
+const KEEP_URL_MS = 60_000;
+
+export const readBytes: typeof Phone.readBytes = async (asset) =>
+  new Uint8Array(await asset.file!.arrayBuffer());
+
+export const shareCsv: typeof Phone.shareCsv = async (name, text) => {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), KEEP_URL_MS);
+};

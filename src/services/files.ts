@@ -1,0 +1,17 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { readBytes } from './fileAccess';
+
+export { shareCsv } from './fileAccess';
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  read: () => Promise<Uint8Array>;
+}
+
+/** Null if the driver cancels. Any type is offered, as apps disagree on the type of a CSV file. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+  return asset ? { name: asset.name, size: asset.size ?? 0, read: () => readBytes(asset) } : null;
+}

@@ -1,0 +1,64 @@
+import * as v from 'valibot';
+
+import { IdSchema, isStoredRecord, type StoredRecord } from '@/domain/records';
+import { SettingsSchema } from '@/domain/settings';
+
+export const STORE_VERSION = 1;
+
+export const FIRST_DATABASE = 'garage';
+/** Names the database in use, once a damaged one has been set aside. */
+export const POINTER_DATABASE = 'garage-pointer';
+export const POINTER_KEY = 'current';
+export const INDEX_KEY = 'index';
+
+/** With the longest notes, a full page stays under the 1 MB that Android reads in one value. */
+export const PAGE_SIZE = 150;
+
+/** Each page has two keys. A write fills the idle one, and the index then names it. */
+export type Slot = 'a' | 'b';
+
+export function pageKey(page: number, slot: Slot): string {
+  return `page/${page}/${slot}`;
+}
+
+const IndexSchema = v.object({
+  formatVersion: v.literal(STORE_VERSION),
+  storeId: IdSchema,
+  /** Rises with each write. At 0, nothing has been saved yet. */
+  revision: v.number(),
+  slots: v.array(v.picklist(['a', 'b'])),
+  settings: SettingsSchema,
+});
+
+export type Index = v.InferOutput<typeof IndexSchema>;
+
+export class NewerStore extends Error {}
+
+function parseJson(text: string | null | undefined): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return null;
+  }
+}
+
+export function isIndex(value: unknown): value is Index {
+  return v.is(IndexSchema, value);
+}
+
+export function parseIndex(text: string | null): Index {
+  const index = parseJson(text);
+  if (Number((index as Partial<Index> | null)?.formatVersion) > STORE_VERSION) {
+    throw new NewerStore('The saved data is from a newer version of the app.');
+  }
+  if (!isIndex(index)) throw new Error('The index of saved entries is damaged.');
+  return index;
+}
+
+export function parsePage(text: string | null | undefined): StoredRecord[] {
+  const page = parseJson(text);
+  if (!Array.isArray(page) || page.length === 0 || !page.every(isStoredRecord)) {
+    throw new Error('Some saved entries are damaged.');
+  }
+  return page;
+}

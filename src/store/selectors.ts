@@ -1,0 +1,64 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { costOfOwnership } from '@/domain/costs';
+import { Display } from '@/domain/display';
+import { workOutEconomy } from '@/domain/economy';
+import { activeLog, type Garage, type VehicleLog } from '@/domain/garage';
+import { figuresFor } from '@/domain/months';
+import { classifyReadings } from '@/domain/odometer';
+import type { Settings } from '@/domain/settings';
+import { type Day, dayOfMonth, monthOf, previousMonth } from '@/utils/calendar';
+
+import type { Status } from './garageSlice';
+import type { RootState } from './store';
+
+export const selectStatus = (state: RootState): Status => state.data.status;
+export const selectGarage = (state: RootState): Garage => state.data.garage;
+export const selectSettings = (state: RootState): Settings => state.data.garage.settings;
+export const selectLogs = (state: RootState): readonly VehicleLog[] => state.data.garage.logs;
+export const selectToday = (state: RootState): Day => state.device.today;
+export const selectBackupError = (state: RootState): string | null => state.device.backupError;
+export const selectActiveLog = (state: RootState): VehicleLog | undefined =>
+  activeLog(selectGarage(state));
+
+const selectCurrency = (state: RootState): string => selectSettings(state).currency;
+
+export const selectDisplay = createSelector(
+  [
+    selectCurrency,
+    (state: RootState) => selectSettings(state).distanceUnit,
+    (state: RootState) => selectSettings(state).volumeUnit,
+    (state: RootState) => selectSettings(state).economyFormat,
+    (state: RootState) => state.device.numberStyle,
+  ],
+  (currency, distanceUnit, volumeUnit, economyFormat, style) =>
+    new Display({ currency, distanceUnit, volumeUnit, economyFormat }, style),
+);
+
+/** The active vehicle with its readings judged and its economy worked out. */
+export const selectHistory = createSelector([selectActiveLog], (log) => {
+  if (!log) return null;
+  const readings = classifyReadings(log);
+  return { log, ...readings, ...workOutEconomy(log.fillUps, readings.outOfOrder) };
+});
+
+export const selectMonthFigures = createSelector(
+  [selectHistory, selectCurrency, selectToday],
+  (history, currency, today) => {
+    if (!history) return null;
+    const { log, trusted } = history;
+    const month = monthOf(today);
+    const sameDaysLastMonth = { month: previousMonth(month), throughDay: dayOfMonth(today) };
+    return {
+      month,
+      sameDaysLastMonth,
+      current: figuresFor({ month }, log, trusted, currency),
+      before: figuresFor(sameDaysLastMonth, log, trusted, currency),
+    };
+  },
+);
+
+export const selectOwnership = createSelector(
+  [selectHistory, selectCurrency],
+  (history, currency) => history && costOfOwnership(history.log, history.trusted, currency),
+);

@@ -1,0 +1,71 @@
+import { changeSettings } from '@/domain/changes';
+import { MAX_BYTES } from '@/domain/csv/format';
+import { type MergeSummary, planMerge } from '@/domain/csv/merge';
+import { tooManyBytes } from '@/domain/csv/problems';
+import { decodeCsv, type ImportFile, readCsv } from '@/domain/csv/read';
+import { writeCsv } from '@/domain/csv/write';
+import { findLog } from '@/domain/garage';
+import { backups } from '@/services/backups';
+import { type PickedFile, shareCsv } from '@/services/files';
+import type { Progress } from '@/utils/progress';
+import type { DateOrder } from '@/utils/readDate';
+import { localDay } from '@/utils/timestamp';
+
+import { changeContext, commit } from './persistence';
+import type { Thunk } from './store';
+
+export const exportGarage =
+  (progress?: Progress): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const now = Date.now();
+    const texts = await writeCsv(getState().data.garage, progress);
+    for (const [index, text] of texts.entries()) {
+      const part = texts.length > 1 ? `-part-${index + 1}-of-${texts.length}` : '';
+      await shareCsv(`fuel-ledger-${localDay(now)}${part}.csv`, text);
+    }
+    // The file is made. A store too full to note that is when an export matters most.
+    await dispatch(commit(changeSettings({ lastExportAt: now }))).catch(() => {});
+  };
+
+export interface ImportPreview extends MergeSummary {
+  file: ImportFile;
+}
+
+/** Reads a file and says what it would change. Rejects with `BadFile` if it is refused. */
+export const previewImport =
+  (picked: PickedFile, dateOrder?: DateOrder, progress?: Progress): Thunk<Promise<ImportPreview>> =>
+  async (dispatch, getState) => {
+    if (picked.size > MAX_BYTES) throw tooManyBytes();
+    const file = await readCsv(decodeCsv(await picked.read()), {
+      now: Date.now(),
+      dateOrder,
+      hasVehicle: (id) => findLog(getState().data.garage, id) !== undefined,
+      progress,
+    });
+    const { counts, appliesSettings } = planMerge(file, dispatch(changeContext()));
+    return { file, counts, appliesSettings };
+  };
+
+export function applyImport(
+  file: ImportFile,
+  replaceNewer: boolean,
+  progress?: Progress,
+): Thunk<Promise<void>> {
+  return commit((context) => planMerge(file, context, replaceNewer).change, progress);
+}
+
+/** Imports the phone's own backup copy, all its parts in one write. */
+export const restoreBackup =
+  (progress?: Progress): Thunk<Promise<void>> =>
+  async (dispatch) => {
+    const parts: ImportFile[] = [];
+    for (const part of backups?.latest() ?? []) {
+      parts.push((await dispatch(previewImport(part, undefined, progress))).file);
+    }
+    if (!parts[0]) throw new Error('There is no backup on this phone.');
+    // Every part repeats the vehicles.
+    const records = parts.flatMap((part, index) =>
+      part.records.filter(({ record }) => index === 0 || record.kind !== 'vehicle'),
+    );
+    await dispatch(applyImport({ ...parts[0], records }, false, progress));
+  };

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { deleteRecord, saveRecord } from '@/domain/changes';
+import type { EntryContext, FormSubject } from '@/domain/forms/form';
+import { findLog } from '@/domain/garage';
+import type { LiveRecord } from '@/domain/records';
+import { newId } from '@/services/ids';
+
+import { useAppDispatch, useGetState } from './hooks';
+import { commit } from './persistence';
+import { selectDisplay, selectGarage } from './selectors';
+
+export interface RecordEditor<Saved> {
+  subject: FormSubject<Saved>;
+  /** The vehicle's entries and the time, as they are when this is called. */
+  entryContext: (vehicleId: string) => EntryContext;
+  save: (record: Saved) => Promise<void>;
+  remove: (record: Saved) => Promise<void>;
+}
+
+/**
+ * Connects a form to the store. The id and the units are fixed when it opens, so a second try
+ * cannot store a second record, and a change of units in another tab cannot reinterpret its text.
+ */
+export function useRecordEditor<Saved extends LiveRecord>(
+  original: Saved | undefined,
+): RecordEditor<Saved> {
+  const dispatch = useAppDispatch();
+  const getState = useGetState();
+  const [subject] = useState(() => ({
+    id: original?.id ?? newId(),
+    original,
+    display: selectDisplay(getState()),
+  }));
+  return {
+    subject,
+    entryContext: (vehicleId) => {
+      const log = findLog(selectGarage(getState()), vehicleId);
+      if (!log) throw new Error('Its vehicle has been deleted.');
+      return { log, now: Date.now() };
+    },
+    save: (record) => dispatch(commit(saveRecord(record, original))),
+    remove: (record) => dispatch(commit(deleteRecord(record))),
+  };
+}
