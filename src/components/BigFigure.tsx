@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { type ColorName, figureWidth, type TextPreset } from '@/styles';
+
+import { Text } from './Text';
+
+export interface FigureParts {
+  value: string;
+  unit: string;
+}
+
+/** Presets for a value and its unit, largest first. */
+const STEPS = [
+  ['hero', 'title'],
+  ['figure', 'detail'],
+  ['title', 'detail'],
+  ['strong', 'caption'],
+  ['label', 'caption'],
+  ['tab', 'caption'],
+] as const satisfies [TextPreset, TextPreset][];
+
+type Step = (typeof STEPS)[number];
+
+function widthAt({ value, unit }: FigureParts, step: Step, fontScale: number): number {
+  return figureWidth(value, step[0], fontScale) + figureWidth(unit, step[1], fontScale);
+}
+
+/** The room that a figure needs at its usual size. */
+export function roomFor(figure: FigureParts | null, fontScale: number): number {
+  return figure ? widthAt(figure, STEPS[1], fontScale) : 0;
+}
+
+interface Props {
+  /** Null is unknown. */
+  figure: FigureParts | null;
+  /** The width available. A long figure shrinks to it. */
+  room: number;
+  hero?: boolean;
+  color?: ColorName;
+  unitColor?: ColorName;
+  testID?: string;
+}
+
+export function BigFigure({
+  figure,
+  room,
+  hero,
+  color,
+  unitColor = 'muted',
+  testID,
+}: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const parts = figure ?? { value: '—', unit: '' };
+  const steps = STEPS.slice(hero ? 0 : 1);
+  const step =
+    steps.find((each) => widthAt(parts, each, fontScale) <= room) ?? steps[steps.length - 1]!;
+  return (
+    <Text preset={step[0]} color={color} testID={testID}>
+      {parts.value}
+      {parts.unit ? (
+        <Text preset={step[1]} color={unitColor}>
+          {parts.unit}
+        </Text>
+      ) : null}
+    </Text>
+  );
+}

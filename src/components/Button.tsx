@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+
+import {
+  type ColorName,
+  layout,
+  opacity,
+  radius,
+  size,
+  space,
+  themedStyles,
+  useTheme,
+} from '@/styles';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export type ButtonKind = 'primary' | 'secondary' | 'danger' | 'plain';
+
+const KINDS: Record<ButtonKind, { ink: ColorName; fill?: ColorName; pressed: ColorName }> = {
+  primary: { ink: 'onAccent', fill: 'accent', pressed: 'accentPressed' },
+  secondary: { ink: 'accent', fill: 'accentSoft', pressed: 'pressed' },
+  danger: { ink: 'bad', fill: 'badSoft', pressed: 'pressed' },
+  plain: { ink: 'text', pressed: 'pressed' },
+};
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  kind?: ButtonKind;
+  icon?: IconName;
+  /** Shows the icon alone. The label is still its name for screen readers. */
+  iconOnly?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  iconOnly,
+  disabled,
+  style,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { ink, fill, pressed: pressedFill } = KINDS[kind];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        iconOnly ? styles.round : styles.wide,
+        { backgroundColor: pressed ? colors[pressedFill] : fill && colors[fill] },
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} color={ink} />}
+      {!iconOnly && (
+        <Text preset="strong" color={ink} align="center" style={layout.shrink}>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  wide: {
+    minHeight: size.field,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
+  round: { width: size.touch, height: size.touch, borderRadius: radius.round },
+  disabled: { opacity: opacity.disabled },
+}));

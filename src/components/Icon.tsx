@@ -1,0 +1,81 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Car from 'lucide-react-native/icons/car';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Equal from 'lucide-react-native/icons/equal';
+import Fuel from 'lucide-react-native/icons/fuel';
+import Funnel from 'lucide-react-native/icons/funnel';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Tractor from 'lucide-react-native/icons/tractor';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Truck from 'lucide-react-native/icons/truck';
+import Upload from 'lucide-react-native/icons/upload';
+import Van from 'lucide-react-native/icons/van';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import Wrench from 'lucide-react-native/icons/wrench';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+
+import { type ColorName, size as sizes, useTheme } from '@/styles';
+
+// Imported one by one: the package's index would put every icon in the bundle.
+const ICONS = {
+  add: Plus,
+  close: X,
+  check: Check,
+  edit: Pencil,
+  expand: ChevronDown,
+  forward: ChevronRight,
+  warning: TriangleAlert,
+  calendar: Calendar,
+  filter: Funnel,
+  export: Upload,
+  import: Download,
+  garage: Warehouse,
+  settings: Settings,
+  dashboard: Gauge,
+  fuel: Fuel,
+  expense: Receipt,
+  up: ArrowUp,
+  down: ArrowDown,
+  level: Equal,
+  car: Car,
+  bike: Motorbike,
+  truck: Truck,
+  van: Van,
+  tractor: Tractor,
+  service: Wrench,
+  insurance: ShieldCheck,
+  tolls: Ticket,
+  parking: SquareParking,
+  other: Ellipsis,
+};
+
+export type IconName = keyof typeof ICONS;
+
+interface Props {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}
+
+/** Decoration only: the control or text beside it carries the meaning. */
+export function Icon({ name, color = 'text', size = sizes.icon }: Props): ReactElement {
+  const Drawing = ICONS[name];
+  return <Drawing aria-hidden color={useTheme().colors[color]} size={size} style={NO_SHRINK} />;
+}
+
+const NO_SHRINK = { flexShrink: 0 };

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+
+import { radius, size, space, stroke, themedStyles } from '@/styles';
+
+interface Props
+  extends
+    Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label' | 'testID'>,
+    Pick<ViewProps, 'children' | 'style'> {
+  onPress: () => void;
+  /** Rows join into a card, which its first and last round off. */
+  first?: boolean;
+  last?: boolean;
+}
+
+export function ListRow({
+  onPress,
+  first = true,
+  last = true,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.row,
+        first ? styles.first : styles.later,
+        last && styles.last,
+        style,
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.field,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    backgroundColor: colors.surface,
+  },
+  first: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  later: { borderTopWidth: stroke.thin, borderTopColor: colors.divider },
+  last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  pressed: { backgroundColor: colors.pressed },
+}));

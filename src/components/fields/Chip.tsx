@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { layout, radius, size, space, stroke, themedStyles } from '@/styles';
+
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+
+interface Props {
+  label: string;
+  role: 'radio' | 'button';
+  selected: boolean;
+  onPress: () => void;
+  trailingIcon?: IconName;
+}
+
+/** Drawn smaller than the area that takes the tap. */
+export function Chip({ label, role, selected, onPress, trailingIcon }: Props): ReactElement {
+  const styles = useStyles();
+  const ink = selected ? 'onAccent' : 'text';
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'radio' ? selected : undefined}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      {({ pressed }) => (
+        <View
+          style={[
+            layout.row,
+            styles.chip,
+            selected && styles.selected,
+            pressed && (selected ? styles.selectedPressed : styles.pressed),
+          ]}
+        >
+          <Text preset="label" color={ink} style={layout.shrink}>
+            {label}
+          </Text>
+          {trailingIcon && <Icon name={trailingIcon} color={ink} size={size.iconSmall} />}
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: size.chip,
+    minWidth: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    borderWidth: stroke.thin,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  pressed: { backgroundColor: colors.pressed },
+  selectedPressed: { backgroundColor: colors.accentPressed },
+}));

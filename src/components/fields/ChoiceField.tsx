@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { space, themedStyles } from '@/styles';
+
+import { Chip } from './Chip';
+import { Field } from './Field';
+
+interface Props<T extends string> {
+  label: string;
+  options: readonly T[];
+  /** Where an option is not its own label. */
+  labels?: Record<T, string>;
+  value: T;
+  onChange: (value: T) => void;
+}
+
+export function ChoiceField<T extends string>({
+  label,
+  options,
+  labels,
+  value,
+  onChange,
+}: Props<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Field label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.options}>
+        {options.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={labels?.[option] ?? option}
+            selected={option === value}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+}));

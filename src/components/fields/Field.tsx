@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { layout, radius, size, space, stroke, themedStyles } from '@/styles';
+
+import { Text } from '../Text';
+
+export interface FieldProps {
+  label: string;
+  /** Shown at the right of the label. */
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A label above a control, and its message below. */
+export function Field({
+  label,
+  hint,
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, style]}>
+      <View style={layout.spread}>
+        <Text preset="label">{label}</Text>
+        {hint && (
+          <Text preset="detail" color="muted">
+            {hint}
+          </Text>
+        )}
+      </View>
+      {children}
+      {error && (
+        <View role="alert" aria-live="polite">
+          {error.split('\n').map((line) => (
+            <Text key={line} preset="detail" color="bad">
+              {line}
+            </Text>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The outlined box of an input. */
+export function useInputBox(focused: boolean, invalid: boolean): StyleProp<ViewStyle> {
+  const styles = useStyles();
+  return [styles.box, (focused || invalid) && styles.marked, invalid && styles.invalid];
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: space.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.field,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    borderWidth: stroke.thin,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  marked: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: stroke.thin,
+  },
+  invalid: { borderColor: colors.bad, outlineColor: colors.bad },
+}));

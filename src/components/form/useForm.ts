@@ -1,0 +1,105 @@
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { useAsk } from '../sheets/useAsk';
+import { type Task, useTask } from '../useTask';
+
+type Errors<Draft> = Partial<Record<keyof Draft, string>>;
+type TextName<Draft> = {
+  [Name in keyof Draft]: Draft[Name] extends string ? Name : never;
+}[keyof Draft];
+
+interface Options<Draft, Saved> {
+  initial: () => Draft;
+  /** Errors come in the order in which their fields are shown. */
+  read: (
+    draft: Draft,
+  ) =>
+    { errors: Errors<Draft> } | { record: Saved; questions: { title: string; detail: string }[] };
+  /** Rejects if the write failed, and then the form stays as it is. */
+  save: (record: Saved) => Promise<void>;
+}
+
+export interface Form<Draft> {
+  draft: Draft;
+  errors: Errors<Draft>;
+  changed: boolean;
+  task: Task;
+  update: (change: (draft: Draft) => Draft) => void;
+  set: <Name extends keyof Draft>(name: Name) => (value: Draft[Name]) => void;
+  /** The props that tie a text field to the draft. */
+  text: (name: TextName<Draft>) => {
+    value: string;
+    error?: string;
+    onChangeText: (text: string) => void;
+    ref: (input: TextInput | null) => void;
+  };
+  focus: (name: keyof Draft) => void;
+  submit: () => void;
+}
+
+function namesOf<T extends object>(values: T): (keyof T)[] {
+  return Object.keys(values) as (keyof T)[];
+}
+
+/** A draft, its messages, and the steps of saving it: check, ask about what is unusual, write. */
+export function useForm<Draft extends object, Saved>({
+  initial,
+  read,
+  save,
+}: Options<Draft, Saved>): Form<Draft> {
+  const [start] = useState(initial);
+  const [{ draft, errors }, setState] = useState({ draft: start, errors: {} as Errors<Draft> });
+  const inputs = useRef(new Map<keyof Draft, TextInput | null>());
+  const task = useTask();
+  const ask = useAsk();
+
+  function update(change: (draft: Draft) => Draft): void {
+    setState((old) => {
+      const next = change(old.draft);
+      const kept = { ...old.errors };
+      for (const name of namesOf(kept)) if (next[name] !== old.draft[name]) delete kept[name];
+      return { draft: next, errors: kept };
+    });
+  }
+
+  const set: Form<Draft>['set'] = (name) => (value) => update((old) => ({ ...old, [name]: value }));
+  const focus = (name: keyof Draft): void => inputs.current.get(name)?.focus();
+
+  async function checkAndSave(): Promise<void> {
+    const result = read(draft);
+    setState((old) => ({ ...old, errors: 'errors' in result ? result.errors : {} }));
+    if ('errors' in result) return focus(namesOf(result.errors)[0]!);
+
+    const { record, questions } = result;
+    const confirmed =
+      !questions[0] ||
+      (await ask({
+        title: questions.length === 1 ? questions[0].title : 'Check before saving',
+        message: questions.map(({ detail }) => detail).join('\n\n'),
+        answers: [{ label: 'Save anyway', value: true }],
+        cancel: 'Go back',
+      }));
+    if (confirmed) await save(record);
+  }
+
+  return {
+    draft,
+    errors,
+    // Lists in a draft are bookkeeping, not anything that was typed.
+    changed: namesOf(draft).some(
+      (name) => !Array.isArray(draft[name]) && draft[name] !== start[name],
+    ),
+    task,
+    update,
+    set,
+    focus,
+    text: (name) => ({
+      value: draft[name] as string,
+      error: errors[name],
+      onChangeText: set(name) as (text: string) => void,
+      ref: (input) => void inputs.current.set(name, input),
+    }),
+    submit: () => void task.run('Not saved. What you typed is still here.', checkAndSave),
+  };
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, size, space, themedStyles } from '@/styles';
+
+import { Overlay } from './Overlay';
+import { SheetHeader, type SheetProps } from './Page';
+
+/** A short menu or list, in thumb reach. */
+export function BottomSheet({ children, ...header }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay
+      title={header.title}
+      place="bottom"
+      onDismiss={header.onClose}
+      style={[styles.sheet, { paddingBottom: bottom + space.lg }]}
+    >
+      <SheetHeader {...header} />
+      {children}
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  sheet: {
+    width: '100%',
+    maxWidth: size.content,
+    maxHeight: '75%',
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.background,
+  },
+}));

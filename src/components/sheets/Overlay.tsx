@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import Modal from 'react-native-modal';
+
+import { duration, opacity, space, themedStyles, useTheme } from '@/styles';
+
+import { useInFront } from './Layer';
+import { useBack } from './useBack';
+
+const RISE = {
+  from: { opacity: 0, translateY: space.xxl },
+  to: { opacity: 1, translateY: 0 },
+};
+
+interface Props {
+  title: string;
+  place: 'page' | 'bottom' | 'centre';
+  /** Back, Escape, or a tap outside. */
+  onDismiss: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/**
+ * The one user of react-native-modal. It draws in the app's own view tree, not in a native modal:
+ * Android opens no keyboard for a field that is focused as a native modal appears.
+ */
+export function Overlay({ title, place, onDismiss, style, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  useBack(useInFront(), onDismiss);
+  return (
+    <Modal
+      isVisible
+      coverScreen={false}
+      hasBackdrop={place !== 'page'}
+      backdropColor={colors.scrim}
+      backdropOpacity={opacity.scrim}
+      backdropTransitionInTiming={duration.sheet}
+      deviceWidth={width}
+      deviceHeight={height}
+      animationIn={RISE}
+      animationInTiming={duration.sheet}
+      useNativeDriver
+      onBackdropPress={onDismiss}
+      // Its default would take Android's back button from `useBack` and do nothing.
+      onBackButtonPress={null as never}
+      style={styles[place]}
+    >
+      <View role="dialog" aria-label={title} onAccessibilityEscape={onDismiss} style={style}>
+        {children}
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  page: { margin: 0 },
+  bottom: { margin: 0, justifyContent: 'flex-end' },
+  centre: { margin: space.xl, alignItems: 'center' },
+}));

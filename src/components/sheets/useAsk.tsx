@@ -1,0 +1,80 @@
+import { type ReactElement, useCallback } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { radius, size, space, themedStyles } from '@/styles';
+
+import { Button, type ButtonKind } from '../Button';
+import { Text } from '../Text';
+import { Overlay } from './Overlay';
+import { useSheets } from './SheetHost';
+
+export interface Ask<Answer> {
+  title: string;
+  message: string;
+  answers: { label: string; value: Answer; kind?: ButtonKind }[];
+  /** The button that answers nothing. */
+  cancel?: string;
+}
+
+interface DialogProps<Answer> extends Ask<Answer> {
+  onAnswer: (answer: Answer | undefined) => void;
+}
+
+function Dialog<Answer>({
+  title,
+  message,
+  answers,
+  cancel = 'Cancel',
+  onAnswer,
+}: DialogProps<Answer>): ReactElement {
+  const styles = useStyles();
+  const dismiss = (): void => onAnswer(undefined);
+  return (
+    <Overlay title={title} place="centre" onDismiss={dismiss} style={styles.dialog}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text preset="title" role="heading">
+          {title}
+        </Text>
+        <Text color="muted">{message}</Text>
+        <View style={styles.answers}>
+          {answers.map(({ label, value, kind }) => (
+            <Button key={label} label={label} kind={kind} onPress={() => onAnswer(value)} />
+          ))}
+          <Button label={cancel} kind="plain" onPress={dismiss} />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+/** Asks a question in a dialog. React Native's own `Alert` does nothing on the web. */
+export function useAsk(): <Answer>(ask: Ask<Answer>) => Promise<Answer | undefined> {
+  const sheets = useSheets();
+  return useCallback(
+    (ask) =>
+      new Promise((resolve) =>
+        sheets.open((close) => (
+          <Dialog
+            {...ask}
+            onAnswer={(answer) => {
+              close();
+              resolve(answer);
+            }}
+          />
+        )),
+      ),
+    [sheets],
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  dialog: {
+    width: '100%',
+    maxWidth: size.dialog,
+    maxHeight: '90%',
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+  content: { padding: space.xl, paddingBottom: space.md, gap: space.sm },
+  answers: { marginTop: space.lg, gap: space.sm },
+}));

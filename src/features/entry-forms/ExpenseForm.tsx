@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { DateField } from '@/components/fields/DateField';
+import { TextField } from '@/components/fields/TextField';
+import { FormPage } from '@/components/form/FormPage';
+import { useForm } from '@/components/form/useForm';
+import { expenseDraft, readExpense } from '@/domain/forms/expenseForm';
+import { CATEGORY_LABELS } from '@/domain/labels';
+import { CATEGORY_IDS, type Expense } from '@/domain/records';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
+import { useRecordEditor } from '@/store/useRecordEditor';
+import { currencySymbol } from '@/utils/currencySymbol';
+
+import { type EntryFormProps, lastReadingHint, NoteInput, OdometerInput } from './entryFields';
+
+export function ExpenseForm({
+  log,
+  original,
+  onClose,
+  onDone,
+}: EntryFormProps<Expense>): ReactElement {
+  const today = useAppSelector(selectToday);
+  const editor = useRecordEditor(original);
+  const { subject } = editor;
+  const { display } = subject;
+  const [lastReading] = useState(() => (original ? undefined : lastReadingHint(log, display)));
+
+  const form = useForm({
+    initial: () => expenseDraft(subject),
+    read: (draft) => readExpense(draft, subject, editor.entryContext(log.vehicle.id)),
+    save: (record: Expense) => editor.save(record).then(() => onDone('Expense saved')),
+  });
+  const { draft } = form;
+
+  return (
+    <FormPage
+      noun="expense"
+      subtitle={log.vehicle.name}
+      form={form}
+      onClose={onClose}
+      deletion={
+        original && {
+          warning: 'Costs will be worked out again without it.',
+          run: () => editor.remove(original).then(() => onDone('Expense deleted')),
+        }
+      }
+    >
+      <TextField
+        label="Amount"
+        numeric
+        unit={currencySymbol((original ?? display.settings).currency)}
+        autoFocus={!original}
+        onSubmitEditing={form.submit}
+        {...form.text('amount')}
+      />
+      <ChoiceField
+        label="Category"
+        options={CATEGORY_IDS}
+        labels={CATEGORY_LABELS}
+        value={draft.categoryId}
+        onChange={form.set('categoryId')}
+      />
+      <DateField
+        label="Date"
+        mode="date"
+        value={draft.date ?? original?.date ?? today}
+        error={form.errors.date}
+        onChange={form.set('date')}
+      />
+      <OdometerInput
+        {...form.text('odometer')}
+        display={display}
+        hint={lastReading ? `Optional · ${lastReading}` : 'Optional'}
+      />
+      <NoteInput {...form.text('note')} />
+    </FormPage>
+  );
+}

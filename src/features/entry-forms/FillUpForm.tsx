@@ -1,0 +1,116 @@
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { DateField } from '@/components/fields/DateField';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { TextField, type TextFieldProps } from '@/components/fields/TextField';
+import { FormPage } from '@/components/form/FormPage';
+import { useForm } from '@/components/form/useForm';
+import { figureText, NO_ECONOMY_LABELS } from '@/domain/display';
+import { fillUpDraft, fillUpPumpFields, readFillUp } from '@/domain/forms/fillUpForm';
+import { editPump, type PumpName } from '@/domain/forms/pump';
+import type { FillUp } from '@/domain/records';
+import { useGetState } from '@/store/hooks';
+import { selectDisplay, selectHistory } from '@/store/selectors';
+import type { RootState } from '@/store/store';
+import { useRecordEditor } from '@/store/useRecordEditor';
+import { layout, size } from '@/styles';
+import { currencySymbol } from '@/utils/currencySymbol';
+import { localTimestamp, wallTimeOf } from '@/utils/timestamp';
+
+import { type EntryFormProps, lastReadingHint, NoteInput, OdometerInput } from './entryFields';
+
+function confirmation(state: RootState, id: string): string {
+  const history = selectHistory(state);
+  const outcome =
+    history?.outcomes[history.log.fillUps.findLastIndex(({ record }) => record.id === id)];
+  if (!outcome) return 'Fill-up saved';
+  return `Fill-up saved · ${typeof outcome === 'string' ? NO_ECONOMY_LABELS[outcome] : figureText(selectDisplay(state).economy(outcome))}`;
+}
+
+export function FillUpForm({
+  log,
+  original,
+  onClose,
+  onDone,
+}: EntryFormProps<FillUp>): ReactElement {
+  const getState = useGetState();
+  const { fontScale } = useWindowDimensions();
+  const editor = useRecordEditor(original);
+  const { subject } = editor;
+  const { display } = subject;
+  const [opened] = useState(() => ({
+    date: wallTimeOf(original?.date ?? localTimestamp(Date.now())),
+    fields: fillUpPumpFields(subject, log),
+    lastReading: original ? undefined : lastReadingHint(log, display),
+  }));
+
+  const form = useForm({
+    initial: () => fillUpDraft(subject, log),
+    read: (draft) => readFillUp(draft, subject, editor.entryContext(log.vehicle.id)),
+    save: async (record: FillUp) => {
+      await editor.save(record);
+      onDone(confirmation(getState(), record.id));
+    },
+  });
+  const { draft } = form;
+
+  const pump = (name: PumpName): Omit<TextFieldProps, 'label'> => ({
+    ...form.text(name),
+    numeric: true,
+    hint: draft.computed === name ? 'Computed' : undefined,
+    onChangeText: (text) => form.update((old) => editPump(old, name, text, opened.fields)),
+    onSubmitEditing: form.submit,
+  });
+  const symbol = currencySymbol((original ?? display.settings).currency);
+  const { unit } = opened.fields.volume;
+  const half = { flexGrow: 1, flexBasis: size.column * fontScale };
+
+  return (
+    <FormPage
+      noun="fill-up"
+      subtitle={log.vehicle.name}
+      form={form}
+      onClose={onClose}
+      deletion={
+        original && {
+          warning: 'Economy and costs will be worked out again without it.',
+          run: () => editor.remove(original).then(() => onDone('Fill-up deleted')),
+        }
+      }
+    >
+      <OdometerInput
+        {...form.text('odometer')}
+        display={display}
+        hint={opened.lastReading}
+        autoFocus={!original}
+        onSubmitEditing={() => form.focus('volume')}
+      />
+      <TextField label="Volume" unit={unit} {...pump('volume')} />
+      <View style={layout.columns}>
+        <TextField label="Price" unit={`${symbol}/${unit}`} style={half} {...pump('price')} />
+        <TextField label="Total" unit={symbol} style={half} {...pump('total')} />
+      </View>
+      <SwitchRow
+        label="Full tank"
+        hint="Turn off for a partial fill"
+        value={draft.fullTank}
+        onChange={form.set('fullTank')}
+      />
+      <SwitchRow
+        label="Missed previous"
+        hint="The fill-up before was not logged"
+        value={draft.missedPrevious}
+        onChange={form.set('missedPrevious')}
+      />
+      <DateField
+        label="Date"
+        mode="datetime"
+        value={draft.date ?? opened.date}
+        error={form.errors.date}
+        onChange={form.set('date')}
+      />
+      <NoteInput {...form.text('note')} />
+    </FormPage>
+  );
+}

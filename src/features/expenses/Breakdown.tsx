@@ -1,0 +1,59 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BigFigure } from '@/components/BigFigure';
+import { Card } from '@/components/Card';
+import { Donut, DONUT_HOLE } from '@/components/charts/Donut';
+import { Footnote } from '@/components/Footnote';
+import { ValueRow } from '@/components/ValueRow';
+import { spendByCategory, spendOf } from '@/domain/costs';
+import { type Display, figureText } from '@/domain/display';
+import type { ExpenseEntry } from '@/domain/entries';
+import { CATEGORY_LABELS } from '@/domain/labels';
+import { space, themedStyles } from '@/styles';
+import { formatShare } from '@/utils/formatNumber';
+
+interface Props {
+  expenses: readonly ExpenseEntry[];
+  display: Display;
+}
+
+export const Breakdown = memo(function Breakdown({ expenses, display }: Props): ReactElement {
+  const styles = useStyles();
+  const { currency } = display.settings;
+  const { total, leftOut } = spendOf(currency, expenses);
+  const slices = spendByCategory(expenses, currency).map(({ categoryId, total: value }) => ({
+    color: categoryId,
+    value,
+    label: CATEGORY_LABELS[categoryId],
+    share: formatShare(value, total ?? value, display.style),
+  }));
+
+  return (
+    <Card style={styles.card}>
+      <Donut
+        slices={slices}
+        summary={`Spending by category: ${slices.map(({ label, share }) => `${label} ${share}`).join(', ') || 'none'}`}
+      >
+        <BigFigure figure={display.money(total)} room={DONUT_HOLE} testID="donut-total" />
+        <Footnote>{display.count(expenses.length - leftOut, 'expense')}</Footnote>
+      </Donut>
+      <View>
+        {slices.map(({ color, value, label, share }) => (
+          <ValueRow
+            key={color}
+            swatch={color}
+            label={label}
+            aside={share}
+            value={figureText(display.money(value))}
+          />
+        ))}
+        <Footnote>{display.leftOut(leftOut)}</Footnote>
+      </View>
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(() => ({
+  card: { gap: space.md },
+}));

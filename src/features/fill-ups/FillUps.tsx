@@ -1,0 +1,55 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { HistoryList } from '@/components/HistoryList';
+import { figureText, NO_ECONOMY_LABELS } from '@/domain/display';
+import type { FillUp } from '@/domain/records';
+import { useAppSelector } from '@/store/hooks';
+import { selectDisplay, selectHistory } from '@/store/selectors';
+import { groupByMonth } from '@/utils/grouping';
+
+import { FillUpRow } from './FillUpRow';
+
+interface Props {
+  onAdd: () => void;
+  onEdit: (record: FillUp) => void;
+}
+
+export function FillUps({ onAdd, onEdit }: Props): ReactElement | null {
+  const display = useAppSelector(selectDisplay);
+  const history = useAppSelector(selectHistory);
+  const fillUps = history?.log.fillUps;
+  const months = useMemo(() => groupByMonth(fillUps ?? []), [fillUps]);
+  if (!history) return null;
+
+  return (
+    <HistoryList
+      entries={history.log.fillUps}
+      summarise={(month) => display.spending(months.get(month) ?? [])}
+      renderRow={(entry, place, index) => {
+        const outcome = history.outcomes[index]!;
+        const hasFigure = typeof outcome !== 'string';
+        return (
+          <FillUpRow
+            entry={entry}
+            economy={hasFigure ? figureText(display.economy(outcome)) : NO_ECONOMY_LABELS[outcome]}
+            tone={hasFigure ? 'figure' : outcome === 'outOfOrder' ? 'fault' : 'reason'}
+            display={display}
+            onPress={onEdit}
+            {...place}
+          />
+        );
+      }}
+      empty={
+        <EmptyState
+          icon="fuel"
+          title="No fill-ups yet"
+          message="Each fill-up you log is listed here with its economy."
+        >
+          <Button label="Add fill-up" onPress={onAdd} />
+        </EmptyState>
+      }
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { ScrollPage } from '@/components/ScrollPage';
+
+interface Props {
+  onAdd: () => void;
+  onSettings: () => void;
+}
+
+export function EmptyGarage({ onAdd, onSettings }: Props): ReactElement {
+  return (
+    <Screen>
+      <Header title="Garage">
+        <Button label="Settings" icon="settings" iconOnly kind="plain" onPress={onSettings} />
+      </Header>
+      <ScrollPage>
+        <EmptyState
+          icon="garage"
+          title="Your garage is empty"
+          message="Add a vehicle to log its fill-ups and learn what it really costs. To change units or bring back an export, open Settings."
+        />
+      </ScrollPage>
+      <ActionBar>
+        <Button label="Add vehicle" icon="add" onPress={onAdd} />
+      </ActionBar>
+    </Screen>
+  );
+}

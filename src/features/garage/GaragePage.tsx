@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/sheets/Page';
+import { useTask } from '@/components/useTask';
+import { changeSettings } from '@/domain/changes';
+import type { VehicleLog } from '@/domain/garage';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { commit } from '@/store/persistence';
+import { selectActiveLog, selectLogs } from '@/store/selectors';
+import { layout } from '@/styles';
+
+import { VehicleRow } from './VehicleRow';
+
+interface Props {
+  onAdd: () => void;
+  onEdit: (log: VehicleLog) => void;
+  onClose: () => void;
+}
+
+export function GaragePage({ onAdd, onEdit, onClose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const logs = useAppSelector(selectLogs);
+  const active = useAppSelector(selectActiveLog);
+  const task = useTask();
+
+  async function activate(log: VehicleLog): Promise<void> {
+    if (log !== active) await dispatch(commit(changeSettings({ activeVehicleId: log.vehicle.id })));
+    onClose();
+  }
+
+  return (
+    <Page title="Garage" onClose={onClose}>
+      <FlatList
+        data={logs}
+        keyExtractor={(log) => log.vehicle.id}
+        contentContainerStyle={[layout.content, layout.stack]}
+        renderItem={({ item }) => (
+          <VehicleRow
+            log={item}
+            active={item === active}
+            onPress={() => task.run('The vehicle was not switched.', () => activate(item))}
+            onEdit={() => onEdit(item)}
+          />
+        )}
+      />
+      <ActionBar>
+        <Notice message={task.failure} />
+        <Button label="Add vehicle" icon="add" onPress={onAdd} />
+      </ActionBar>
+    </Page>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconBadge } from '@/components/IconBadge';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { figureText } from '@/domain/display';
+import type { VehicleLog } from '@/domain/garage';
+import { FUEL_TYPE_LABELS, VEHICLE_TYPE_LABELS } from '@/domain/labels';
+import { currentOdometer } from '@/domain/odometer';
+import { useAppSelector } from '@/store/hooks';
+import { selectDisplay } from '@/store/selectors';
+import { layout, radius, space, stroke, themedStyles } from '@/styles';
+
+interface Props {
+  log: VehicleLog;
+  active: boolean;
+  onPress: () => void;
+  onEdit: () => void;
+}
+
+export function VehicleRow({ log, active, onPress, onEdit }: Props): ReactElement {
+  const styles = useStyles();
+  const display = useAppSelector(selectDisplay);
+  const { name, type, fuelType } = log.vehicle;
+  return (
+    <View style={[styles.card, active && styles.active]}>
+      <ListRow onPress={onPress} style={styles.main}>
+        <IconBadge
+          icon={type === 'other' ? 'tractor' : type}
+          color={active ? undefined : 'muted'}
+        />
+        <View style={layout.fill}>
+          <Text preset="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text
+            preset="detail"
+            color="muted"
+          >{`${VEHICLE_TYPE_LABELS[type]} · ${FUEL_TYPE_LABELS[fuelType]}`}</Text>
+          <View style={layout.spread}>
+            <Text preset="detail">{figureText(display.distance(currentOdometer(log)))}</Text>
+            {active && (
+              <Text preset="label" color="accent">
+                Active
+              </Text>
+            )}
+          </View>
+        </View>
+      </ListRow>
+      <Button label={`Edit ${name}`} icon="edit" iconOnly kind="plain" onPress={onEdit} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+    borderRadius: radius.lg,
+    borderWidth: stroke.medium,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  active: { borderColor: colors.accent },
+  main: { flex: 1, paddingRight: space.xs },
+}));

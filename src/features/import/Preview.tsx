@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { Text } from '@/components/Text';
+import type { MergeAction } from '@/domain/csv/merge';
+import type { Display } from '@/domain/display';
+import { KIND_LABELS } from '@/domain/labels';
+import { RECORD_KINDS } from '@/domain/records';
+import type { ImportPreview } from '@/store/transfer';
+import { listOf } from '@/utils/text';
+
+const TITLES: Record<MergeAction, string> = {
+  add: 'To add',
+  update: 'To update',
+  restore: 'To restore',
+  newerHere: 'Newer on this device',
+  unchanged: 'Already here, unchanged',
+};
+
+interface Props {
+  preview: ImportPreview;
+  display: Display;
+  replaceNewer: boolean;
+  onReplaceNewer: (replace: boolean) => void;
+}
+
+export function Preview({ preview, display, replaceNewer, onReplaceNewer }: Props): ReactElement {
+  const { counts, appliesSettings, file } = preview;
+  const groups = (Object.keys(TITLES) as MergeAction[]).flatMap((action) => {
+    const kinds = RECORD_KINDS.filter((kind) => counts[action][kind] > 0);
+    const text = listOf(
+      kinds.map((kind) => display.count(counts[action][kind], KIND_LABELS[kind])),
+      'and',
+    );
+    return text ? { action, text } : [];
+  });
+  const changesRecords = groups.some(({ action }) => action !== 'unchanged');
+  const notes = [
+    changesRecords ? 'Importing never deletes anything.' : 'This file holds nothing new.',
+    appliesSettings && 'Your garage is empty, so the file’s units and currency will be applied.',
+    file.zonelessDates > 0 &&
+      `This device’s time zone is used for ${display.count(file.zonelessDates, 'date')} without one.`,
+  ];
+
+  return (
+    <>
+      {groups.map(({ action, text }) => (
+        <Card key={action} title={TITLES[action]}>
+          <Text preset="title">{text}</Text>
+          {action === 'newerHere' && (
+            <SwitchRow
+              label="Use the file’s copies"
+              hint={
+                replaceNewer
+                  ? 'Your later changes will be replaced'
+                  : 'Your later changes will be kept'
+              }
+              value={replaceNewer}
+              onChange={onReplaceNewer}
+            />
+          )}
+        </Card>
+      ))}
+      <Text preset="detail" color="muted">
+        {notes.filter(Boolean).join(' ')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { OptionList } from '@/components/fields/OptionList';
+import { TextField } from '@/components/fields/TextField';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/sheets/Page';
+import { useAsk } from '@/components/sheets/useAsk';
+import { Text } from '@/components/Text';
+import { useTask } from '@/components/useTask';
+import { changeCurrency, entriesInCurrentCurrency } from '@/domain/changes';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { commit } from '@/store/persistence';
+import { selectDisplay, selectGarage } from '@/store/selectors';
+import { layout, space, themedStyles } from '@/styles';
+
+import { searchCurrencies } from './currencies';
+
+export function CurrencyPage({ onClose }: { onClose: () => void }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const garage = useAppSelector(selectGarage);
+  const display = useAppSelector(selectDisplay);
+  const ask = useAsk();
+  const task = useTask();
+  const [query, setQuery] = useState('');
+  const current = garage.settings.currency;
+
+  async function choose(code: string): Promise<void> {
+    if (code === current) return onClose();
+    const count = entriesInCurrentCurrency(garage).length;
+    const relabel =
+      count > 0 &&
+      (await ask({
+        title: 'Relabel existing entries?',
+        message: `You have ${display.count(count, 'entry', 'entries')} in ${current}. Relabelling changes the currency to ${code} and converts nothing. Entries kept in ${current} are left out of ${code} totals.`,
+        answers: [
+          { label: `Keep in ${current}`, value: false, kind: 'secondary' },
+          { label: `Relabel as ${code}`, value: true, kind: 'secondary' },
+        ],
+      }));
+    if (relabel === undefined) return;
+    await dispatch(commit(changeCurrency(code, relabel)));
+    onClose();
+  }
+
+  return (
+    <Page title="Currency" onClose={onClose}>
+      <View style={[layout.content, layout.stack, styles.search]}>
+        <TextField
+          label="Search"
+          placeholder="Currency, code or country"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+        />
+        <Notice message={task.failure} />
+      </View>
+      <OptionList
+        options={searchCurrencies(query, current)}
+        value={current}
+        onChange={(code) => task.run('The currency was not changed.', () => choose(code))}
+        empty={<Text color="muted">No currency matches. Try its three-letter code.</Text>}
+      />
+    </Page>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  search: { paddingBottom: space.md },
+}));

@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { useTask } from '@/components/useTask';
+import { ValueRow } from '@/components/ValueRow';
+import { paced } from '@/services/pacing';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectBackupError, selectLogs, selectSettings } from '@/store/selectors';
+import { exportGarage } from '@/store/transfer';
+import { layout, size, themedStyles } from '@/styles';
+import { formatDay } from '@/utils/calendar';
+import { localDay } from '@/utils/timestamp';
+
+export function DataCard({ onImport }: { onImport: () => void }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { lastExportAt } = useAppSelector(selectSettings);
+  const isEmpty = useAppSelector(selectLogs).length === 0;
+  const backupError = useAppSelector(selectBackupError);
+  const task = useTask();
+  const [done, setDone] = useState<number | null>(null);
+
+  function runExport(): void {
+    void task.run('Nothing was exported.', () =>
+      dispatch(exportGarage(paced(setDone))).finally(() => setDone(null)),
+    );
+  }
+
+  return (
+    <Card title="Your data" style={layout.stack}>
+      <Text preset="detail" color="muted">
+        Entries are stored on this device. An export is one CSV file of everything: keep it
+        somewhere safe, and import it to bring them back.
+      </Text>
+      <ValueRow
+        label="Last export"
+        value={lastExportAt === null ? 'Never' : formatDay(localDay(lastExportAt))}
+        testID="last-export"
+      />
+      <View style={layout.columns}>
+        <Button
+          label="Export"
+          icon="export"
+          kind="secondary"
+          disabled={isEmpty}
+          onPress={runExport}
+          style={styles.button}
+        />
+        <Button
+          label="Import"
+          icon="import"
+          kind="secondary"
+          onPress={onImport}
+          style={styles.button}
+        />
+      </View>
+      {done !== null && <ProgressBar label="Exporting" done={done} />}
+      <Notice message={task.failure} />
+      <Notice
+        message={backupError && `The phone’s own backup copy is out of date. ${backupError}`}
+      />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  button: { flexGrow: 1, minWidth: size.touch },
+}));

@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { ScrollPage } from '@/components/ScrollPage';
+import { Page } from '@/components/sheets/Page';
+import { useSheets } from '@/components/sheets/SheetHost';
+import { Text } from '@/components/Text';
+import { changeSettings } from '@/domain/changes';
+import type { Settings } from '@/domain/settings';
+import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from '@/domain/units';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { commit } from '@/store/persistence';
+import { selectSettings } from '@/store/selectors';
+import { layout } from '@/styles';
+import { messageOf } from '@/utils/errors';
+
+import { currencyName } from './currencies';
+import { CurrencyPage } from './CurrencyPage';
+import { DataCard } from './DataCard';
+
+interface Props {
+  onImport: () => void;
+  onClose: () => void;
+}
+
+export function SettingsPage({ onImport, onClose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const sheets = useSheets();
+  const settings = useAppSelector(selectSettings);
+  const [failure, setFailure] = useState<string | null>(null);
+  // Choices on their way to storage, so that a tap shows at once. Quick taps queue; none is dropped.
+  const [pending, setPending] = useState<Partial<Settings>[]>([]);
+  const shown: Settings = Object.assign({}, settings, ...pending);
+
+  function change(choice: Partial<Settings>): void {
+    setFailure(null);
+    setPending((all) => [...all, choice]);
+    dispatch(commit(changeSettings(choice)))
+      .catch((error: unknown) => setFailure(`The setting was not saved. ${messageOf(error)}`))
+      .finally(() => setPending((all) => all.filter((each) => each !== choice)));
+  }
+
+  return (
+    <Page title="Settings" onClose={onClose}>
+      <ScrollPage>
+        <Notice message={failure} />
+        <ListRow onPress={() => sheets.open((close) => <CurrencyPage onClose={close} />)}>
+          <View style={layout.fill}>
+            <Text preset="label">Currency</Text>
+            <Text color="muted">{`${currencyName(settings.currency)} (${settings.currency})`}</Text>
+          </View>
+          <Icon name="forward" color="muted" />
+        </ListRow>
+        <Card style={layout.stack}>
+          <ChoiceField
+            label="Distance"
+            options={DISTANCE_UNITS}
+            value={shown.distanceUnit}
+            onChange={(distanceUnit) => change({ distanceUnit })}
+          />
+          <ChoiceField
+            label="Fuel"
+            options={VOLUME_UNITS}
+            value={shown.volumeUnit}
+            onChange={(volumeUnit) => change({ volumeUnit })}
+          />
+          <ChoiceField
+            label="Economy"
+            options={ECONOMY_FORMATS}
+            value={shown.economyFormat}
+            onChange={(economyFormat) => change({ economyFormat })}
+          />
+        </Card>
+        <DataCard onImport={onImport} />
+      </ScrollPage>
+    </Page>
+  );
+}

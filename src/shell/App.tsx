@@ -1,0 +1,35 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { SheetHost } from '@/components/sheets/SheetHost';
+import { createStore } from '@/store/store';
+import { themedStyles } from '@/styles';
+
+import { startStore } from './lifecycle';
+import { Root } from './Root';
+
+export function App(): ReactElement {
+  const styles = useStyles();
+  const [store] = useState(createStore);
+  useEffect(() => startStore(store), [store]);
+
+  return (
+    <Provider store={store}>
+      <View style={styles.app}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style="auto" />
+          <SheetHost>
+            <Root />
+          </SheetHost>
+        </SafeAreaProvider>
+      </View>
+    </Provider>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  app: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+}));

@@ -1,0 +1,79 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/Button';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { CRAMPED_TEXT_SCALE, layout, radius, size, space, stroke, themedStyles } from '@/styles';
+
+export const TABS: {
+  key: 'dashboard' | 'fillUps' | 'expenses';
+  title: string;
+  iconName: IconName;
+}[] = [
+  { key: 'dashboard', title: 'Dashboard', iconName: 'dashboard' },
+  { key: 'fillUps', title: 'Fill-ups', iconName: 'fuel' },
+  { key: 'expenses', title: 'Expenses', iconName: 'expense' },
+];
+
+interface Props {
+  index: number;
+  onSelect: (index: number) => void;
+  onAdd: () => void;
+}
+
+export const TabBar = memo(function TabBar({ index, onSelect, onAdd }: Props): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingBottom: bottom }]}>
+      <View style={[layout.content, layout.row, styles.inner]}>
+        <View role="tablist" style={styles.tabs}>
+          {TABS.map(({ key, title, iconName }, position) => {
+            const selected = position === index;
+            const color = selected ? 'accent' : 'muted';
+            return (
+              <Pressable
+                key={key}
+                role="tab"
+                aria-label={title}
+                aria-selected={selected}
+                onPress={() => onSelect(position)}
+                style={styles.tab}
+              >
+                {({ pressed }) => (
+                  <>
+                    <View
+                      style={[styles.pill, selected && styles.selected, pressed && styles.pressed]}
+                    >
+                      <Icon name={iconName} color={color} />
+                    </View>
+                    <Text preset="tab" color={color} maxFontSizeMultiplier={CRAMPED_TEXT_SCALE}>
+                      {title}
+                    </Text>
+                  </>
+                )}
+              </Pressable>
+            );
+          })}
+        </View>
+        <Button label="Add" icon="add" iconOnly onPress={onAdd} />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    backgroundColor: colors.surface,
+    borderTopWidth: stroke.thin,
+    borderTopColor: colors.divider,
+  },
+  inner: { paddingLeft: space.xs },
+  tabs: { flex: 1, flexDirection: 'row' },
+  tab: { flex: 1, minHeight: size.tabBar, alignItems: 'center', justifyContent: 'center' },
+  pill: { paddingVertical: space.xs, paddingHorizontal: space.lg, borderRadius: radius.round },
+  selected: { backgroundColor: colors.accentSoft },
+  pressed: { backgroundColor: colors.pressed },
+}));

@@ -1,0 +1,36 @@
+import { memo, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { figureText } from '@/domain/display';
+import type { VehicleLog } from '@/domain/garage';
+import { currentOdometer } from '@/domain/odometer';
+import { useAppSelector } from '@/store/hooks';
+import { selectDisplay } from '@/store/selectors';
+
+import type { Navigation } from './useNavigation';
+
+interface Props {
+  log: VehicleLog;
+  navigation: Navigation;
+}
+
+export const VehicleHeader = memo(function VehicleHeader({ log, navigation }: Props): ReactElement {
+  const display = useAppSelector(selectDisplay);
+  const km = currentOdometer(log);
+  return (
+    <Header
+      title={log.vehicle.name}
+      subtitle={km > 0 ? figureText(display.distance(km)) : undefined}
+    >
+      <Button label="Garage" icon="garage" iconOnly kind="plain" onPress={navigation.openGarage} />
+      <Button
+        label="Settings"
+        icon="settings"
+        iconOnly
+        kind="plain"
+        onPress={navigation.openSettings}
+      />
+    </Header>
+  );
+});

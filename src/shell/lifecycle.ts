@@ -1,0 +1,30 @@
+import { AppState } from 'react-native';
+
+import { keepBackup } from '@/store/backupKeeper';
+import { dayChecked } from '@/store/deviceSlice';
+import { followOtherTabs, load } from '@/store/persistence';
+import type { AppStore } from '@/store/store';
+import { localDay } from '@/utils/timestamp';
+
+const DAY_CHECK_MS = 60_000;
+
+/** Loads the store and keeps it, its backup and today's date current. Returns a function that stops. */
+export function startStore(store: AppStore): () => void {
+  void store.dispatch(load());
+  const stopFollowing = store.dispatch(followOtherTabs());
+  const backup = keepBackup(store);
+
+  const checkDay = (): void => void store.dispatch(dayChecked(localDay(Date.now())));
+  const timer = setInterval(checkDay, DAY_CHECK_MS);
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') checkDay();
+    else void backup.flush();
+  });
+
+  return () => {
+    stopFollowing();
+    backup.stop();
+    clearInterval(timer);
+    appState.remove();
+  };
+}
