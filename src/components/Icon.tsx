@@ -15,7 +15,7 @@ import Motorbike from 'lucide-react-native/icons/motorbike';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Receipt from 'lucide-react-native/icons/receipt';
+import Receipt from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ticket from 'lucide-react-native/icons/ticket';

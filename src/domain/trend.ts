@@ -34,6 +34,6 @@ export function trendBetween(
   return {
     direction,
     tone: !better ? 'neutral' : better === direction ? 'good' : 'bad',
-    text: `${direction === 'up' ? 'Up' : 'Down'} ${size}${current.unit} from ${beforeName}`,
+    text: `${direction === 'up' ? 'Up' : 'Down'} ${size}${current.unit} vs ${beforeName}`,
   };
 }

@@ -12,7 +12,7 @@ const GAP = stroke.medium / RADIUS;
 const LEAST_SWEEP = GAP + space.xs / RADIUS;
 
 /** The width that fits inside the ring. */
-export const DONUT_HOLE = size.donut - 2 * stroke.donut - space.sm;
+export const DONUT_HOLE = size.donut - 2 * stroke.donut - space.lg;
 
 function point(angle: number): string {
   return `${CENTRE + RADIUS * Math.sin(angle)} ${CENTRE - RADIUS * Math.cos(angle)}`;

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { duration, opacity, space, themedStyles, useTheme } from '@/styles';
@@ -42,7 +42,7 @@ export function Overlay({ title, place, onDismiss, style, children }: Props): Re
       deviceHeight={height}
       animationIn={RISE}
       animationInTiming={duration.sheet}
-      useNativeDriver
+      useNativeDriver={Platform.OS !== 'web'}
       onBackdropPress={onDismiss}
       // Its default would take Android's back button from `useBack` and do nothing.
       onBackButtonPress={null as never}

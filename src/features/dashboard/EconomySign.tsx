@@ -44,7 +44,7 @@ export function EconomySign({
     figure,
     before ? display.economy(before) : null,
     lessIsBetter ? 'down' : 'up',
-    'the tank before',
+    'previous tank',
   );
   const note = explanation(economy);
 
