@@ -1,0 +1,30 @@
+import { dark, light } from './colors';
+
+function luminance(hex) {
+  const [r, g, b] = [1, 3, 5].map((at) => {
+    const channel = parseInt(hex.slice(at, at + 2), 16) / 255;
+    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * r + 0.7152 * g + 0.0722 * b;
+}
+
+function contrast(a, b) {
+  const [low, high] = [luminance(a), luminance(b)].sort((x, y) => x - y);
+  return (high + 0.05) / (low + 0.05);
+}
+
+const pairs = (least, inks, grounds) => inks.flatMap((ink) => grounds.map((ground) => [ink, ground, least]));
+
+describe.each(Object.entries({ light, dark }))('%s', (_, colors) => {
+  test.each([
+    ...pairs(4.5, ['text', 'muted', 'accent', 'good', 'bad'], ['background', 'surface', 'pressed']),
+    ...pairs(4.5, ['onAccent'], ['accent', 'accentPressed']),
+    ...pairs(4.5, ['onSign', 'onSignMuted'], ['sign']),
+    ['accent', 'accentSoft', 4.5],
+    ['bad', 'badSoft', 4.5],
+    ['onInverse', 'inverse', 4.5],
+    ...pairs(3, ['outline', 'service', 'insurance', 'tolls', 'parking', 'other'], ['background', 'surface']),
+  ])('%s on %s has a contrast of %s', (ink, ground, least) => {
+    expect(contrast(colors[ink], colors[ground])).toBeGreaterThanOrEqual(least);
+  });
+});
