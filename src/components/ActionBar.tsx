@@ -1,13 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { layout, space, themedStyles } from '@/styles';
+import { layout, space, stroke, themedStyles } from '@/styles';
 
 /** A screen's main action, pinned under its scrolling content. */
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
-  return <View style={[layout.content, useStyles().bar]}>{children}</View>;
+  const styles = useStyles();
+  return (
+    <View style={styles.edge}>
+      <View style={[layout.content, styles.bar]}>{children}</View>
+    </View>
+  );
 }
 
-const useStyles = themedStyles(() => ({
-  bar: { paddingTop: space.sm, paddingBottom: space.md, gap: space.sm },
+const useStyles = themedStyles((colors) => ({
+  edge: { borderTopWidth: stroke.thin, borderTopColor: colors.divider },
+  bar: { paddingVertical: space.sm, gap: space.sm },
 }));

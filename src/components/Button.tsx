@@ -15,12 +15,13 @@ import {
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export type ButtonKind = 'primary' | 'secondary' | 'danger' | 'plain';
+export type ButtonKind = 'primary' | 'secondary' | 'danger' | 'plain' | 'plainDanger';
 
 const KINDS: Record<ButtonKind, { ink: ColorName; fill?: ColorName; pressed: ColorName }> = {
   primary: { ink: 'onAccent', fill: 'accent', pressed: 'accentPressed' },
-  secondary: { ink: 'accent', fill: 'accentSoft', pressed: 'pressed' },
-  danger: { ink: 'bad', fill: 'badSoft', pressed: 'pressed' },
+  secondary: { ink: 'accent', fill: 'accentSoft', pressed: 'accentSoftPressed' },
+  danger: { ink: 'bad', fill: 'badSoft', pressed: 'badSoftPressed' },
+  plainDanger: { ink: 'bad', pressed: 'badSoft' },
   plain: { ink: 'text', pressed: 'pressed' },
 };
 

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { duration, layout, radius, size, space, themedStyles } from '@/styles';
 
@@ -9,12 +10,16 @@ import { Text } from './Text';
 interface Props {
   /** A new object for each showing, so that the same words can show twice. */
   toast: { message: string } | null;
+  /** Whether the screen has an `ActionBar` to stay clear of. */
+  aboveAction: boolean;
   onDone: () => void;
 }
 
 /** A short confirmation, which floats clear of the tab bar and the main action. */
-export function Toast({ toast, onDone }: Props): ReactElement {
+export function Toast({ toast, aboveAction, onDone }: Props): ReactElement {
   const styles = useStyles();
+  const bottom =
+    useSafeAreaInsets().bottom + size.tabBar + space.sm + (aboveAction ? size.field + space.lg : 0);
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -23,7 +28,7 @@ export function Toast({ toast, onDone }: Props): ReactElement {
   }, [toast, onDone]);
 
   return (
-    <View role="status" style={styles.place}>
+    <View role="status" style={[layout.content, styles.place, { bottom }]}>
       {toast && (
         <View style={[layout.row, styles.toast]}>
           <Icon name="check" color="onInverse" />
@@ -39,10 +44,7 @@ export function Toast({ toast, onDone }: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
   place: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    bottom: size.tabBar + size.field + space.xxl,
-    alignItems: 'center',
+
     pointerEvents: 'none',
   },
   toast: {
@@ -50,6 +52,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.md,
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
-    maxWidth: '100%',
   },
 }));

@@ -7,8 +7,8 @@ import { Text } from './Text';
 
 interface Props {
   label: string;
-  /** Follows the label, muted. */
-  aside?: string;
+  /** A percentage, in a column after the value. */
+  share?: string;
   value: string;
   /** The colour that stands for this row in a chart. */
   swatch?: ColorName;
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** A name with its amount aligned right. */
-export function ValueRow({ label, aside, value, swatch, testID }: Props): ReactElement {
+export function ValueRow({ label, share, value, swatch, testID }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -26,15 +26,17 @@ export function ValueRow({ label, aside, value, swatch, testID }: Props): ReactE
         <Text preset="detail" style={layout.shrink}>
           {label}
         </Text>
-        {aside && (
-          <Text preset="detail" color="muted">
-            {aside}
+      </View>
+      <View style={styles.value}>
+        <Text preset="label" align="right" testID={testID} style={layout.shrink}>
+          {value}
+        </Text>
+        {share && (
+          <Text preset="detail" color="muted" align="right" style={styles.share}>
+            {share}
           </Text>
         )}
       </View>
-      <Text preset="label" align="right" testID={testID} style={styles.value}>
-        {value}
-      </Text>
     </View>
   );
 }
@@ -42,5 +44,6 @@ export function ValueRow({ label, aside, value, swatch, testID }: Props): ReactE
 const useStyles = themedStyles(() => ({
   row: { paddingVertical: space.xs },
   swatch: { width: size.swatch, height: size.swatch, borderRadius: radius.round },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  share: { minWidth: size.share, paddingLeft: space.xs },
 }));

@@ -16,7 +16,9 @@ function shown(entries, economyFormat = 'km/l') {
   const { outcomes, spans } = economyOf(entries);
   const total = totalConsumption(comparableSpans(spans));
   return {
-    rows: outcomes.map((outcome) => (typeof outcome === 'string' ? outcome : display.economy(outcome).value)),
+    rows: outcomes.map((outcome) =>
+      typeof outcome === 'string' ? outcome : display.economy(outcome).value,
+    ),
     average: figureText(total && display.economy(total)),
   };
 }
@@ -24,21 +26,86 @@ function shown(entries, economyFormat = 'km/l') {
 const CNG = { fuelType: 'cng' };
 
 test.each([
-  ['a partial counts in the next full tank', [F(12450), P(12650, 10), F(12900, 20)], ['first', 'partial', '15.0'], '15.0 km/l'],
+  [
+    'a partial counts in the next full tank',
+    [F(12450), P(12650, 10), F(12900, 20)],
+    ['first', 'partial', '15.0'],
+    '15.0 km/l',
+  ],
   ['there is no earlier full tank', [P(1000, 10), F(1450, 30)], ['partial', 'first'], '—'],
-  ['the average is a sum over a sum', [F(1000), F(1500, 40), F(1550, 1)], ['first', '12.5', '50.0'], '13.4 km/l'],
-  ['a missed fill-up voids one span', [F(1000), F(1450), F(2350, 30, M), F(2800)], ['first', '15.0', 'missed', '15.0'], '15.0 km/l'],
-  ['a missed flag on a partial voids its span', [F(1000), P(1600, 10, M), F(1900, 20)], ['first', 'partial', 'missed'], '—'],
-  ['the open span does not count', [F(1000), F(1450), P(1650, 10)], ['first', '15.0', 'partial'], '15.0 km/l'],
-  ['a top-off is one stop', [F(1000), F(1450), F(1450, 2)], ['first', 'toppedOff', '14.1'], '14.1 km/l'],
-  ['a top-off of the first tank gives nothing', [F(1000), F(1000, 2), F(1450)], ['toppedOff', 'first', '15.0'], '15.0 km/l'],
-  ['a top-off does not clear a missed flag', [F(1000), F(1900, 30, M), F(1900, 2)], ['first', 'toppedOff', 'missed'], '—'],
+  [
+    'the average is a sum over a sum',
+    [F(1000), F(1500, 40), F(1550, 1)],
+    ['first', '12.5', '50.0'],
+    '13.4 km/l',
+  ],
+  [
+    'a missed fill-up voids one span',
+    [F(1000), F(1450), F(2350, 30, M), F(2800)],
+    ['first', '15.0', 'missed', '15.0'],
+    '15.0 km/l',
+  ],
+  [
+    'a missed flag on a partial voids its span',
+    [F(1000), P(1600, 10, M), F(1900, 20)],
+    ['first', 'partial', 'missed'],
+    '—',
+  ],
+  [
+    'the open span does not count',
+    [F(1000), F(1450), P(1650, 10)],
+    ['first', '15.0', 'partial'],
+    '15.0 km/l',
+  ],
+  [
+    'a top-off is one stop',
+    [F(1000), F(1450), F(1450, 2)],
+    ['first', 'toppedOff', '14.1'],
+    '14.1 km/l',
+  ],
+  [
+    'a top-off of the first tank gives nothing',
+    [F(1000), F(1000, 2), F(1450)],
+    ['toppedOff', 'first', '15.0'],
+    '15.0 km/l',
+  ],
+  [
+    'a top-off does not clear a missed flag',
+    [F(1000), F(1900, 30, M), F(1900, 2)],
+    ['first', 'toppedOff', 'missed'],
+    '—',
+  ],
   ['CNG is in kg', [F(1000, 8, CNG), F(1200, 8, CNG)], ['first', '25.0'], '25.0 km/kg'],
-  ['litres and kg never meet', [F(1000), F(1450), F(1600, 8, CNG), F(1800, 8, CNG)], ['first', '15.0', 'mixedFuel', '25.0'], '25.0 km/kg'],
-  ['a low reading voids the spans beside it', [F(1000), F(1450), F(900), F(2350), F(2800)], ['first', '15.0', 'outOfOrder', 'nearOutOfOrder', '15.0'], '15.0 km/l'],
-  ['a high reading spoils no later span', [F(1000), F(14500), F(1900), F(2350)], ['first', 'outOfOrder', 'nearOutOfOrder', '15.0'], '15.0 km/l'],
-  ['either of two readings could be wrong', [F(1000), F(1450), F(1200), F(1900)], ['first', 'outOfOrder', 'outOfOrder', 'nearOutOfOrder'], '—'],
-  ['a wrong reading on an expense voids nothing', [F(1000), F(1450), E('tolls', 5, '2026-03-01', { odometerKm: '1200' })], ['first', '15.0'], '15.0 km/l'],
+  [
+    'litres and kg never meet',
+    [F(1000), F(1450), F(1600, 8, CNG), F(1800, 8, CNG)],
+    ['first', '15.0', 'mixedFuel', '25.0'],
+    '25.0 km/kg',
+  ],
+  [
+    'a low reading voids the spans beside it',
+    [F(1000), F(1450), F(900), F(2350), F(2800)],
+    ['first', '15.0', 'outOfOrder', 'nearOutOfOrder', '15.0'],
+    '15.0 km/l',
+  ],
+  [
+    'a high reading spoils no later span',
+    [F(1000), F(14500), F(1900), F(2350)],
+    ['first', 'outOfOrder', 'nearOutOfOrder', '15.0'],
+    '15.0 km/l',
+  ],
+  [
+    'either of two readings could be wrong',
+    [F(1000), F(1450), F(1200), F(1900)],
+    ['first', 'outOfOrder', 'outOfOrder', 'nearOutOfOrder'],
+    '—',
+  ],
+  [
+    'a wrong reading on an expense voids nothing',
+    [F(1000), F(1450), E('tolls', 5, '2026-03-01', { odometerKm: '1200' })],
+    ['first', '15.0'],
+    '15.0 km/l',
+  ],
 ])('%s', (_, entries, rows, average) => {
   expect(shown(entries)).toEqual({ rows, average });
 });
@@ -54,19 +121,32 @@ test.each([
 });
 
 test('electricity is in kWh', () => {
-  expect(shown([F(0, 40, { fuelType: 'electric' }), F(260, 40, { fuelType: 'electric' })]).average).toBe('6.5 km/kWh');
+  expect(
+    shown([F(0, 40, { fuelType: 'electric' }), F(260, 40, { fuelType: 'electric' })]).average,
+  ).toBe('6.5 km/kWh');
 });
 
 test('miles and litres give British mpg', () => {
-  expect(shown([F('344154.995712'), F('344832.529536', 53.8)], 'mpg (UK)').average).toBe('35.6 mpg (UK)');
+  expect(shown([F('344154.995712'), F('344832.529536', 53.8)], 'mpg (UK)').average).toBe(
+    '35.6 mpg (UK)',
+  );
 });
 
 test('an exact half rounds up after conversion: 300 miles on 16 gallons', () => {
-  expect(shown([F('1609.344'), F('2092.1472', 60.566576)], 'mpg (US)').average).toBe('18.8 mpg (US)');
+  expect(shown([F('1609.344'), F('2092.1472', 60.566576)], 'mpg (US)').average).toBe(
+    '18.8 mpg (US)',
+  );
 });
 
 test('a vehicle that always does 15 km/l shows 15.0, however it is filled and whatever is missed', () => {
-  const stops = fc.array(fc.record({ litres: fc.integer({ min: 1, max: 40 }), share: fc.constantFrom(1, 1, 0.5), logged: fc.constantFrom(true, true, true, false) }), { minLength: 2, maxLength: 30 });
+  const stops = fc.array(
+    fc.record({
+      litres: fc.integer({ min: 1, max: 40 }),
+      share: fc.constantFrom(1, 1, 0.5),
+      logged: fc.constantFrom(true, true, true, false),
+    }),
+    { minLength: 2, maxLength: 30 },
+  );
   fc.assert(
     fc.property(stops, (list) => {
       const entries = [F(0)];
@@ -81,7 +161,8 @@ test('a vehicle that always does 15 km/l shows 15.0, however it is filled and wh
       }
       const figures = shown(entries).rows.filter((row) => /\d/.test(row));
       expect(figures).toEqual(figures.map(() => '15.0'));
-      if (list.every(({ logged }) => logged)) expect(figures).toHaveLength(entries.filter(({ fullTank }) => fullTank).length - 1);
+      if (list.every(({ logged }) => logged))
+        expect(figures).toHaveLength(entries.filter(({ fullTank }) => fullTank).length - 1);
     }),
   );
 });
@@ -89,7 +170,9 @@ test('a vehicle that always does 15 km/l shows 15.0, however it is filled and wh
 test('no readings, in any order, give a span without distance or fuel', () => {
   fc.assert(
     fc.property(anyEntries, (entries) => {
-      expect(economyOf(entries).spans.filter(({ distance, volume }) => !(distance > 0 && volume > 0))).toEqual([]);
+      expect(
+        economyOf(entries).spans.filter(({ distance, volume }) => !(distance > 0 && volume > 0)),
+      ).toEqual([]);
     }),
   );
 });

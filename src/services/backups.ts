@@ -46,18 +46,27 @@ function copies(): Copy[] {
 
 export const backups: Backups | null = {
   latest: () =>
-    (copies().find((copy) => copy.complete)?.folder.list() ?? [])
+    (
+      copies()
+        .find((copy) => copy.complete)
+        ?.folder.list() ?? []
+    )
       .filter((file): file is File => file.name !== MARKER && file instanceof File)
       .map((file) => ({ name: file.name, size: file.size, read: () => file.bytes() })),
 
   has: ({ storeId, revision }) =>
-    copies().some((copy) => copy.complete && copy.storeId === storeId && copy.revision === revision),
+    copies().some(
+      (copy) => copy.complete && copy.storeId === storeId && copy.revision === revision,
+    ),
 
   save: ({ storeId, revision }, texts) => {
     for (const copy of copies()) if (!copy.complete) copy.folder.delete();
     const earlier = copies();
     if (texts.length > 0) {
-      const folder = new Directory(root(), `${(earlier[0]?.sequence ?? 0) + 1}_${storeId}_${revision}`);
+      const folder = new Directory(
+        root(),
+        `${(earlier[0]?.sequence ?? 0) + 1}_${storeId}_${revision}`,
+      );
       folder.create({ intermediates: true });
       texts.forEach((text, part) => new File(folder, `fuel-ledger-${part + 1}.csv`).write(text));
       new File(folder, MARKER).create();

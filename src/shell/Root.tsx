@@ -31,7 +31,7 @@ export function Root(): ReactElement | null {
     <Screen toBottomEdge>
       <VehicleHeader log={log} navigation={navigation} />
       <Tabs index={tab} onIndexChange={setTab} vehicleId={log.vehicle.id} navigation={navigation} />
-      <Toast toast={toast} onDone={hideToast} />
+      <Toast toast={toast} aboveAction={tab === 0} onDone={hideToast} />
     </Screen>
   );
 }

@@ -29,7 +29,11 @@ const all = (records) => () => ({ records });
 test('what is saved is there after a restart', async () => {
   const app = await start();
   await app.write(saveRecord(vehicle()));
-  await Promise.all([app.write(saveRecord(F(1000))), app.write(saveRecord(E('tolls', 5))), app.write(changeSettings({ distanceUnit: 'mi' }))]);
+  await Promise.all([
+    app.write(saveRecord(F(1000))),
+    app.write(saveRecord(E('tolls', 5))),
+    app.write(changeSettings({ distanceUnit: 'mi' })),
+  ]);
   expect(entryRecordsOf(app.garage().logs)).toHaveLength(2);
   expect((await start()).garage()).toEqual(app.garage());
 });
@@ -106,7 +110,9 @@ describe('a store that cannot be opened', () => {
 
     await app.write(saveRecord(vehicle({ name: 'New' })));
     expect(disk.data.garage).toEqual(before.garage);
-    expect((await start()).garage().logs).toMatchObject([{ vehicle: { name: 'New' }, fillUps: [] }]);
+    expect((await start()).garage().logs).toMatchObject([
+      { vehicle: { name: 'New' }, fillUps: [] },
+    ]);
   });
 
   test('from a newer app takes no write at all', async () => {
@@ -135,12 +141,19 @@ test('after each of 1,000 faults, a restart shows the state before or after, and
   const pick = (list) => list[Math.floor(random() * list.length)];
   const now = Date.now();
   const files = [];
-  for (const seed of [1, 2]) files.push(await readCsv(await csvOf(seededRecords({ fillUps: 160, seed, now, name: `Car ${seed}` })), { now }));
+  for (const seed of [1, 2])
+    files.push(
+      await readCsv(await csvOf(seededRecords({ fillUps: 160, seed, now, name: `Car ${seed}` })), {
+        now,
+      }),
+    );
 
   function anyChange({ logs }) {
     const log = pick(logs);
     const entry = log && pick(entryRecordsOf([log]));
-    const kind = entry ? pick(['save', 'save', 'edit', 'delete', 'deleteVehicle', 'import']) : 'import';
+    const kind = entry
+      ? pick(['save', 'save', 'edit', 'delete', 'deleteVehicle', 'import'])
+      : 'import';
     const file = pick(files);
     const build = {
       save: () => saveRecord(F(1000, 30, { vehicleId: log.vehicle.id })),
@@ -155,7 +168,7 @@ test('after each of 1,000 faults, a restart shows the state before or after, and
   const seen = new Set();
   let app = await start();
   let before = JSON.stringify(app.garage());
-  for (let faults = 0; faults < 1_000; ) {
+  for (let faults = 0; faults < 1_000;) {
     const { kind, build } = anyChange(app.garage());
     // One step fails, or the app is killed there and every later step fails too.
     const [failAt, killed] = [Math.floor(random() * 11), random() < 0.5];
@@ -170,7 +183,10 @@ test('after each of 1,000 faults, a restart shows the state before or after, and
         after = JSON.stringify(applyChange(context.garage, change));
         return change;
       })
-      .then(() => true, () => false);
+      .then(
+        () => true,
+        () => false,
+      );
     disk.onStep = null;
 
     const restarted = await start();

@@ -13,17 +13,22 @@ function contrast(a, b) {
   return (high + 0.05) / (low + 0.05);
 }
 
-const pairs = (least, inks, grounds) => inks.flatMap((ink) => grounds.map((ground) => [ink, ground, least]));
+const pairs = (least, inks, grounds) =>
+  inks.flatMap((ink) => grounds.map((ground) => [ink, ground, least]));
 
 describe.each(Object.entries({ light, dark }))('%s', (_, colors) => {
   test.each([
     ...pairs(4.5, ['text', 'muted', 'accent', 'good', 'bad'], ['background', 'surface', 'pressed']),
     ...pairs(4.5, ['onAccent'], ['accent', 'accentPressed']),
     ...pairs(4.5, ['onSign', 'onSignMuted'], ['sign']),
-    ['accent', 'accentSoft', 4.5],
-    ['bad', 'badSoft', 4.5],
+    ...pairs(4.5, ['accent'], ['accentSoft', 'accentSoftPressed']),
+    ...pairs(4.5, ['bad'], ['badSoft', 'badSoftPressed']),
     ['onInverse', 'inverse', 4.5],
-    ...pairs(3, ['outline', 'service', 'insurance', 'tolls', 'parking', 'other'], ['background', 'surface']),
+    ...pairs(
+      3,
+      ['outline', 'service', 'insurance', 'tolls', 'parking', 'other'],
+      ['background', 'surface'],
+    ),
   ])('%s on %s has a contrast of %s', (ink, ground, least) => {
     expect(contrast(colors[ink], colors[ground])).toBeGreaterThanOrEqual(least);
   });

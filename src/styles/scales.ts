@@ -2,7 +2,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { sm: 8, md: 12, lg: 16, round: 999 } as const;
 
-export const stroke = { thin: 1, medium: 2, chart: 2.5, donut: 20 } as const;
+export const stroke = { thin: 1, medium: 2, chart: 2.5, donut: 16 } as const;
 
 export const size = {
   touch: 48,
@@ -20,7 +20,9 @@ export const size = {
   dotSelected: 6,
   chartHeight: 120,
   chartAxis: 40,
-  donut: 184,
+  donut: 200,
+  /** A column of percentages. */
+  share: 52,
   /** Below this, times the text scale, things side by side stack instead. */
   column: 128,
   dialog: 400,

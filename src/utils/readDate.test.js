@@ -1,6 +1,17 @@
 import { readDate } from './readDate';
 
-test.each(['2026-03-25', '2026/3/25', '20260325', '25/03/2026', '3/25/26', '25.03.2026', '25-Mar-26', '25 March 2026', 'March 25th, 2026', 'Wed, 25 Mar 2026'])('%s is 25 March', (text) => {
+test.each([
+  '2026-03-25',
+  '2026/3/25',
+  '20260325',
+  '25/03/2026',
+  '3/25/26',
+  '25.03.2026',
+  '25-Mar-26',
+  '25 March 2026',
+  'March 25th, 2026',
+  'Wed, 25 Mar 2026',
+])('%s is 25 March', (text) => {
   const { days } = readDate(text);
   expect([...new Set(Object.values(days).filter(Boolean))]).toEqual(['2026-03-25']);
 });
@@ -19,6 +30,16 @@ test.each([
   expect(readDate(text)).toMatchObject({ time, offset });
 });
 
-test.each(['', 'soon', '2026-02-29', '2026-13-01', '31/31/2026', '2026-03-25T24:30:00Z', '2026-03-25 10:00 +25:00', '46106', '5 Foo 2026'])('%j is no date', (text) => {
+test.each([
+  '',
+  'soon',
+  '2026-02-29',
+  '2026-13-01',
+  '31/31/2026',
+  '2026-03-25T24:30:00Z',
+  '2026-03-25 10:00 +25:00',
+  '46106',
+  '5 Foo 2026',
+])('%j is no date', (text) => {
   expect(readDate(text)).toBeNull();
 });

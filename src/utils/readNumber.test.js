@@ -6,32 +6,82 @@ import { formatNumber, formatShare } from './formatNumber';
 import { readNumber } from './readNumber';
 
 test.each([
-  ['12', '12'], ['007', '7'], ['572,69', '572.69'], ['.5', '0.5'], ['5.', '5'], ['0,799', '0.799'], ['1.2500', '1.25'],
-  ['1,23,456', '123456'], ['1.234.567', '1234567'], ['1,234.5', '1234.5'], ['1.234,5', '1234.5'], ['1,234.567', '1234.567'],
-  ['12 450,5', '12450.5'], ['12\u202f450', '12450'], ["1'234.50", '1234.5'], [' 42 ', '42'], ['١٢٫٥', '12.5'], ['१२९', '129'],
+  ['12', '12'],
+  ['007', '7'],
+  ['572,69', '572.69'],
+  ['.5', '0.5'],
+  ['5.', '5'],
+  ['0,799', '0.799'],
+  ['1.2500', '1.25'],
+  ['1,23,456', '123456'],
+  ['1.234.567', '1234567'],
+  ['1,234.5', '1234.5'],
+  ['1.234,5', '1234.5'],
+  ['1,234.567', '1234.567'],
+  ['12 450,5', '12450.5'],
+  ['12\u202f450', '12450'],
+  ["1'234.50", '1234.5'],
+  [' 42 ', '42'],
+  ['١٢٫٥', '12.5'],
+  ['१२९', '129'],
 ])('%s is %s', (text, value) => {
   expect(readNumber(text)).toMatchObject({ kind: 'number', value });
 });
 
-test.each(['', '.', 'abc', '1e3', '-5', '+5', '0x10', 'Infinity', '1..2', '1,2,3', '1.2.3', '12 5', '1,234,5', '1.5,2.5'])('%j is no number', (text) => {
+test.each([
+  '',
+  '.',
+  'abc',
+  '1e3',
+  '-5',
+  '+5',
+  '0x10',
+  'Infinity',
+  '1..2',
+  '1,2,3',
+  '1.2.3',
+  '12 5',
+  '1,234,5',
+  '1.5,2.5',
+])('%j is no number', (text) => {
   expect(readNumber(text)).toEqual({ kind: 'invalid' });
 });
 
 test('a lone sign before three digits gives both readings', () => {
-  expect(readNumber('12,450')).toEqual({ kind: 'ambiguous', sign: ',', asDecimal: '12.45', asGrouped: '12450' });
+  expect(readNumber('12,450')).toEqual({
+    kind: 'ambiguous',
+    sign: ',',
+    asDecimal: '12.45',
+    asGrouped: '12450',
+  });
 });
 
 test('whatever is shown reads back as itself', () => {
-  const styles = fc.constantFrom(ENGLISH, GERMAN, { ...ENGLISH, lakhs: true }, { ...GERMAN, groupSign: ' ' });
+  const styles = fc.constantFrom(
+    ENGLISH,
+    GERMAN,
+    { ...ENGLISH, lakhs: true },
+    { ...GERMAN, groupSign: ' ' },
+  );
   fc.assert(
-    fc.property(fc.oneof(decimal(1e8, 0), decimal(2_000, 3), decimal(1e7, 4)), styles, (plain, style) => {
-      const reading = readNumber(formatNumber(plain, style));
-      const settled = reading.sign === style.decimalSign ? reading.asDecimal : reading.asGrouped;
-      expect(reading.value ?? settled).toBe(plain);
-    }),
+    fc.property(
+      fc.oneof(decimal(1e8, 0), decimal(2_000, 3), decimal(1e7, 4)),
+      styles,
+      (plain, style) => {
+        const reading = readNumber(formatNumber(plain, style));
+        const settled = reading.sign === style.decimalSign ? reading.asDecimal : reading.asGrouped;
+        expect(reading.value ?? settled).toBe(plain);
+      },
+    ),
   );
 });
 
-test.each([[1, 1, '100%'], [1, 3, '33.3%'], [1, 1_000, '0.1%'], [1, 10_000, '<0.1%'], [9_999, 10_000, '>99.9%']])('%s of %s is %s', (part, whole, share) => {
+test.each([
+  [1, 1, '100%'],
+  [1, 3, '33.3%'],
+  [1, 1_000, '0.1%'],
+  [1, 10_000, '<0.1%'],
+  [9_999, 10_000, '>99.9%'],
+])('%s of %s is %s', (part, whole, share) => {
   expect(formatShare(part, whole, ENGLISH)).toBe(share);
 });

@@ -16,11 +16,15 @@ test('outOfSequence agrees with trying every subsequence', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(6), { maxLength: 8 }), (values) => {
       const places = values.map((_, place) => place);
-      const runs = Array.from({ length: 2 ** values.length }, (_, bits) => places.filter((place) => bits & (1 << place))).filter((run) =>
-        run.every((place, at) => at === 0 || values[place] >= values[run[at - 1]]),
+      const runs = Array.from({ length: 2 ** values.length }, (_, bits) =>
+        places.filter((place) => bits & (1 << place)),
+      ).filter((run) => run.every((place, at) => at === 0 || values[place] >= values[run[at - 1]]));
+      const longest = runs.filter(
+        (run) => run.length === Math.max(...runs.map(({ length }) => length)),
       );
-      const longest = runs.filter((run) => run.length === Math.max(...runs.map(({ length }) => length)));
-      expect(outOfSequence(places, (place) => values[place])).toEqual(places.filter((place) => longest.some((run) => !run.includes(place))));
+      expect(outOfSequence(places, (place) => values[place])).toEqual(
+        places.filter((place) => longest.some((run) => !run.includes(place))),
+      );
     }),
   );
 });

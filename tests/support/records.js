@@ -2,16 +2,36 @@ import { Display } from '@/domain/display';
 import { applyChange, EMPTY_GARAGE } from '@/domain/garage';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 
-export const ZONES = ['UTC', 'Asia/Kolkata', 'America/Chicago', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'];
+export const ZONES = [
+  'UTC',
+  'Asia/Kolkata',
+  'America/Chicago',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+];
 export const ENGLISH = { decimalSign: '.', groupSign: ',', lakhs: false };
 export const GERMAN = { decimalSign: ',', groupSign: '.', lakhs: false };
 export const US_UNITS = { distanceUnit: 'mi', volumeUnit: 'US gal', economyFormat: 'mpg (US)' };
 export const NOW = Date.parse('2026-06-15T12:00:00Z');
 
 let count = 0;
-const common = () => ({ id: `record-${String(++count).padStart(6, '0')}`, updatedAt: 1_700_000_000_000, deleted: false });
+const common = () => ({
+  id: `record-${String(++count).padStart(6, '0')}`,
+  updatedAt: 1_700_000_000_000,
+  deleted: false,
+});
 
-export const vehicle = (more) => ({ kind: 'vehicle', ...common(), id: 'car', name: 'Blue hatchback', type: 'car', fuelType: 'petrol', tankCapacity: null, startOdometerKm: '0', ...more });
+export const vehicle = (more) => ({
+  kind: 'vehicle',
+  ...common(),
+  id: 'car',
+  name: 'Blue hatchback',
+  type: 'car',
+  fuelType: 'petrol',
+  tankCapacity: null,
+  startOdometerKm: '0',
+  ...more,
+});
 
 /** A full fill-up at 100 a litre, a minute after the one made before it. */
 export const F = (km, volume = 30, more) => ({
@@ -34,11 +54,23 @@ export const P = (km, volume, more) => F(km, volume, { fullTank: false, ...more 
 export const M = { missedPrevious: true };
 export const on = (day, time = '12:00') => ({ date: `${day}T${time}:00+00:00` });
 
-export const E = (categoryId, amount, date = '2026-03-10', more) => ({ kind: 'expense', ...common(), vehicleId: 'car', date, categoryId, amount: amount.toFixed(2), currency: 'INR', odometerKm: null, note: '', ...more });
+export const E = (categoryId, amount, date = '2026-03-10', more) => ({
+  kind: 'expense',
+  ...common(),
+  vehicleId: 'car',
+  date,
+  categoryId,
+  amount: amount.toFixed(2),
+  currency: 'INR',
+  odometerKm: null,
+  note: '',
+  ...more,
+});
 
 export const garageWith = (records, settings) => applyChange(EMPTY_GARAGE, { records, settings });
 export const logOf = (entries, car = vehicle()) => garageWith([car, ...entries]).logs[0];
-export const displayWith = (settings, style = ENGLISH) => new Display({ ...DEFAULT_SETTINGS, ...settings }, style);
+export const displayWith = (settings, style = ENGLISH) =>
+  new Display({ ...DEFAULT_SETTINGS, ...settings }, style);
 
 /** The context of a change, over these stored records. */
 export const contextOf = (records, now = NOW) => ({

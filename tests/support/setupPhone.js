@@ -1,15 +1,32 @@
-import { requireNativeModule } from 'expo';
+import { Paths } from 'expo-file-system';
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const { warn } = console;
+
 beforeEach(() => {
+  // react-native-modal still uses InteractionManager; docs/building.md has what follows from that.
+  jest
+    .spyOn(console, 'warn')
+    .mockImplementation(
+      (first, ...rest) => /^InteractionManager/.test(first) || warn(first, ...rest),
+    );
+  jest.spyOn(console, 'error').mockImplementation((...parts) => {
+    throw new Error(parts.join(' '));
+  });
   jest.useFakeTimers({ now: new Date(2026, 2, 20, 12) });
   jest.clearAllMocks();
   // expo-file-system ships an in-memory stand-in for its native side, which jest-expo installs.
-  requireNativeModule('FileSystem').__resetMockFileSystem();
+  for (const item of Paths.document.list()) item.delete();
 });
 
 afterEach(() => jest.restoreAllMocks());

@@ -29,12 +29,13 @@ interface Props {
   /** Oldest first, and at least one. */
   points: readonly ChartPoint[];
   width: number;
+  caption: string;
   /** For screen readers. */
   summary: string;
 }
 
 /** Evenly spaced points. A tap anywhere picks the nearest one and shows its value. */
-export function LineChart({ points, width, summary }: Props): ReactElement {
+export function LineChart({ points, width, caption, summary }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [pickedKey, setPickedKey] = useState<string | null>(null);
@@ -52,7 +53,10 @@ export function LineChart({ points, width, summary }: Props): ReactElement {
   const ticks = range === 0 ? [highest] : [highest, lowest];
 
   return (
-    <View>
+    <View style={styles.whole}>
+      <Text preset="label" color="muted">
+        {caption}
+      </Text>
       <View accessible role="img" aria-label={summary} style={styles.chart}>
         <Svg width={plotWidth} height={size.chartHeight}>
           {ticks.map((tick) => (
@@ -126,6 +130,7 @@ export function LineChart({ points, width, summary }: Props): ReactElement {
 }
 
 const useStyles = themedStyles(() => ({
+  whole: { marginTop: space.md },
   chart: { marginVertical: space.xs },
   tick: { position: 'absolute', right: 0 },
   targets: { flexDirection: 'row' },

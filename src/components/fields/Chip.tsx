@@ -8,6 +8,8 @@ import { Text } from '../Text';
 
 interface Props {
   label: string;
+  /** For screen readers, where the label alone would not say what is chosen. */
+  name?: string;
   role: 'radio' | 'button';
   selected: boolean;
   onPress: () => void;
@@ -15,13 +17,20 @@ interface Props {
 }
 
 /** Drawn smaller than the area that takes the tap. */
-export function Chip({ label, role, selected, onPress, trailingIcon }: Props): ReactElement {
+export function Chip({
+  label,
+  name = label,
+  role,
+  selected,
+  onPress,
+  trailingIcon,
+}: Props): ReactElement {
   const styles = useStyles();
   const ink = selected ? 'onAccent' : 'text';
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={name}
       aria-checked={role === 'radio' ? selected : undefined}
       onPress={() => onPress()}
       style={styles.target}
@@ -46,7 +55,12 @@ export function Chip({ label, role, selected, onPress, trailingIcon }: Props): R
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
   chip: {
     minHeight: size.chip,
     minWidth: size.touch,

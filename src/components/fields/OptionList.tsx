@@ -14,6 +14,7 @@ export interface Option<T> {
 }
 
 interface Props<T> {
+  label: string;
   options: readonly Option<T>[];
   value: T;
   onChange: (value: T) => void;
@@ -21,10 +22,11 @@ interface Props<T> {
 }
 
 /** One choice from a list too long for chips. */
-export function OptionList<T>({ options, value, onChange, empty }: Props<T>): ReactElement {
+export function OptionList<T>({ label, options, value, onChange, empty }: Props<T>): ReactElement {
   return (
     <FlatList
       role="radiogroup"
+      aria-label={label}
       data={options}
       keyExtractor={(option) => String(option.value)}
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, Pressable, Switch, View } from 'react-native';
 
-import { layout, size, themedStyles, useTheme } from '@/styles';
+import { layout, radius, size, space, themedStyles, useTheme } from '@/styles';
 
 import { Text } from '../Text';
 
@@ -16,18 +16,18 @@ export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={layout.row}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onChange(!value)}
-        style={styles.words}
-      >
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => [layout.row, styles.row, pressed && styles.pressed]}
+    >
+      <View style={layout.fill}>
         <Text preset="strong">{label}</Text>
         <Text preset="detail" color="muted">
           {hint}
         </Text>
-      </Pressable>
+      </View>
       <Switch
         aria-label={label}
         value={value}
@@ -39,11 +39,17 @@ export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement
           style: styles.webSwitch,
         })}
       />
-    </View>
+    </Pressable>
   );
 }
 
-const useStyles = themedStyles(() => ({
-  words: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
+const useStyles = themedStyles((colors) => ({
+  row: {
+    minHeight: size.touch,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+  },
+  pressed: { backgroundColor: colors.pressed },
   webSwitch: { width: size.touch, height: size.touch / 2 },
 }));

@@ -1,5 +1,5 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { size, space, textPresets, themedStyles, useTheme } from '@/styles';
 
@@ -84,5 +84,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.touch + space.xl,
     paddingVertical: space.md,
     textAlignVertical: 'top',
+    // Phones grow a multi-line input with its text; a browser has to be told to.
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   },
 }));

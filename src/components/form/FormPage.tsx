@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { space, themedStyles } from '@/styles';
+
 import { ActionBar } from '../ActionBar';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -24,6 +26,7 @@ export function FormPage<Draft>({
   onClose,
   children,
 }: Props<Draft>): ReactElement {
+  const styles = useStyles();
   const ask = useAsk();
   const { task } = form;
 
@@ -45,7 +48,14 @@ export function FormPage<Draft>({
     run,
   }: NonNullable<Props<Draft>['deletion']>): Promise<void> {
     const answers = [{ label: `Delete ${noun}`, value: true, kind: 'danger' as const }];
-    if (await ask({ title: `Delete this ${noun}?`, message: warning, answers })) await run();
+    if (
+      await ask({
+        title: `Delete this ${noun}?`,
+        message: `${warning} This cannot be undone.`,
+        answers,
+      })
+    )
+      await run();
   }
 
   return (
@@ -55,7 +65,8 @@ export function FormPage<Draft>({
         {deletion && (
           <Button
             label="Delete"
-            kind="danger"
+            kind="plainDanger"
+            style={styles.delete}
             onPress={() => task.run('Not deleted.', () => confirmAndDelete(deletion))}
           />
         )}
@@ -67,3 +78,7 @@ export function FormPage<Draft>({
     </Page>
   );
 }
+
+const useStyles = themedStyles(() => ({
+  delete: { alignSelf: 'center', marginTop: space.sm },
+}));

@@ -21,6 +21,8 @@ interface Options<Draft, Saved> {
 }
 
 export interface Form<Draft> {
+  /** The draft as the form opened. */
+  start: Draft;
   draft: Draft;
   errors: Errors<Draft>;
   changed: boolean;
@@ -77,13 +79,15 @@ export function useForm<Draft extends object, Saved>({
       (await ask({
         title: questions.length === 1 ? questions[0].title : 'Check before saving',
         message: questions.map(({ detail }) => detail).join('\n\n'),
-        answers: [{ label: 'Save anyway', value: true }],
+        answers: [{ label: 'Save anyway', value: true, kind: 'secondary' }],
         cancel: 'Go back',
+        cancelKind: 'primary',
       }));
     if (confirmed) await save(record);
   }
 
   return {
+    start,
     draft,
     errors,
     // Lists in a draft are bookkeeping, not anything that was typed.

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, size, space, themedStyles } from '@/styles';
+import { radius, size, space, stroke, themedStyles } from '@/styles';
 
 import { Overlay } from './Overlay';
 import { SheetHeader, type SheetProps } from './Page';
@@ -31,6 +31,9 @@ const useStyles = themedStyles((colors) => ({
     alignSelf: 'center',
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
+    borderWidth: stroke.thin,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
     backgroundColor: colors.background,
   },
 }));

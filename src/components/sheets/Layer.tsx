@@ -17,7 +17,12 @@ interface Props {
 /** Hides its content from screen readers and the Tab key unless it is in front. */
 export function Layer({ inFront, style, children }: Props): ReactElement {
   return (
-    <View collapsable={false} aria-hidden={!inFront} {...(Platform.OS === 'web' && { inert: !inFront })} style={style}>
+    <View
+      collapsable={false}
+      aria-hidden={!inFront}
+      {...(Platform.OS === 'web' && { inert: !inFront })}
+      style={style}
+    >
       <InFront value={inFront}>{children}</InFront>
     </View>
   );

@@ -8,8 +8,8 @@ import { useInFront } from './Layer';
 import { useBack } from './useBack';
 
 const RISE = {
-  from: { opacity: 0, translateY: space.xxl },
-  to: { opacity: 1, translateY: 0 },
+  from: { translateY: space.xxl },
+  to: { translateY: 0 },
 };
 
 interface Props {

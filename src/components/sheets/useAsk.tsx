@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { radius, size, space, themedStyles } from '@/styles';
+import { radius, size, space, stroke, themedStyles } from '@/styles';
 
 import { Button, type ButtonKind } from '../Button';
 import { Text } from '../Text';
@@ -14,6 +14,7 @@ export interface Ask<Answer> {
   answers: { label: string; value: Answer; kind?: ButtonKind }[];
   /** The button that answers nothing. */
   cancel?: string;
+  cancelKind?: ButtonKind;
 }
 
 interface DialogProps<Answer> extends Ask<Answer> {
@@ -25,6 +26,7 @@ function Dialog<Answer>({
   message,
   answers,
   cancel = 'Cancel',
+  cancelKind = 'plain',
   onAnswer,
 }: DialogProps<Answer>): ReactElement {
   const styles = useStyles();
@@ -40,7 +42,7 @@ function Dialog<Answer>({
           {answers.map(({ label, value, kind }) => (
             <Button key={label} label={label} kind={kind} onPress={() => onAnswer(value)} />
           ))}
-          <Button label={cancel} kind="plain" onPress={dismiss} />
+          <Button label={cancel} kind={cancelKind} onPress={dismiss} />
         </View>
       </ScrollView>
     </Overlay>
@@ -73,8 +75,10 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: size.dialog,
     maxHeight: '90%',
     borderRadius: radius.lg,
+    borderWidth: stroke.thin,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  content: { padding: space.xl, paddingBottom: space.md, gap: space.sm },
+  content: { padding: space.xl, gap: space.sm },
   answers: { marginTop: space.lg, gap: space.sm },
 }));

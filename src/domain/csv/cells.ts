@@ -155,7 +155,10 @@ export class CellReader {
   }
 
   private day(cell: string, reading: DateReading | null): Day | BadCell {
-    if (!reading) return new BadCell(`${quoted(cell)} is not a date. Write it as 2026-03-31.`);
+    if (!reading)
+      return new BadCell(
+        `${quoted(cell)} is not a date. Write the year, month and day, as in 2026-03-31.`,
+      );
     const { dayFirst, monthFirst } = reading.days;
     if (!dayFirst || !monthFirst || dayFirst === monthFirst) return (dayFirst ?? monthFirst)!;
 

@@ -19,27 +19,46 @@ test('adds what is new and deletes nothing', async () => {
 
 test('updates a known id that was edited in a spreadsheet', async () => {
   const { counts, change } = await merge([{ ...fillUp, volume: '31' }], [car, fillUp]);
-  expect([counts.update.fillUp, change.records]).toEqual([1, [{ ...fillUp, volume: '31', updatedAt: NOW }]]);
+  expect([counts.update.fillUp, change.records]).toEqual([
+    1,
+    [{ ...fillUp, volume: '31', updatedAt: NOW }],
+  ]);
 });
 
 test('restores a deleted record with a new updatedAt', async () => {
-  const { counts, change } = await merge([fillUp], [car, { kind: 'fillUp', id: fillUp.id, updatedAt: NOW + 9, deleted: true }]);
-  expect([counts.restore.fillUp, change.records]).toEqual([1, [{ ...fillUp, updatedAt: NOW + 10 }]]);
+  const { counts, change } = await merge(
+    [fillUp],
+    [car, { kind: 'fillUp', id: fillUp.id, updatedAt: NOW + 9, deleted: true }],
+  );
+  expect([counts.restore.fillUp, change.records]).toEqual([
+    1,
+    [{ ...fillUp, updatedAt: NOW + 10 }],
+  ]);
 });
 
 test('keeps the device’s newer copy unless told otherwise', async () => {
   const device = [car, { ...fillUp, volume: '31', updatedAt: fillUp.updatedAt + 1 }];
-  expect(await merge([fillUp], device)).toMatchObject({ counts: { newerHere: { fillUp: 1 } }, change: { records: [] } });
-  expect((await merge([fillUp], device, { replaceNewer: true })).change.records).toEqual([{ ...fillUp, updatedAt: NOW }]);
+  expect(await merge([fillUp], device)).toMatchObject({
+    counts: { newerHere: { fillUp: 1 } },
+    change: { records: [] },
+  });
+  expect((await merge([fillUp], device, { replaceNewer: true })).change.records).toEqual([
+    { ...fillUp, updatedAt: NOW },
+  ]);
 });
 
 test('a column left out of the file erases nothing', async () => {
-  const { change } = await merge([{ ...fillUp, volume: '31' }], [car, fillUp], { edit: (text) => text.replace(',note,', ',remarks,') });
+  const { change } = await merge([{ ...fillUp, volume: '31' }], [car, fillUp], {
+    edit: (text) => text.replace(',note,', ',remarks,'),
+  });
   expect(change.records).toMatchObject([{ volume: '31', note: 'mine' }]);
 });
 
 test('digits that a spreadsheet dropped are no edit', async () => {
-  const { change } = await merge([{ ...fillUp, odometerKm: '190913.9038' }], [car, { ...fillUp, odometerKm: '190913.9037696' }]);
+  const { change } = await merge(
+    [{ ...fillUp, odometerKm: '190913.9038' }],
+    [car, { ...fillUp, odometerKm: '190913.9037696' }],
+  );
   expect(change.records).toEqual([]);
 });
 
@@ -49,5 +68,7 @@ test('settings apply only to an empty garage', async () => {
 });
 
 test('an id cannot change its kind', async () => {
-  await expect(merge([fillUp], [car, E('tolls', 5, '2026-03-01', { id: fillUp.id })])).rejects.toThrow('One of your expenses already has this id.');
+  await expect(
+    merge([fillUp], [car, E('tolls', 5, '2026-03-01', { id: fillUp.id })]),
+  ).rejects.toThrow('One of your expenses already has this id.');
 });

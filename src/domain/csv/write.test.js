@@ -9,7 +9,8 @@ import { decodeCsv, readCsv } from './read';
 import { writeCsv } from './write';
 
 const read = (text) => readCsv(decodeCsv(Buffer.from(text)), { now: NOW });
-const imported = async (text) => applyChange(EMPTY_GARAGE, planMerge(await read(text), contextOf([])).change);
+const imported = async (text) =>
+  applyChange(EMPTY_GARAGE, planMerge(await read(text), contextOf([])).change);
 const zone = fc.constantFrom(...ZONES);
 
 test('export and then import gives the same garage, in any time zones, and again changes nothing', async () => {
@@ -29,27 +30,46 @@ test('no cell starts a formula', async () => {
   await fc.assert(
     fc.asyncProperty(anyRecords, async (records) => {
       const [text] = await writeCsv(garageWith(records));
-      expect(Papa.parse(text, { delimiter: ',' }).data.flat().filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
+      expect(
+        Papa.parse(text, { delimiter: ',' })
+          .data.flat()
+          .filter((cell) => /^\s*[=+\-@]/.test(cell)),
+      ).toEqual([]);
     }),
   );
 });
 
 test('quoted notes survive wherever the parser’s chunks end', async () => {
-  const expenses = Array.from({ length: 420 }, () => E('tolls', 5, '2026-03-01', { note: '"a",\n""b"",\n"' }));
+  const expenses = Array.from({ length: 420 }, () =>
+    E('tolls', 5, '2026-03-01', { note: '"a",\n""b"",\n"' }),
+  );
   for (let shift = 1; shift <= 160; shift++) {
-    const garage = garageWith([vehicle(), { ...E('tolls', 1, '2026-01-01'), note: 'x'.repeat(1_500 + shift) }, ...expenses, ...expenses.map((each) => ({ ...each, id: `${each.id}b` }))]);
+    const garage = garageWith([
+      vehicle(),
+      { ...E('tolls', 1, '2026-01-01'), note: 'x'.repeat(1_500 + shift) },
+      ...expenses,
+      ...expenses.map((each) => ({ ...each, id: `${each.id}b` })),
+    ]);
     const [text] = await writeCsv(garage);
     expect(text.length).toBeGreaterThan(65_536);
-    expect(JSON.stringify((await imported(text)).logs[0].expenses.map(({ record }) => record.note))).toBe(JSON.stringify(garage.logs[0].expenses.map(({ record }) => record.note)));
+    expect(
+      JSON.stringify((await imported(text)).logs[0].expenses.map(({ record }) => record.note)),
+    ).toBe(JSON.stringify(garage.logs[0].expenses.map(({ record }) => record.note)));
   }
 });
 
 test('an entry saved while the clock was ahead still imports', async () => {
-  const garage = garageWith([vehicle(), E('tolls', 5, '2031-01-01', { updatedAt: Date.parse('2031-01-01T09:00Z') })]);
+  const garage = garageWith([
+    vehicle(),
+    E('tolls', 5, '2031-01-01', { updatedAt: Date.parse('2031-01-01T09:00Z') }),
+  ]);
   expect(await imported((await writeCsv(garage))[0])).toEqual(garage);
 });
 
-test.each([{ rows: 300, bytes: Infinity }, { rows: Infinity, bytes: 40_000 }])('a garage past %j is exported in parts that each import', async (limits) => {
+test.each([
+  { rows: 300, bytes: Infinity },
+  { rows: Infinity, bytes: 40_000 },
+])('a garage past %j is exported in parts that each import', async (limits) => {
   const garage = garageWith([vehicle(), ...Array.from({ length: 700 }, () => E('tolls', 5))]);
   const parts = await Promise.all((await writeCsv(garage, undefined, limits)).map(imported));
   expect(parts).toHaveLength(3);

@@ -5,18 +5,28 @@ import { expenseDraft, readExpense } from './expenseForm';
 function fill(typed) {
   const subject = { id: 'new', display: displayWith() };
   const log = logOf([F(1000, 30, on('2026-03-01')), F(1450, 30, on('2026-03-10'))]);
-  return readExpense({ ...expenseDraft(subject), amount: '100', ...typed }, subject, { log, now: NOW });
+  return readExpense({ ...expenseDraft(subject), amount: '100', ...typed }, subject, {
+    log,
+    now: NOW,
+  });
 }
 
 test('an amount is read as in the fill-up form, and the odometer is optional', () => {
-  expect(fill({ amount: '1,23,456.785' }).record).toMatchObject({ amount: '123456.79', odometerKm: null, currency: 'INR' });
+  expect(fill({ amount: '1,23,456.785' }).record).toMatchObject({
+    amount: '123456.79',
+    odometerKm: null,
+    currency: 'INR',
+  });
 });
 
 test.each(['', '0', '0.004', '-5', 'abc'])('the amount %j is refused', (amount) => {
   expect(Object.keys(fill({ amount }).errors)).toEqual(['amount']);
 });
 
-test.each([['UTC', '2026-06-15', '2026-06-16'], ['Pacific/Kiritimati', '2026-06-16', '2026-06-17']])('in %s today is %s, and %s is refused', (zone, today, tomorrow) => {
+test.each([
+  ['UTC', '2026-06-15', '2026-06-16'],
+  ['Pacific/Kiritimati', '2026-06-16', '2026-06-17'],
+])('in %s today is %s, and %s is refused', (zone, today, tomorrow) => {
   globalThis.setTimeZone(zone);
   expect(fill({}).record.date).toBe(today);
   expect(fill({ date: tomorrow }).errors).toEqual({ date: 'The date cannot be in the future.' });
@@ -25,6 +35,10 @@ test.each([['UTC', '2026-06-15', '2026-06-16'], ['Pacific/Kiritimati', '2026-06-
 test.each(ZONES)('in %s a reading is compared with other days only', (zone) => {
   globalThis.setTimeZone(zone);
   expect(fill({ date: '2026-03-10', odometer: '1400' }).questions).toEqual([]);
-  expect(fill({ date: '2026-03-11', odometer: '1400' }).errors.odometer).toMatch('lower than your previous');
-  expect(fill({ date: '2026-03-09', odometer: '1500' }).errors.odometer).toMatch('higher than your next');
+  expect(fill({ date: '2026-03-11', odometer: '1400' }).errors.odometer).toMatch(
+    'lower than your previous',
+  );
+  expect(fill({ date: '2026-03-09', odometer: '1500' }).errors.odometer).toMatch(
+    'higher than your next',
+  );
 });

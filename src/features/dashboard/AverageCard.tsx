@@ -28,7 +28,7 @@ export function AverageCard({
       value: Number(figure.shown),
       tick: figure.value,
       text: figureText(figure),
-      when: formatDay(span.end.day),
+      when: `Tank on ${formatDay(span.end.day)}`,
     };
   });
 
@@ -36,14 +36,16 @@ export function AverageCard({
     <Card title="Average economy">
       <BigFigure figure={total && display.economy(total)} room={room} testID="average-economy" />
       <Footnote>
-        {total &&
-          `Over ${display.count(tanks.length, 'tank')} and ${figureText(display.distance(total.distance))}`}
+        {total
+          ? `Over ${display.count(tanks.length, 'tank')} and ${figureText(display.distance(total.distance))}`
+          : 'Needs two full tanks'}
       </Footnote>
       {points.length > 1 && (
         <LineChart
           points={points}
           width={room}
-          summary={`The last ${points.length} tanks, oldest first: ${points.map(({ text }) => text).join('; ')}`}
+          caption={`Last ${points.length} tanks`}
+          summary={`Oldest first: ${points.map(({ text }) => text).join('; ')}`}
         />
       )}
     </Card>

@@ -93,7 +93,11 @@ export function MonthCards(): ReactElement | null {
           ({ distance }) => (distance === null ? null : display.distance(distance)),
           null,
         )}
-        footnote={current.distance === null && `No readings in ${name}`}
+        footnote={
+          current.distance === null
+            ? `No readings in ${name}`
+            : current.distance === 0 && 'Grows with your next reading'
+        }
       />
     </View>
   );

@@ -13,7 +13,13 @@ import { selectToday } from '@/store/selectors';
 import { useRecordEditor } from '@/store/useRecordEditor';
 import { currencySymbol } from '@/utils/currencySymbol';
 
-import { type EntryFormProps, lastReadingHint, NoteInput, OdometerInput } from './entryFields';
+import {
+  deleteWarning,
+  type EntryFormProps,
+  lastReadingHint,
+  NoteInput,
+  OdometerInput,
+} from './entryFields';
 
 export function ExpenseForm({
   log,
@@ -42,7 +48,7 @@ export function ExpenseForm({
       onClose={onClose}
       deletion={
         original && {
-          warning: 'Costs will be worked out again without it.',
+          warning: deleteWarning(original, original.amount, display),
           run: () => editor.remove(original).then(() => onDone('Expense deleted')),
         }
       }

@@ -18,7 +18,13 @@ import { layout, size } from '@/styles';
 import { currencySymbol } from '@/utils/currencySymbol';
 import { localTimestamp, wallTimeOf } from '@/utils/timestamp';
 
-import { type EntryFormProps, lastReadingHint, NoteInput, OdometerInput } from './entryFields';
+import {
+  deleteWarning,
+  type EntryFormProps,
+  lastReadingHint,
+  NoteInput,
+  OdometerInput,
+} from './entryFields';
 
 function confirmation(state: RootState, id: string): string {
   const history = selectHistory(state);
@@ -54,11 +60,17 @@ export function FillUpForm({
     },
   });
   const { draft } = form;
+  const showsLastPrice = !original && draft.price !== '' && draft.price === form.start.price;
 
   const pump = (name: PumpName): Omit<TextFieldProps, 'label'> => ({
     ...form.text(name),
     numeric: true,
-    hint: draft.computed === name ? 'Computed' : undefined,
+    hint:
+      draft.computed === name
+        ? 'Computed'
+        : name === 'price' && showsLastPrice
+          ? 'Last price'
+          : undefined,
     onChangeText: (text) => form.update((old) => editPump(old, name, text, opened.fields)),
     onSubmitEditing: form.submit,
   });
@@ -74,7 +86,7 @@ export function FillUpForm({
       onClose={onClose}
       deletion={
         original && {
-          warning: 'Economy and costs will be worked out again without it.',
+          warning: deleteWarning(original, original.total, display),
           run: () => editor.remove(original).then(() => onDone('Fill-up deleted')),
         }
       }

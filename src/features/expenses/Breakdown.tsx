@@ -44,7 +44,7 @@ export const Breakdown = memo(function Breakdown({ expenses, display }: Props): 
             key={color}
             swatch={color}
             label={label}
-            aside={share}
+            share={share}
             value={figureText(display.money(value))}
           />
         ))}

@@ -34,6 +34,7 @@ export function FilterChip<T>({
     sheets.open((close) => (
       <BottomSheet title={title} onClose={close}>
         <OptionList
+          label={title}
           options={options}
           value={value}
           onChange={(picked) => {
@@ -48,6 +49,7 @@ export function FilterChip<T>({
   return (
     <Chip
       role="button"
+      name={value === null ? everything : `${title}: ${labelOf(value)}`}
       label={value === null ? everything : labelOf(value)}
       selected={value !== null}
       trailingIcon="expand"

@@ -39,14 +39,14 @@ export function VehicleRow({ log, active, onPress, onEdit }: Props): ReactElemen
             preset="detail"
             color="muted"
           >{`${VEHICLE_TYPE_LABELS[type]} · ${FUEL_TYPE_LABELS[fuelType]}`}</Text>
-          <View style={layout.spread}>
-            <Text preset="detail">{figureText(display.distance(currentOdometer(log)))}</Text>
+          <Text preset="detail">
+            {figureText(display.distance(currentOdometer(log)))}
             {active && (
               <Text preset="label" color="accent">
-                Active
+                {' · Active'}
               </Text>
             )}
-          </View>
+          </Text>
         </View>
       </ListRow>
       <Button label={`Edit ${name}`} icon="edit" iconOnly kind="plain" onPress={onEdit} />

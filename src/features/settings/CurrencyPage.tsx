@@ -57,6 +57,7 @@ export function CurrencyPage({ onClose }: { onClose: () => void }): ReactElement
         <Notice message={task.failure} />
       </View>
       <OptionList
+        label="Currencies"
         options={searchCurrencies(query, current)}
         value={current}
         onChange={(code) => task.run('The currency was not changed.', () => choose(code))}

@@ -22,7 +22,7 @@ function deleteWarning({ vehicle, fillUps, expenses }: VehicleLog, display: Disp
   const total = fillUps.length + expenses.length;
   if (total === 0) return `${vehicle.name} has no entries.`;
   const parts = `${display.count(fillUps.length, 'fill-up')} and ${display.count(expenses.length, 'expense')}`;
-  return `${display.count(total, 'entry', 'entries')} will be deleted with ${vehicle.name}: ${parts}.`;
+  return `${vehicle.name} will be deleted with its ${display.count(total, 'entry', 'entries')} (${parts}).`;
 }
 
 export function VehicleForm({ log, onClose, onDone }: Props): ReactElement {

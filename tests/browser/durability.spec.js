@@ -1,0 +1,119 @@
+import { csvOf, seededRecords } from '../../bench/garages';
+import { Driver, expect, test } from './driver';
+
+/** Reads the app's database as `{ key: value }`, after making any changes given. */
+function stored(page, changes = {}) {
+  return page.evaluate(async (values) => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const entries = (await result(indexedDB.open('garage')))
+      .transaction('entries', 'readwrite')
+      .objectStore('entries');
+    for (const [key, value] of Object.entries(values)) entries.put(value, key);
+    const [keys, texts] = await Promise.all([
+      result(entries.getAllKeys()),
+      result(entries.getAll()),
+    ]);
+    return Object.fromEntries(keys.map((key, index) => [key, texts[index]]));
+  }, changes);
+}
+
+/** Aborts the transaction of one later IndexedDB write, as a full disk does. */
+function abortWrite(page, skipped) {
+  return page.evaluate((left) => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...parts) {
+      const request = put.apply(this, parts);
+      if (left-- === 0) queueMicrotask(() => this.transaction.abort());
+      return request;
+    };
+  }, skipped);
+}
+
+test('two tabs saving at once lose nothing, and each shows the other’s entries', async ({
+  app,
+  context,
+}) => {
+  await app.addVehicle();
+  const other = new Driver(await context.newPage());
+  await other.page.goto('/');
+  for (let round = 0; round < 5; round++) {
+    for (const [tab, amount] of [
+      [app, 100],
+      [other, 1],
+    ]) {
+      await tab.tap('Add');
+      await tab.tap('Expense');
+      await tab.type({ Amount: amount });
+    }
+    await Promise.all([app.save(), other.save()]);
+  }
+  await expect(other.figure('total-cost')).toHaveText('₹505.00');
+  await app.page.reload();
+  await expect(app.figure('total-cost')).toHaveText('₹505.00');
+});
+
+test.describe('when IndexedDB aborts a write', () => {
+  // AsyncStorage leaves the promise of an aborted transaction unhandled.
+  test.use({ expectedErrors: /abort/i });
+
+  for (const skipped of [0, 1]) {
+    test(`a save stopped at write ${skipped + 1} keeps the form, and a second try stores it once`, async ({
+      app,
+      page,
+    }) => {
+      await app.addVehicle();
+      await app.startFillUp(12000, 30);
+      await abortWrite(page, skipped);
+      await app.tap('Save');
+      await expect(page.getByRole('alert')).toContainText('Not saved');
+      await app.save();
+      await page.reload();
+      await expect(app.figure('total-cost')).toHaveText('₹3,000.00');
+    });
+  }
+
+  test('an import stopped part-way leaves nothing', async ({ app, page }) => {
+    await app.tap('Settings');
+    await app.pick(await csvOf(seededRecords({ fillUps: 5_000, seed: 1, now: Date.now() })));
+    await abortWrite(page, 30);
+    await app.tap('Import records');
+    await expect(page.getByRole('alert')).toContainText('Nothing was imported');
+    await page.reload();
+    await expect(app.text('Your garage is empty')).toBeVisible();
+  });
+});
+
+test('unreadable data is reported and left alone, also when an export is imported', async ({
+  app,
+  page,
+}) => {
+  await app.addVehicle();
+  await app.addFillUp(12000, 30);
+  const { text } = await app.export();
+  await expect.poll(async () => (await stored(page)).index).toMatch(/"lastExportAt":\d/);
+  const damaged = await stored(page, { index: '{"formatV' });
+  await page.reload();
+  await expect(app.text('Your data could not be read')).toBeVisible();
+
+  await app.pick(text);
+  await app.tap('Import records');
+  await expect(app.figure('total-cost')).toHaveText('₹3,000.00');
+  await page.reload();
+  await expect(app.figure('total-cost')).toHaveText('₹3,000.00');
+  expect(await stored(page)).toEqual(damaged);
+});
+
+test('a long history is virtualised, and fits 320 points', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.import(await csvOf(seededRecords({ fillUps: 10_000, seed: 2, now: Date.now() })));
+  const clipped = await page.evaluate(() =>
+    [...document.querySelectorAll('[data-testid]')]
+      .filter((figure) => figure.getBoundingClientRect().right > innerWidth)
+      .map((figure) => figure.dataset.testid),
+  );
+  expect(clipped).toEqual([]);
+  await app.tab('Fill-ups');
+  await expect(app.figure('fill-up-row').nth(12)).toBeAttached();
+  expect(await app.figure('fill-up-row').count()).toBeLessThan(100);
+});
