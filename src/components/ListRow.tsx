@@ -3,6 +3,8 @@ import { Pressable, type PressableProps, type ViewProps } from 'react-native';
 
 import { radius, size, space, stroke, themedStyles } from '@/styles';
 
+import { pressOnSpace } from './pressOnSpace';
+
 interface Props
   extends
     Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label' | 'testID'>,
@@ -26,6 +28,7 @@ export function ListRow({
       role="button"
       {...rest}
       onPress={() => onPress()}
+      {...(rest.role === 'radio' && pressOnSpace(onPress))}
       style={({ pressed }) => [
         styles.row,
         first ? styles.first : styles.later,

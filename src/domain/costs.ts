@@ -77,7 +77,9 @@ export function costOfOwnership(
 ): Ownership {
   let lowest = Infinity;
   let highest = 0;
-  for (const { km } of readings) {
+  for (const { km, record } of readings) {
+    // Distance paid for in another currency would dilute the rate.
+    if (record.currency !== currency) continue;
     if (km < lowest) lowest = km;
     if (km > highest) highest = km;
   }

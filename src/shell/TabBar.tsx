@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
+import { pressOnSpace } from '@/components/pressOnSpace';
 import { Text } from '@/components/Text';
 import { CRAMPED_TEXT_SCALE, layout, radius, size, space, stroke, themedStyles } from '@/styles';
 
@@ -40,6 +41,7 @@ export const TabBar = memo(function TabBar({ index, onSelect, onAdd }: Props): R
                 aria-label={title}
                 aria-selected={selected}
                 onPress={() => onSelect(position)}
+                {...pressOnSpace(() => onSelect(position))}
                 style={styles.tab}
               >
                 {({ pressed }) => (

@@ -1,4 +1,5 @@
 import { changeSettings } from '@/domain/changes';
+import { type Doubts, doubtsAbout } from '@/domain/csv/doubts';
 import { MAX_BYTES } from '@/domain/csv/format';
 import { type MergeSummary, planMerge } from '@/domain/csv/merge';
 import { tooManyBytes } from '@/domain/csv/problems';
@@ -27,7 +28,7 @@ export const exportGarage =
     await dispatch(commit(changeSettings({ lastExportAt: now }))).catch(() => {});
   };
 
-export interface ImportPreview extends MergeSummary {
+export interface ImportPreview extends MergeSummary, Doubts {
   file: ImportFile;
 }
 
@@ -42,8 +43,9 @@ export const previewImport =
       hasVehicle: (id) => findLog(getState().data.garage, id) !== undefined,
       progress,
     });
-    const { counts, appliesSettings } = planMerge(file, dispatch(changeContext()));
-    return { file, counts, appliesSettings };
+    const context = dispatch(changeContext());
+    const { change, ...summary } = planMerge(file, context);
+    return { file, ...summary, ...doubtsAbout(file, context.garage, change) };
   };
 
 export function applyImport(

@@ -56,6 +56,24 @@ test('a lower odometer is blocked, and leaving asks first', async ({ app, page }
   await expect(app.field('Odometer')).toHaveValue('11,900');
 });
 
+test('typing replaces the last price, and the keyboard alone can work the controls', async ({
+  app,
+  page,
+}) => {
+  await twoTanks(app);
+  await app.tap('Add fill-up');
+  await page.keyboard.type('12900');
+  await page.keyboard.press('Enter');
+  await page.keyboard.type('10');
+  await app.field('Price').click();
+  await page.keyboard.type('104');
+  await expect(app.field('Total')).toHaveValue('1040.00');
+  await page.getByRole('switch', { name: 'Full tank' }).press('Space');
+  await app.save();
+  await page.getByRole('tab', { name: 'Fill-ups' }).press('Space');
+  await expect(app.figure('row-economy').first()).toHaveText('Partial fill');
+});
+
 test('tolls and parking in March make two slices of 150', async ({ app }) => {
   await app.addVehicle();
   await app.addFillUp(12000, 30, { Date: '2026-03-02T10:00' });

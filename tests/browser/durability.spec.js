@@ -42,6 +42,7 @@ test('two tabs saving at once lose nothing, and each shows the other’s entries
       [app, 100],
       [other, 1],
     ]) {
+      await tab.page.bringToFront();
       await tab.tap('Add');
       await tab.tap('Expense');
       await tab.type({ Amount: amount });

@@ -41,7 +41,9 @@ test('a vehicle needs a name, and CNG is in kg whatever the volume unit', async 
   await choose('US gal');
   await tap('Close');
   await tap('Add vehicle');
+  type({ 'Tank capacity': 12 });
   await choose('CNG');
+  expect(field('Tank capacity')).toHaveDisplayValue('');
   await tap('Save');
   expect(screen.getByText('Give the vehicle a name.')).toBeVisible();
   type({ Name: 'Auto' });

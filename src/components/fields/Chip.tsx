@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { layout, radius, size, space, stroke, themedStyles } from '@/styles';
 
 import { Icon, type IconName } from '../Icon';
+import { pressOnSpace } from '../pressOnSpace';
 import { Text } from '../Text';
 
 interface Props {
@@ -33,6 +34,7 @@ export function Chip({
       aria-label={name}
       aria-checked={role === 'radio' ? selected : undefined}
       onPress={() => onPress()}
+      {...(role === 'radio' && pressOnSpace(onPress))}
       style={styles.target}
     >
       {({ pressed }) => (

@@ -22,6 +22,8 @@ export interface TextFieldProps
   ref?: Ref<TextInput>;
   /** Brings up the decimal keypad. */
   numeric?: boolean;
+  /** For a value that the app filled in, so that typing replaces it. */
+  selectOnFocus?: boolean;
   /** Shown after the text, and read out after the label. */
   unit?: string;
 }
@@ -32,6 +34,7 @@ export function TextField({
   error,
   style,
   numeric,
+  selectOnFocus,
   unit,
   ...input
 }: TextFieldProps): ReactElement {
@@ -50,10 +53,15 @@ export function TextField({
           keyboardType={numeric ? 'decimal-pad' : 'default'}
           keyboardAppearance={scheme}
           autoComplete="off"
-          selectTextOnFocus={numeric}
+          selectTextOnFocus={selectOnFocus && Platform.OS !== 'web'}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
-          onFocus={() => setFocused(true)}
+          onFocus={({ target }) => {
+            setFocused(true);
+            // react-native-web selects a moment late, which swallows a quick first key.
+            if (selectOnFocus && Platform.OS === 'web')
+              (target as unknown as HTMLInputElement).select();
+          }}
           onBlur={() => setFocused(false)}
           style={[styles.input, numeric && styles.numeric, input.multiline && styles.multiline]}
         />

@@ -15,7 +15,7 @@ const RISE = {
 interface Props {
   title: string;
   place: 'page' | 'bottom' | 'centre';
-  /** Back, Escape, or a tap outside. */
+  /** Back, Escape, or a tap outside a bottom sheet. */
   onDismiss: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -43,7 +43,8 @@ export function Overlay({ title, place, onDismiss, style, children }: Props): Re
       animationIn={RISE}
       animationInTiming={duration.sheet}
       useNativeDriver={Platform.OS !== 'web'}
-      onBackdropPress={onDismiss}
+      // The second half of a double tap must not dismiss the question that the first half raised.
+      onBackdropPress={place === 'bottom' ? onDismiss : undefined}
       // Its default would take Android's back button from `useBack` and do nothing.
       onBackButtonPress={null as never}
       style={styles[place]}

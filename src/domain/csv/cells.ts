@@ -133,7 +133,7 @@ export class CellReader {
       const sign = this.decimalSign() ?? (quantity.loneSign === 'decimal' ? reading.sign : null);
       if (!sign) {
         return new BadCell(
-          `${quoted(cell)} could be ${reading.asDecimal} or ${reading.asGrouped}. Write ${cell}0 or ${reading.asGrouped}.`,
+          `${quoted(cell)} could be ${reading.asDecimal} or ${reading.asGrouped}. Write it with no thousands sign, and with fewer or more than three decimals.`,
         );
       }
       plain = sign === reading.sign ? reading.asDecimal : reading.asGrouped;

@@ -40,20 +40,13 @@ export function readExpense(
   const { id, original, display } = subject;
   const date = readDay(draft.date, now, original?.date);
   const odometer = odometerField(display).readOptional(draft.odometer, original?.odometerKm);
-  const check =
-    date.value && odometer.value
-      ? checkOdometer(
-          { odometerKm: odometer.value, date: date.value },
-          { day: date.value, instant: null },
-          subject,
-          log,
-        )
-      : { questions: [] };
+  const when = date.value ? { date: date.value, day: date.value, instant: null } : null;
+  const check = checkOdometer(odometer, when, subject, log);
 
   const read = collect({
     amount: amountField(display).read(draft.amount, original?.amount),
     date,
-    odometer: check.error ? { error: check.error } : odometer,
+    odometer: check.reading,
     note: readNote(draft.note, original?.note),
   });
   if ('errors' in read) return read;

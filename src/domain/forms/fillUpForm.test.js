@@ -88,6 +88,18 @@ describe('volume, price and total', () => {
     });
   });
 
+  test('correcting a fill-up bought by amount keeps the price or the total', () => {
+    const original = F(1000, 4.785, { unitPrice: '104.5', total: '500.00' });
+    expect(fill({ total: '600' }, { original }).record).toMatchObject({
+      volume: '5.742',
+      unitPrice: '104.5',
+    });
+    expect(fill({ price: '100' }, { original }).record).toMatchObject({
+      volume: '5',
+      total: '500.00',
+    });
+  });
+
   test('halves round up, and typed places are limited', () => {
     expect(fill({ ...USUAL, volume: '1.005', price: '1' }).record.total).toBe('1.01');
     expect(fill({ ...USUAL, volume: '1.23456', price: '9.87655' }).record).toMatchObject({
@@ -279,6 +291,11 @@ describe('questions', () => {
     expect(titles(typed)).toEqual(expected);
   });
 
+  test('a dropped digit in the earliest reading is asked about', () => {
+    const early = { odometer: '1200', date: '2025-01-01T12:00' };
+    expect(titles(early, { log: logOf([saved]) })).toEqual(['A big jump on the odometer']);
+  });
+
   test('a saved fill-up is no duplicate of itself', () => {
     expect(titles({ odometer: '12000' }, { original: saved })).toEqual([]);
   });
@@ -289,6 +306,14 @@ test('the note of an entry that is out of order can be edited', () => {
   expect(fill({ note: 'check' }, { log: logOf(entries), original: entries[2] }).record.note).toBe(
     'check',
   );
+});
+
+test('typing the last reading as it is shown in other units means that reading', () => {
+  const { record } = fill(
+    { ...USUAL, odometer: '1180.6' },
+    { log: logOf([F(1900)]), display: displayWith(US_UNITS) },
+  );
+  expect(record.odometerKm).toBe('1900');
 });
 
 test('a fill-up keeps its own fuel and currency', () => {

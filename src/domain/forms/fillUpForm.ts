@@ -15,7 +15,7 @@ import {
   type Question,
 } from './form';
 import { checkOdometer, odometerField } from './odometerField';
-import { completePump, type PumpDraft, type PumpFields, pumpFields } from './pump';
+import { completePump, likelyEditOrder, type PumpDraft, type PumpFields, pumpFields } from './pump';
 import { readNote } from './textFields';
 
 export interface FillUpDraft extends PumpDraft {
@@ -46,19 +46,19 @@ function lastPrice({ fillUps, vehicle }: VehicleLog, currency: string): string |
 export function fillUpDraft(subject: Subject, log: VehicleLog): FillUpDraft {
   const { original, display } = subject;
   const fields = fillUpPumpFields(subject, log);
-  return {
+  const draft: FillUpDraft = {
     date: null,
     odometer: odometerField(display).textOf(original?.odometerKm),
     volume: fields.volume.textOf(original?.volume),
     price: fields.price.textOf(original?.unitPrice ?? lastPrice(log, display.settings.currency)),
     total: fields.total.textOf(original?.total),
-    // Correcting a saved price or total leaves the volume, and so the economy, alone.
-    edited: original ? ['total', 'price', 'volume'] : ['total', 'volume', 'price'],
+    edited: ['total', 'volume', 'price'],
     computed: null,
     fullTank: original?.fullTank ?? true,
     missedPrevious: original?.missedPrevious ?? false,
     note: original?.note ?? '',
   };
+  return original ? { ...draft, edited: likelyEditOrder(draft, fields) } : draft;
 }
 
 function volumeQuestions(
@@ -110,18 +110,13 @@ export function readFillUp(
 
   // A fill-up dated now follows everything saved so far, also within the same second.
   const afterNow = draft.date === null && !original ? 1000 : 0;
-  const check =
-    date.value && odometer.value
-      ? checkOdometer(
-          { odometerKm: odometer.value, date: date.value },
-          { day: dayOf(date.value), instant: instantOf(date.value) + afterNow },
-          subject,
-          log,
-        )
-      : { questions: [] };
+  const when = date.value
+    ? { date: date.value, day: dayOf(date.value), instant: instantOf(date.value) + afterNow }
+    : null;
+  const check = checkOdometer(odometer, when, subject, log);
 
   const read = collect({
-    odometer: check.error ? { error: check.error } : odometer,
+    odometer: check.reading,
     volume: fields.volume.read(draft.volume, original?.volume),
     price: fields.price.read(draft.price, original?.unitPrice),
     total: fields.total.read(draft.total, original?.total),

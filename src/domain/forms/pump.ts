@@ -36,6 +36,17 @@ function compute(name: PumpName, draft: PumpDraft, fields: PumpFields): string {
   return result ? fields[name].spell(result) : '';
 }
 
+/**
+ * For a saved fill-up. One bought by amount keeps its total when it is corrected; any other keeps
+ * its volume, and so its economy.
+ */
+export function likelyEditOrder(draft: PumpDraft, fields: PumpFields): PumpDraft['edited'] {
+  const boughtByAmount =
+    compute('total', draft, fields) !== draft.total &&
+    compute('volume', draft, fields) === draft.volume;
+  return boughtByAmount ? ['volume', 'price', 'total'] : ['total', 'price', 'volume'];
+}
+
 /** Types into one of the three. The two edited last compute the third. */
 export function editPump<Draft extends PumpDraft>(
   draft: Draft,

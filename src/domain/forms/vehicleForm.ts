@@ -30,6 +30,12 @@ export function vehicleDraft({ original, display }: FormSubject<Vehicle>): Vehic
   };
 }
 
+/** A capacity in litres says nothing of a tank in kg or kWh, so it is cleared. */
+export function withFuelType(draft: VehicleDraft, fuelType: FuelType): VehicleDraft {
+  const sameMeasure = measureOf(fuelType) === measureOf(draft.fuelType);
+  return { ...draft, fuelType, tankCapacity: sameMeasure ? draft.tankCapacity : '' };
+}
+
 export function readVehicle(
   draft: VehicleDraft,
   { id, original, display }: FormSubject<Vehicle>,

@@ -42,7 +42,7 @@ export function CostCard(): ReactElement | null {
         <Footnote>
           {distance > 0
             ? `${money(all)} over ${figureText(display.distance(distance))}`
-            : 'Needs two different odometer readings'}
+            : `Needs two odometer readings${all.leftOut > 0 ? ` from entries in ${currency}` : ''}`}
         </Footnote>
         <Footnote>
           {misplaced > 0 && `Leaves out ${display.count(misplaced, 'reading')} out of order`}

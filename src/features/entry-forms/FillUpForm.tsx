@@ -14,7 +14,7 @@ import { useGetState } from '@/store/hooks';
 import { selectDisplay, selectHistory } from '@/store/selectors';
 import type { RootState } from '@/store/store';
 import { useRecordEditor } from '@/store/useRecordEditor';
-import { layout, size } from '@/styles';
+import { figureWidth, layout, space } from '@/styles';
 import { currencySymbol } from '@/utils/currencySymbol';
 import { localTimestamp, wallTimeOf } from '@/utils/timestamp';
 
@@ -65,6 +65,7 @@ export function FillUpForm({
   const pump = (name: PumpName): Omit<TextFieldProps, 'label'> => ({
     ...form.text(name),
     numeric: true,
+    selectOnFocus: name === 'price' || draft.computed === name,
     hint:
       draft.computed === name
         ? 'Computed'
@@ -76,7 +77,17 @@ export function FillUpForm({
   });
   const symbol = currencySymbol((original ?? display.settings).currency);
   const { unit } = opened.fields.volume;
-  const half = { flexGrow: 1, flexBasis: size.column * fontScale };
+  const sideBySide = (suffix: string): Pick<TextFieldProps, 'unit' | 'style'> => ({
+    unit: suffix,
+    style: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis:
+        figureWidth('0000.0000', 'title', fontScale) +
+        figureWidth(suffix, 'detail', fontScale) +
+        space.xl,
+    },
+  });
 
   return (
     <FormPage
@@ -100,8 +111,8 @@ export function FillUpForm({
       />
       <TextField label="Volume" unit={unit} {...pump('volume')} />
       <View style={layout.columns}>
-        <TextField label="Price" unit={`${symbol}/${unit}`} style={half} {...pump('price')} />
-        <TextField label="Total" unit={symbol} style={half} {...pump('total')} />
+        <TextField label="Price" {...sideBySide(`${symbol}/${unit}`)} {...pump('price')} />
+        <TextField label="Total" {...sideBySide(symbol)} {...pump('total')} />
       </View>
       <SwitchRow
         label="Full tank"

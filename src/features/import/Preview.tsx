@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function Preview({ preview, display, replaceNewer, onReplaceNewer }: Props): ReactElement {
-  const { counts, appliesSettings, file } = preview;
+  const { counts, appliesSettings, file, oddTotalRows, outOfOrder } = preview;
   const groups = (Object.keys(TITLES) as MergeAction[]).flatMap((action) => {
     const kinds = RECORD_KINDS.filter((kind) => counts[action][kind] > 0);
     const text = listOf(
@@ -39,9 +39,15 @@ export function Preview({ preview, display, replaceNewer, onReplaceNewer }: Prop
   const notes = [
     changesRecords ? 'Importing never deletes anything.' : 'This file holds nothing new.',
     appliesSettings && 'Your garage is empty, so the file’s units and currency will be applied.',
+  ];
+  const doubts = [
+    oddTotalRows.length > 0 &&
+      `The total is not volume × price in ${display.count(oddTotalRows.length, 'fill-up')}, first in row ${oddTotalRows[0]}. Spending uses the total.`,
+    outOfOrder > 0 &&
+      `${display.count(outOfOrder, 'odometer reading')} will be marked as out of order.`,
     file.zonelessDates > 0 &&
       `This device’s time zone is used for ${display.count(file.zonelessDates, 'date')} without one.`,
-  ];
+  ].filter((doubt) => doubt !== false);
 
   return (
     <>
@@ -62,6 +68,13 @@ export function Preview({ preview, display, replaceNewer, onReplaceNewer }: Prop
           )}
         </Card>
       ))}
+      {doubts.length > 0 && (
+        <Card title="Worth a look">
+          {doubts.map((doubt) => (
+            <Text key={doubt}>{doubt}</Text>
+          ))}
+        </Card>
+      )}
       <Text preset="detail" color="muted">
         {notes.filter(Boolean).join(' ')}
       </Text>

@@ -5,7 +5,7 @@ import { TextField } from '@/components/fields/TextField';
 import { FormPage } from '@/components/form/FormPage';
 import { useForm } from '@/components/form/useForm';
 import type { Display } from '@/domain/display';
-import { capacityField, readVehicle, vehicleDraft } from '@/domain/forms/vehicleForm';
+import { capacityField, readVehicle, vehicleDraft, withFuelType } from '@/domain/forms/vehicleForm';
 import type { VehicleLog } from '@/domain/garage';
 import { FUEL_TYPE_LABELS, VEHICLE_TYPE_LABELS } from '@/domain/labels';
 import { FUEL_TYPES, type Vehicle, VEHICLE_TYPES } from '@/domain/records';
@@ -75,7 +75,7 @@ export function VehicleForm({ log, onClose, onDone }: Props): ReactElement {
         options={FUEL_TYPES}
         labels={FUEL_TYPE_LABELS}
         value={draft.fuelType}
-        onChange={form.set('fuelType')}
+        onChange={(fuelType) => form.update((old) => withFuelType(old, fuelType))}
       />
       <TextField
         label="Tank capacity"
