@@ -62,7 +62,7 @@ function revise<T extends Entry>(
   additions: readonly T[],
   compare: (a: T, b: T) => number,
 ): readonly T[] {
-  if (changedIds.size === 0) return entries;
+  if (changedIds.size === 0 && additions.length === 0) return entries;
   const kept = entries.filter((entry) => !changedIds.has(entry.record.id));
   if (additions.length > 0) return insertSorted(kept, additions, compare);
   return kept.length === entries.length ? entries : kept;
@@ -82,7 +82,8 @@ function reviseLogs(garage: Garage, records: readonly StoredRecord[]): VehicleLo
   const fillUps: FillUpEntry[] = [];
   const expenses: ExpenseEntry[] = [];
   for (const record of records) {
-    changed[record.kind].add(record.id);
+    // At start-up there is nothing to replace, and hashing every id would be wasted.
+    if (garage.logs.length > 0) changed[record.kind].add(record.id);
     if (record.deleted) continue;
     if (record.kind === 'vehicle') vehicles.push(record);
     else if (record.kind === 'fillUp') fillUps.push(fillUpEntry(record));

@@ -1,6 +1,14 @@
-import * as v from 'valibot';
-
 import { isDay } from '@/utils/calendar';
+import {
+  type Guard,
+  isBoolean,
+  isInteger,
+  nullable,
+  oneOf,
+  shape,
+  textWhere,
+  type TypeOf,
+} from '@/utils/shape';
 import { isTimestamp } from '@/utils/timestamp';
 
 import { CAPACITY, MONEY, ODOMETER, PRICE, type Quantity, rangeFault, VOLUME } from './quantities';
@@ -23,77 +31,68 @@ export const ID = /^[A-Za-z0-9][\w.:-]{0,63}$/;
 export const CURRENCY_CODE = /^[A-Z]{3}$/;
 const DECIMAL = /^\d+(?:\.\d+)?$/;
 
-/** One check per field: every record passes through these at start-up. */
-function text(isValid: (value: string) => boolean): v.GenericSchema<string> {
-  return v.custom<string>((value) => typeof value === 'string' && isValid(value));
+function decimal(quantity: Quantity): Guard<string> {
+  return textWhere((value) => DECIMAL.test(value) && !rangeFault(value, quantity));
 }
 
-function decimal(quantity: Quantity): v.GenericSchema<string> {
-  return text((value) => DECIMAL.test(value) && !rangeFault(value, quantity));
-}
-
-export const IdSchema = text((value) => ID.test(value));
-export const CurrencySchema = text((value) => CURRENCY_CODE.test(value));
+export const isId = textWhere((value) => ID.test(value));
+export const isCurrency = textWhere((value) => CURRENCY_CODE.test(value));
 
 /** `updatedAt` is in milliseconds since 1970. */
-const identity = { id: IdSchema, updatedAt: v.number() };
-const live = { ...identity, deleted: v.literal(false) };
+const identity = { id: isId, updatedAt: isInteger };
+const live = { ...identity, deleted: oneOf([false]) };
 const entry = {
   ...live,
-  vehicleId: IdSchema,
-  currency: CurrencySchema,
-  note: text((value) => value.length <= MAX_NOTE_LENGTH),
+  vehicleId: isId,
+  currency: isCurrency,
+  note: textWhere((value) => value.length <= MAX_NOTE_LENGTH),
 };
 
-const VehicleSchema = v.object({
-  kind: v.literal('vehicle'),
+const isVehicle = shape({
+  kind: oneOf(['vehicle']),
   ...live,
-  name: text((value) => value !== '' && value.length <= MAX_NAME_LENGTH),
-  type: v.picklist(VEHICLE_TYPES),
-  fuelType: v.picklist(FUEL_TYPES),
-  tankCapacity: v.nullable(decimal(CAPACITY)),
+  name: textWhere((value) => value !== '' && value.length <= MAX_NAME_LENGTH),
+  type: oneOf(VEHICLE_TYPES),
+  fuelType: oneOf(FUEL_TYPES),
+  tankCapacity: nullable(decimal(CAPACITY)),
   startOdometerKm: decimal(ODOMETER),
 });
 
-const FillUpSchema = v.object({
-  kind: v.literal('fillUp'),
+const isFillUp = shape({
+  kind: oneOf(['fillUp']),
   ...entry,
-  date: text(isTimestamp),
+  date: textWhere(isTimestamp),
   odometerKm: decimal(ODOMETER),
-  fuelType: v.picklist(FUEL_TYPES),
+  fuelType: oneOf(FUEL_TYPES),
   volume: decimal(VOLUME),
   unitPrice: decimal(PRICE),
   total: decimal(MONEY),
-  fullTank: v.boolean(),
-  missedPrevious: v.boolean(),
+  fullTank: isBoolean,
+  missedPrevious: isBoolean,
 });
 
-const ExpenseSchema = v.object({
-  kind: v.literal('expense'),
+const isExpense = shape({
+  kind: oneOf(['expense']),
   ...entry,
-  date: text(isDay),
-  categoryId: v.picklist(CATEGORY_IDS),
+  date: textWhere(isDay),
+  categoryId: oneOf(CATEGORY_IDS),
   amount: decimal(MONEY),
-  odometerKm: v.nullable(decimal(ODOMETER)),
+  odometerKm: nullable(decimal(ODOMETER)),
 });
 
-const TombstoneSchema = v.object({
-  kind: v.picklist(RECORD_KINDS),
+const isTombstone = shape({
+  kind: oneOf(RECORD_KINDS),
   ...identity,
-  deleted: v.literal(true),
+  deleted: oneOf([true]),
 });
 
-export type Vehicle = v.InferOutput<typeof VehicleSchema>;
-export type FillUp = v.InferOutput<typeof FillUpSchema>;
-export type Expense = v.InferOutput<typeof ExpenseSchema>;
-export type Tombstone = v.InferOutput<typeof TombstoneSchema>;
+export type Vehicle = TypeOf<typeof isVehicle>;
+export type FillUp = TypeOf<typeof isFillUp>;
+export type Expense = TypeOf<typeof isExpense>;
+export type Tombstone = TypeOf<typeof isTombstone>;
 export type LiveRecord = Vehicle | FillUp | Expense;
 export type StoredRecord = LiveRecord | Tombstone;
 
-const LIVE_SCHEMAS = { vehicle: VehicleSchema, fillUp: FillUpSchema, expense: ExpenseSchema };
-
 export function isStoredRecord(value: unknown): value is StoredRecord {
-  const record = value as StoredRecord | null;
-  if (!record || !RECORD_KINDS.includes(record.kind)) return false;
-  return v.is(record.deleted ? TombstoneSchema : LIVE_SCHEMAS[record.kind], record);
+  return isFillUp(value) || isExpense(value) || isTombstone(value) || isVehicle(value);
 }

@@ -1,18 +1,18 @@
-import * as v from 'valibot';
+import { isInteger, nullable, oneOf, shape, type TypeOf } from '@/utils/shape';
 
-import { CurrencySchema, IdSchema } from './records';
+import { isCurrency, isId } from './records';
 import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from './units';
 
-export const SettingsSchema = v.object({
-  currency: CurrencySchema,
-  distanceUnit: v.picklist(DISTANCE_UNITS),
-  volumeUnit: v.picklist(VOLUME_UNITS),
-  economyFormat: v.picklist(ECONOMY_FORMATS),
-  activeVehicleId: v.nullable(IdSchema),
-  lastExportAt: v.nullable(v.number()),
+export const isSettings = shape({
+  currency: isCurrency,
+  distanceUnit: oneOf(DISTANCE_UNITS),
+  volumeUnit: oneOf(VOLUME_UNITS),
+  economyFormat: oneOf(ECONOMY_FORMATS),
+  activeVehicleId: nullable(isId),
+  lastExportAt: nullable(isInteger),
 });
 
-export type Settings = v.InferOutput<typeof SettingsSchema>;
+export type Settings = TypeOf<typeof isSettings>;
 
 export const DEFAULT_SETTINGS: Settings = {
   currency: 'INR',

@@ -30,7 +30,8 @@ export function Root(): ReactElement | null {
   return (
     <Screen toBottomEdge>
       <VehicleHeader log={log} navigation={navigation} />
-      <Tabs index={tab} onIndexChange={setTab} vehicleId={log.vehicle.id} navigation={navigation} />
+      {/* Keyed, so that another vehicle starts at the top and unfiltered. */}
+      <Tabs key={log.vehicle.id} index={tab} onIndexChange={setTab} navigation={navigation} />
       <Toast toast={toast} aboveAction={tab === 0} onDone={hideToast} />
     </Screen>
   );

@@ -15,29 +15,22 @@ import type { Navigation } from './useNavigation';
 interface Props {
   index: number;
   onIndexChange: (index: number) => void;
-  vehicleId: string;
   navigation: Navigation;
 }
 
-export const Tabs = memo(function Tabs({
-  index,
-  onIndexChange,
-  vehicleId,
-  navigation,
-}: Props): ReactElement {
+export const Tabs = memo(function Tabs({ index, onIndexChange, navigation }: Props): ReactElement {
   const { width } = useWindowDimensions();
   // Back leads to the Dashboard, and from there out of the app.
   useBack(useInFront() && index !== 0, () => onIndexChange(0));
 
-  // Keyed by vehicle, so that another one starts at the top and unfiltered.
   const scenes = useMemo(() => {
     const { openFillUp, openExpense } = navigation;
     return {
-      dashboard: <Dashboard key={vehicleId} onAddFillUp={openFillUp} />,
-      fillUps: <FillUps key={vehicleId} onAdd={openFillUp} onEdit={openFillUp} />,
-      expenses: <Expenses key={vehicleId} onAdd={openExpense} onEdit={openExpense} />,
+      dashboard: <Dashboard onAddFillUp={openFillUp} />,
+      fillUps: <FillUps onAdd={openFillUp} onEdit={openFillUp} />,
+      expenses: <Expenses onAdd={openExpense} onEdit={openExpense} />,
     };
-  }, [navigation, vehicleId]);
+  }, [navigation]);
 
   return (
     <TabView

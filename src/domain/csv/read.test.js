@@ -160,6 +160,11 @@ test.each([
     'car_name,mpg,odometer,gallons\ntruck,16,500,20',
     'not an export from this app',
   ],
+  [
+    'a row of totals',
+    'recordType,formatVersion,name,value\nsetting,1,currency,INR\nTotal,25',
+    'Row 3, recordType',
+  ],
   ['an empty file', '\n', 'This file is empty.'],
   ['too many rows', CLEAN + '\nexpense'.repeat(99_997), 'The limit is 100,000.'],
 ])('refuses %s', async (_, text, message) => {

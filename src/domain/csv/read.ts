@@ -86,8 +86,9 @@ class FileReader {
       this.problems.add({ row: row.number, message });
       return;
     }
-    this.checkVersion(row);
     const type = this.value(row, 'recordType', (cell) => readChoice(cell, ROW_TYPES));
+    // Further down, a row of no known type is more likely a spreadsheet's row of totals.
+    if (type || row === this.table.rows[0]) this.checkVersion(row);
     if (type === 'setting') this.readSetting(row);
     else if (type) this.readRecord(row, type);
   }

@@ -1,7 +1,6 @@
-import * as v from 'valibot';
-
-import { IdSchema, isStoredRecord, type StoredRecord } from '@/domain/records';
-import { SettingsSchema } from '@/domain/settings';
+import { isId, isStoredRecord, type StoredRecord } from '@/domain/records';
+import { isSettings } from '@/domain/settings';
+import { arrayOf, isInteger, oneOf, shape, type TypeOf } from '@/utils/shape';
 
 export const STORE_VERSION = 1;
 
@@ -21,16 +20,16 @@ export function pageKey(page: number, slot: Slot): string {
   return `page/${page}/${slot}`;
 }
 
-const IndexSchema = v.object({
-  formatVersion: v.literal(STORE_VERSION),
-  storeId: IdSchema,
+export const isIndex = shape({
+  formatVersion: oneOf([STORE_VERSION]),
+  storeId: isId,
   /** Rises with each write. At 0, nothing has been saved yet. */
-  revision: v.number(),
-  slots: v.array(v.picklist(['a', 'b'])),
-  settings: SettingsSchema,
+  revision: isInteger,
+  slots: arrayOf(oneOf(['a', 'b'])),
+  settings: isSettings,
 });
 
-export type Index = v.InferOutput<typeof IndexSchema>;
+export type Index = TypeOf<typeof isIndex>;
 
 export class NewerStore extends Error {}
 
@@ -40,10 +39,6 @@ function parseJson(text: string | null | undefined): unknown {
   } catch {
     return null;
   }
-}
-
-export function isIndex(value: unknown): value is Index {
-  return v.is(IndexSchema, value);
 }
 
 export function parseIndex(text: string | null): Index {

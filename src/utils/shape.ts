@@ -1,0 +1,36 @@
+// Schemas that are both a type and a check. They only answer yes or no, and copy nothing: every
+// stored record is checked at start-up, where a schema library took most of the loading time.
+
+export type Guard<T> = (value: unknown) => value is T;
+export type TypeOf<G> = G extends Guard<infer T> ? T : never;
+
+export const isBoolean = (value: unknown): value is boolean => typeof value === 'boolean';
+export const isInteger = (value: unknown): value is number => Number.isSafeInteger(value);
+
+export function textWhere(isValid: (text: string) => boolean): Guard<string> {
+  return (value): value is string => typeof value === 'string' && isValid(value);
+}
+
+export function oneOf<const T>(options: readonly T[]): Guard<T> {
+  return (value): value is T => options.includes(value as T);
+}
+
+export function nullable<T>(guard: Guard<T>): Guard<T | null> {
+  return (value): value is T | null => value === null || guard(value);
+}
+
+export function arrayOf<T>(guard: Guard<T>): Guard<T[]> {
+  return (value): value is T[] => Array.isArray(value) && value.every(guard);
+}
+
+export function shape<T>(fields: { [Name in keyof T]: Guard<T[Name]> }): Guard<T> {
+  const names = Object.keys(fields);
+  const guards = Object.values<Guard<unknown>>(fields);
+  return (value): value is T => {
+    if (typeof value !== 'object' || value === null) return false;
+    for (let index = 0; index < names.length; index++) {
+      if (!guards[index]!((value as Record<string, unknown>)[names[index]!])) return false;
+    }
+    return true;
+  };
+}
