@@ -1,4 +1,9 @@
+// Lets this file import TypeScript.
+import 'tsx/cjs';
+
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+import { dark, light } from './src/styles/colors';
 
 /** Expo's template and modules declare these, and the app uses none of them. */
 const UNUSED_PERMISSIONS = [
@@ -16,6 +21,17 @@ export default function appConfig({ config }: ConfigContext): Partial<ExpoConfig
   const blocked = [...UNUSED_PERMISSIONS, ...(release ? NETWORK_PERMISSIONS : [])];
   return {
     ...config,
+    plugins: [
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/icon-foreground.png',
+          backgroundColor: light.sign,
+          dark: { backgroundColor: dark.sign },
+          imageWidth: 240,
+        },
+      ],
+    ],
     android: {
       ...config.android,
       blockedPermissions: blocked.map((name) => `android.permission.${name}`),
