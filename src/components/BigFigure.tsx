@@ -55,8 +55,9 @@ export function BigFigure({
   const steps = STEPS.slice(hero ? 0 : 1);
   const step =
     steps.find((each) => widthAt(parts, each, fontScale) <= room) ?? steps[steps.length - 1]!;
+  const mostScale = Math.max(room / widthAt(parts, step, 1), 1);
   return (
-    <Text preset={step[0]} color={color} testID={testID}>
+    <Text maxFontSizeMultiplier={mostScale} preset={step[0]} color={color} testID={testID}>
       {parts.value}
       {parts.unit ? (
         <Text preset={step[1]} color={unitColor}>

@@ -44,6 +44,12 @@ export function ValueRow({ label, share, value, swatch, testID }: Props): ReactE
 const useStyles = themedStyles(() => ({
   row: { paddingVertical: space.xs },
   swatch: { width: size.swatch, height: size.swatch, borderRadius: radius.round },
-  value: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', justifyContent: 'flex-end' },
-  share: { minWidth: size.share, paddingLeft: space.xs },
+  value: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+  share: { minWidth: size.share, paddingLeft: space.sm },
 }));

@@ -29,6 +29,14 @@ test('tolls of 100 and parking of 50 in March make two slices of 150, beside Mar
   expect(screen.getAllByTestId('expense-row')).toHaveLength(3);
 });
 
+test('month spend is compared with the same days of last month, if they have entries', async () => {
+  await launchWithTwoTanks();
+  await addExpense('Service', 900, new Date(2026, 1, 21));
+  expect(screen.queryByText(/vs .*Feb/)).toBeNull();
+  await addExpense('Tolls', 500, new Date(2026, 1, 20));
+  expect(screen.getByText(/^Up ₹5,500\.00 vs 1.–.20.Feb$/)).toBeVisible();
+});
+
 test('an expense is checked, edited and deleted', async () => {
   await launchWithTwoTanks();
   await tab('Expenses');

@@ -48,6 +48,9 @@ export function MonthCards(): ReactElement | null {
   const lastDay = Math.min(sameDaysLastMonth.throughDay, daysIn(sameDaysLastMonth.month));
   const beforeName = `${lastDay > 1 ? `1\u2060–\u2060${lastDay}` : 1}\u00a0${shortMonthName(sameDaysLastMonth.month)}`;
 
+  // A sum that leaves entries out would make a false trend.
+  const comparable = before.entryCount > 0 && before.spend.leftOut + current.spend.leftOut === 0;
+
   function compare(
     figureOf: (period: PeriodFigures) => Figure | null,
     better: Better,
@@ -55,12 +58,7 @@ export function MonthCards(): ReactElement | null {
     const figure = figureOf(current);
     return {
       figure,
-      trend: trendBetween(
-        figure,
-        before.entryCount > 0 ? figureOf(before) : null,
-        better,
-        beforeName,
-      ),
+      trend: trendBetween(figure, comparable ? figureOf(before) : null, better, beforeName),
     };
   }
   const price = compare((period) => display.costPerVolume(period.price, period.measure), 'down');
