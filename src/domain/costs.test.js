@@ -24,9 +24,8 @@ import { classifyReadings, currentOdometer } from './odometer';
 import { trendBetween } from './trend';
 
 const display = displayWith();
-const period = (log, month, throughDay) =>
-  figuresFor({ month, throughDay }, log, classifyReadings(log).trusted, 'INR');
-const ownership = (log) => costOfOwnership(log, classifyReadings(log).trusted, 'INR');
+const period = (log, month, throughDay) => figuresFor({ month, throughDay }, log, 'INR');
+const ownership = (log) => costOfOwnership(log, 'INR');
 const fuelRate = (log) =>
   fuelPerDistance(workOutEconomy(log.fillUps, classifyReadings(log).outOfOrder).spans, 'INR');
 const monthsOf = (log) => [...new Set(entriesOf(log).map(({ month }) => month))];

@@ -1,8 +1,9 @@
 import { groupBy } from '@/utils/grouping';
 
 import type { Span } from './economy';
-import type { Entry, ExpenseEntry, FillUpEntry, Reading } from './entries';
+import type { Entry, ExpenseEntry, FillUpEntry } from './entries';
 import type { VehicleLog } from './garage';
+import { classifyReadings } from './odometer';
 import { CATEGORY_IDS, type CategoryId } from './records';
 import type { Measure } from './units';
 
@@ -14,6 +15,10 @@ export interface Spend {
   leftOut: number;
 }
 
+function spend(total: number, leftOut: number): Spend {
+  return { total: total === 0 && leftOut > 0 ? null : total, leftOut };
+}
+
 export function spendOf(currency: string, ...lists: (readonly Entry[])[]): Spend {
   let total = 0;
   let leftOut = 0;
@@ -23,7 +28,7 @@ export function spendOf(currency: string, ...lists: (readonly Entry[])[]): Spend
       else leftOut++;
     }
   }
-  return { total: total === 0 && leftOut > 0 ? null : total, leftOut };
+  return spend(total, leftOut);
 }
 
 /** Money, in `MONEY_SCALE`, for an amount of distance or fuel, in `MEASURE_SCALE`. */
@@ -70,28 +75,20 @@ export interface Ownership {
   perDistance: Rate | null;
 }
 
-export function costOfOwnership(
-  log: VehicleLog,
-  readings: readonly Reading[],
-  currency: string,
-): Ownership {
+export function costOfOwnership(log: VehicleLog, currency: string): Ownership {
   let lowest = Infinity;
   let highest = 0;
-  for (const { km, record } of readings) {
+  for (const { km, record } of classifyReadings(log).trusted) {
     // Distance paid for in another currency would dilute the rate.
     if (record.currency !== currency) continue;
     if (km < lowest) lowest = km;
     if (km > highest) highest = km;
   }
   const distance = Math.max(highest - lowest, 0);
-  const all = spendOf(currency, log.fillUps, log.expenses);
-  return {
-    all,
-    fuel: spendOf(currency, log.fillUps),
-    expenses: spendOf(currency, log.expenses),
-    distance,
-    perDistance: rate(all.total, distance),
-  };
+  const fuel = spendOf(currency, log.fillUps);
+  const expenses = spendOf(currency, log.expenses);
+  const all = spend((fuel.total ?? 0) + (expenses.total ?? 0), fuel.leftOut + expenses.leftOut);
+  return { all, fuel, expenses, distance, perDistance: rate(all.total, distance) };
 }
 
 export interface CategorySpend {

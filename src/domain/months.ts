@@ -1,8 +1,10 @@
-import { dayOfMonth, type Month } from '@/utils/calendar';
+import { dayOfMonth, type Month, previousMonth } from '@/utils/calendar';
+import { firstIndexWhere } from '@/utils/sorted';
 
 import { averagePrice, type Rate, type Spend, spendOf } from './costs';
-import type { Entry, Reading } from './entries';
+import { type Entry, hasReading, type Reading } from './entries';
 import type { VehicleLog } from './garage';
+import { classifyReadings } from './odometer';
 import { type Measure, measureOf } from './units';
 
 /** A month, or its first days. */
@@ -21,33 +23,38 @@ export interface PeriodFigures {
   distance: number | null;
 }
 
-function within({ month, throughDay = 31 }: Period): (entry: Entry) => boolean {
-  return (entry) => entry.month === month && dayOfMonth(entry.day) <= throughDay;
+/**
+ * The period's entries, from a list in order of time. Time zones can put an entry a day out of
+ * calendar order, so the search starts a month early.
+ */
+function within<T extends Entry>({ month, throughDay = 31 }: Period, entries: readonly T[]): T[] {
+  const from = previousMonth(month);
+  return entries
+    .slice(firstIndexWhere(entries, (entry) => entry.month >= from))
+    .filter((entry) => entry.month === month && dayOfMonth(entry.day) <= throughDay);
 }
 
 /** The period's last reading, less the last one before it or else the period's first. */
-export function distanceIn(period: Period, readings: readonly Reading[]): number | null {
-  const isWithin = within(period);
+function distanceIn(period: Period, log: VehicleLog): number | null {
+  const { outOfOrder } = classifyReadings(log);
+  const isTrusted = (entry: Entry): entry is Reading => hasReading(entry) && !outOfOrder.has(entry);
   let before = -1;
   let first = Infinity;
   let last = -1;
-  for (const reading of readings) {
-    if (isWithin(reading)) {
-      first = Math.min(first, reading.km);
-      last = Math.max(last, reading.km);
-    } else if (reading.km > before && reading.month < period.month) before = reading.km;
+  for (const entries of [log.fillUps, log.expenses] as (readonly Entry[])[]) {
+    const earlier = entries.findLast((entry) => entry.month < period.month && isTrusted(entry));
+    before = Math.max(before, earlier?.km ?? -1);
+    for (const { km } of within(period, entries).filter(isTrusted)) {
+      first = Math.min(first, km);
+      last = Math.max(last, km);
+    }
   }
   return last < 0 ? null : Math.max(last - (before < 0 ? first : before), 0);
 }
 
-export function figuresFor(
-  period: Period,
-  log: VehicleLog,
-  readings: readonly Reading[],
-  currency: string,
-): PeriodFigures {
-  const fillUps = log.fillUps.filter(within(period));
-  const expenses = log.expenses.filter(within(period));
+export function figuresFor(period: Period, log: VehicleLog, currency: string): PeriodFigures {
+  const fillUps = within(period, log.fillUps);
+  const expenses = within(period, log.expenses);
   const measure = fillUps[fillUps.length - 1]?.measure ?? measureOf(log.vehicle.fuelType);
   return {
     entryCount: fillUps.length + expenses.length,
@@ -57,6 +64,6 @@ export function figuresFor(
       (entry) => entry.measure !== measure || entry.record.currency !== currency,
     ).length,
     measure,
-    distance: distanceIn(period, readings),
+    distance: distanceIn(period, log),
   };
 }

@@ -19,7 +19,7 @@ function without<T extends Entry>(
 }
 
 /** Fill-ups are judged among themselves first, so that a slip on a toll never voids an economy. */
-export function classifyReadings(log: VehicleLog): Readings {
+function classify(log: VehicleLog): Readings {
   const outOfOrder = new Set<Entry>(outOfSequence(log.fillUps, (entry) => entry.km));
   const fillUps = without(log.fillUps, outOfOrder);
 
@@ -36,6 +36,14 @@ export function classifyReadings(log: VehicleLog): Readings {
   }
 
   return { trusted: ([] as Reading[]).concat(fillUps, without(expenses, outOfOrder)), outOfOrder };
+}
+
+const classified = new WeakMap<VehicleLog, Readings>();
+
+/** Worked out once for each state of a log, for the figures and the forms alike. */
+export function classifyReadings(log: VehicleLog): Readings {
+  if (!classified.has(log)) classified.set(log, classify(log));
+  return classified.get(log)!;
 }
 
 /** The highest of the starting odometer and every live reading. */

@@ -38,27 +38,26 @@ export const selectDisplay = createSelector(
 /** The active vehicle with its readings judged and its economy worked out. */
 export const selectHistory = createSelector([selectActiveLog], (log) => {
   if (!log) return null;
-  const readings = classifyReadings(log);
-  return { log, ...readings, ...workOutEconomy(log.fillUps, readings.outOfOrder) };
+  const { outOfOrder } = classifyReadings(log);
+  return { log, outOfOrder, ...workOutEconomy(log.fillUps, outOfOrder) };
 });
 
 export const selectMonthFigures = createSelector(
-  [selectHistory, selectCurrency, selectToday],
-  (history, currency, today) => {
-    if (!history) return null;
-    const { log, trusted } = history;
+  [selectActiveLog, selectCurrency, selectToday],
+  (log, currency, today) => {
+    if (!log) return null;
     const month = monthOf(today);
     const sameDaysLastMonth = { month: previousMonth(month), throughDay: dayOfMonth(today) };
     return {
       month,
       sameDaysLastMonth,
-      current: figuresFor({ month }, log, trusted, currency),
-      before: figuresFor(sameDaysLastMonth, log, trusted, currency),
+      current: figuresFor({ month }, log, currency),
+      before: figuresFor(sameDaysLastMonth, log, currency),
     };
   },
 );
 
 export const selectOwnership = createSelector(
-  [selectHistory, selectCurrency],
-  (history, currency) => history && costOfOwnership(history.log, history.trusted, currency),
+  [selectActiveLog, selectCurrency],
+  (log, currency) => log && costOfOwnership(log, currency),
 );

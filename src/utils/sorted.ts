@@ -45,8 +45,10 @@ function risingLengths(values: readonly number[]): number[] {
  * subsequence leaves out. Where either of two items could be the wrong one, both are returned.
  */
 export function outOfSequence<T>(items: readonly T[], valueOf: (item: T) => number): T[] {
+  let last = -Infinity;
+  if (items.every((item) => last <= (last = valueOf(item)))) return [];
+
   const values = items.map(valueOf);
-  if (values.every((value, index) => index === 0 || value >= values[index - 1]!)) return [];
 
   const upTo = risingLengths(values);
   const onFrom = risingLengths(values.map((value) => -value).reverse()).reverse();
