@@ -20,7 +20,7 @@ export interface Figure {
   spell: (shown: string) => string;
 }
 
-export const UNKNOWN = '—';
+const UNKNOWN = '—';
 
 export function figureText(figure: Figure | null): string {
   return figure ? figure.value + figure.unit : UNKNOWN;

@@ -7,8 +7,8 @@ export interface Theme {
   colors: Colors;
 }
 
-export const lightTheme: Theme = { scheme: 'light', colors: light };
-export const darkTheme: Theme = { scheme: 'dark', colors: dark };
+const lightTheme: Theme = { scheme: 'light', colors: light };
+const darkTheme: Theme = { scheme: 'dark', colors: dark };
 
 /** Follows the system. */
 export function useTheme(): Theme {

@@ -74,6 +74,19 @@ test('typing replaces the last price, and the keyboard alone can work the contro
   await expect(app.figure('row-economy').first()).toHaveText('Partial fill');
 });
 
+test('a tap outside closes a menu, but not a question', async ({ app, page }) => {
+  await twoTanks(app);
+  await app.tap('Add');
+  await page.mouse.click(20, 100);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await app.startFillUp(99000, 30);
+  await app.tap('Save');
+  await expect(app.button('Save anyway')).toBeVisible();
+  await page.mouse.click(20, 100);
+  await app.tap('Go back');
+  await expect(app.field('Odometer')).toHaveValue('99000');
+});
+
 test('tolls and parking in March make two slices of 150', async ({ app }) => {
   await app.addVehicle();
   await app.addFillUp(12000, 30, { Date: '2026-03-02T10:00' });

@@ -1,8 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type StyleProp,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import Modal from 'react-native-modal';
 
-import { duration, opacity, space, themedStyles, useTheme } from '@/styles';
+import { duration, opacity, space, themedStyles } from '@/styles';
 
 import { useInFront } from './Layer';
 import { useBack } from './useBack';
@@ -27,15 +34,25 @@ interface Props {
  */
 export function Overlay({ title, place, onDismiss, style, children }: Props): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+
   const { width, height } = useWindowDimensions();
   useBack(useInFront(), onDismiss);
+  // The second half of a double tap must not dismiss the question that the first half raised.
+  const backdrop = (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={place === 'bottom' ? onDismiss : undefined}
+      style={styles.scrim}
+    />
+  );
   return (
     <Modal
       isVisible
       coverScreen={false}
       hasBackdrop={place !== 'page'}
-      backdropColor={colors.scrim}
+      // The library's own backdrop logs a React 19 error on the web.
+      customBackdrop={backdrop}
       backdropOpacity={opacity.scrim}
       backdropTransitionInTiming={duration.sheet}
       deviceWidth={width}
@@ -43,8 +60,7 @@ export function Overlay({ title, place, onDismiss, style, children }: Props): Re
       animationIn={RISE}
       animationInTiming={duration.sheet}
       useNativeDriver={Platform.OS !== 'web'}
-      // The second half of a double tap must not dismiss the question that the first half raised.
-      onBackdropPress={place === 'bottom' ? onDismiss : undefined}
+
       // Its default would take Android's back button from `useBack` and do nothing.
       onBackButtonPress={null as never}
       style={styles[place]}
@@ -56,7 +72,8 @@ export function Overlay({ title, place, onDismiss, style, children }: Props): Re
   );
 }
 
-const useStyles = themedStyles(() => ({
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   page: { margin: 0 },
   bottom: { margin: 0, justifyContent: 'flex-end' },
   centre: { margin: space.xl, alignItems: 'center' },
