@@ -1,4 +1,11 @@
-import { type Change, entryRecordsOf, findLog, type Garage, recordsOf } from './garage';
+import {
+  type Change,
+  entryRecordsOf,
+  findLog,
+  type Garage,
+  logForEntry,
+  recordsOf,
+} from './garage';
 import type { Expense, FillUp, LiveRecord, StoredRecord, Tombstone } from './records';
 
 /** What a change is built against: the data as it stands at the moment of writing. */
@@ -22,9 +29,7 @@ export function nextUpdatedAt(id: string, { find, now }: ChangeContext): number 
  */
 export function saveRecord<T extends LiveRecord>(record: T, original?: T): ChangeBuilder {
   return (context) => {
-    if (record.kind !== 'vehicle' && !findLog(context.garage, record.vehicleId)) {
-      throw new Error('Its vehicle has been deleted.');
-    }
+    if (record.kind !== 'vehicle') logForEntry(context.garage, record.vehicleId);
     const current = context.find(record.id);
     const saved = { ...record };
     if (original && current && !current.deleted) {

@@ -5,7 +5,6 @@ import type { Entry, ExpenseEntry, FillUpEntry } from './entries';
 import type { VehicleLog } from './garage';
 import { classifyReadings } from './odometer';
 import { CATEGORY_IDS, type CategoryId } from './records';
-import type { Measure } from './units';
 
 /** A total in one currency, in `MONEY_SCALE`. */
 export interface Spend {
@@ -41,15 +40,11 @@ function rate(cost: number | null, per: number): Rate | null {
   return cost && per > 0 ? { cost, per } : null;
 }
 
-export function averagePrice(
-  fillUps: readonly FillUpEntry[],
-  currency: string,
-  measure: Measure,
-): Rate | null {
+/** The fill-ups share one currency and one measure. */
+export function averagePrice(fillUps: readonly FillUpEntry[]): Rate | null {
   let cost = 0;
   let volume = 0;
   for (const entry of fillUps) {
-    if (entry.measure !== measure || entry.record.currency !== currency) continue;
     cost += entry.cost;
     volume += entry.volume;
   }

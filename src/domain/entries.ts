@@ -44,12 +44,16 @@ export function scaled(kmOrVolume: string): number {
   return toScaled(kmOrVolume, MEASURE_SCALE);
 }
 
+export function costOf(record: FillUp | Expense): number {
+  return toScaled(record.kind === 'fillUp' ? record.total : record.amount, MONEY_SCALE);
+}
+
 export function fillUpEntry(record: FillUp): FillUpEntry {
   return {
     record,
     day: dayOf(record.date),
     month: monthOf(record.date),
-    cost: toScaled(record.total, MONEY_SCALE),
+    cost: costOf(record),
     instant: instantOf(record.date),
     km: scaled(record.odometerKm),
     volume: scaled(record.volume),
@@ -62,7 +66,7 @@ export function expenseEntry(record: Expense): ExpenseEntry {
     record,
     day: record.date,
     month: monthOf(record.date),
-    cost: toScaled(record.amount, MONEY_SCALE),
+    cost: costOf(record),
     instant: null,
     km: record.odometerKm === null ? null : scaled(record.odometerKm),
   };

@@ -39,6 +39,13 @@ export function findLog(garage: Garage, vehicleId: string | null): VehicleLog | 
   return garage.logs.find((log) => log.vehicle.id === vehicleId);
 }
 
+/** The log that an entry is saved to. Another tab may have deleted it since the form opened. */
+export function logForEntry(garage: Garage, vehicleId: string): VehicleLog {
+  const log = findLog(garage, vehicleId);
+  if (!log) throw new Error('Its vehicle has been deleted.');
+  return log;
+}
+
 export function activeLog(garage: Garage): VehicleLog | undefined {
   return findLog(garage, garage.settings.activeVehicleId) ?? garage.logs[0];
 }

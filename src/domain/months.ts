@@ -56,13 +56,14 @@ export function figuresFor(period: Period, log: VehicleLog, currency: string): P
   const fillUps = within(period, log.fillUps);
   const expenses = within(period, log.expenses);
   const measure = fillUps[fillUps.length - 1]?.measure ?? measureOf(log.vehicle.fuelType);
+  const priced = fillUps.filter(
+    (entry) => entry.measure === measure && entry.record.currency === currency,
+  );
   return {
     entryCount: fillUps.length + expenses.length,
     spend: spendOf(currency, fillUps, expenses),
-    price: averagePrice(fillUps, currency, measure),
-    priceLeftOut: fillUps.filter(
-      (entry) => entry.measure !== measure || entry.record.currency !== currency,
-    ).length,
+    price: averagePrice(priced),
+    priceLeftOut: fillUps.length - priced.length,
     measure,
     distance: distanceIn(period, log),
   };

@@ -4,7 +4,7 @@ import { useSheets } from '@/components/sheets/SheetHost';
 import { useAsk } from '@/components/sheets/useAsk';
 import type { VehicleLog } from '@/domain/garage';
 import type { Expense, FillUp } from '@/domain/records';
-import type { EntryFormProps } from '@/features/entry-forms/entryFields';
+import type { EntryFormProps } from '@/features/entry-forms/EntryPage';
 import { ExpenseForm } from '@/features/entry-forms/ExpenseForm';
 import { FillUpForm } from '@/features/entry-forms/FillUpForm';
 import { GaragePage } from '@/features/garage/GaragePage';

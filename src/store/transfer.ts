@@ -32,17 +32,23 @@ export interface ImportPreview extends MergeSummary, Doubts {
   file: ImportFile;
 }
 
-/** Reads a file and says what it would change. Rejects with `BadFile` if it is refused. */
-export const previewImport =
-  (picked: PickedFile, dateOrder?: DateOrder, progress?: Progress): Thunk<Promise<ImportPreview>> =>
-  async (dispatch, getState) => {
+const readFile =
+  (picked: PickedFile, dateOrder?: DateOrder, progress?: Progress): Thunk<Promise<ImportFile>> =>
+  async (_, getState) => {
     if (picked.size > MAX_BYTES) throw tooManyBytes();
-    const file = await readCsv(decodeCsv(await picked.read()), {
+    return readCsv(decodeCsv(await picked.read()), {
       now: Date.now(),
       dateOrder,
       hasVehicle: (id) => findLog(getState().data.garage, id) !== undefined,
       progress,
     });
+  };
+
+/** Reads a file and says what it would change. Rejects with `BadFile` if it is refused. */
+export const previewImport =
+  (picked: PickedFile, dateOrder?: DateOrder, progress?: Progress): Thunk<Promise<ImportPreview>> =>
+  async (dispatch) => {
+    const file = await dispatch(readFile(picked, dateOrder, progress));
     const context = dispatch(changeContext());
     const { change, ...summary } = planMerge(file, context);
     return { file, ...summary, ...doubtsAbout(file, context.garage, change) };
@@ -62,7 +68,7 @@ export const restoreBackup =
   async (dispatch) => {
     const parts: ImportFile[] = [];
     for (const part of backups?.latest() ?? []) {
-      parts.push((await dispatch(previewImport(part, undefined, progress))).file);
+      parts.push(await dispatch(readFile(part, undefined, progress)));
     }
     if (!parts[0]) throw new Error('There is no backup on this phone.');
     // Every part repeats the vehicles.

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { deleteRecord, saveRecord } from '@/domain/changes';
 import type { EntryContext, FormSubject } from '@/domain/forms/form';
-import { findLog } from '@/domain/garage';
+import { logForEntry } from '@/domain/garage';
 import type { LiveRecord } from '@/domain/records';
 import { newId } from '@/services/ids';
 
@@ -34,11 +34,10 @@ export function useRecordEditor<Saved extends LiveRecord>(
   }));
   return {
     subject,
-    entryContext: (vehicleId) => {
-      const log = findLog(selectGarage(getState()), vehicleId);
-      if (!log) throw new Error('Its vehicle has been deleted.');
-      return { log, now: Date.now() };
-    },
+    entryContext: (vehicleId) => ({
+      log: logForEntry(selectGarage(getState()), vehicleId),
+      now: Date.now(),
+    }),
     save: (record) => dispatch(commit(saveRecord(record, original))),
     remove: (record) => dispatch(commit(deleteRecord(record))),
   };

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
-import { FormPage } from '@/components/form/FormPage';
 import { useForm } from '@/components/form/useForm';
 import { expenseDraft, readExpense } from '@/domain/forms/expenseForm';
 import { CATEGORY_LABELS } from '@/domain/labels';
@@ -13,20 +12,11 @@ import { selectToday } from '@/store/selectors';
 import { useRecordEditor } from '@/store/useRecordEditor';
 import { currencySymbol } from '@/utils/currencySymbol';
 
-import {
-  deleteWarning,
-  type EntryFormProps,
-  lastReadingHint,
-  NoteInput,
-  OdometerInput,
-} from './entryFields';
+import { lastReadingHint, NoteInput, OdometerInput } from './entryFields';
+import { type EntryFormProps, EntryPage } from './EntryPage';
 
-export function ExpenseForm({
-  log,
-  original,
-  onClose,
-  onDone,
-}: EntryFormProps<Expense>): ReactElement {
+export function ExpenseForm(props: EntryFormProps<Expense>): ReactElement {
+  const { log, original, onDone } = props;
   const today = useAppSelector(selectToday);
   const editor = useRecordEditor(original);
   const { subject } = editor;
@@ -41,18 +31,7 @@ export function ExpenseForm({
   const { draft } = form;
 
   return (
-    <FormPage
-      noun="expense"
-      subtitle={log.vehicle.name}
-      form={form}
-      onClose={onClose}
-      deletion={
-        original && {
-          warning: deleteWarning(original, original.amount, display),
-          run: () => editor.remove(original).then(() => onDone('Expense deleted')),
-        }
-      }
-    >
+    <EntryPage kind="expense" form={form} editor={editor} {...props}>
       <TextField
         label="Amount"
         numeric
@@ -81,6 +60,6 @@ export function ExpenseForm({
         hint={lastReading ? `Optional · ${lastReading}` : 'Optional'}
       />
       <NoteInput {...form.text('note')} />
-    </FormPage>
+    </EntryPage>
   );
 }

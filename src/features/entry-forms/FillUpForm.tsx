@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { DateField } from '@/components/fields/DateField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { TextField, type TextFieldProps } from '@/components/fields/TextField';
-import { FormPage } from '@/components/form/FormPage';
 import { useForm } from '@/components/form/useForm';
 import { figureText, NO_ECONOMY_LABELS } from '@/domain/display';
 import { fillUpDraft, fillUpPumpFields, readFillUp } from '@/domain/forms/fillUpForm';
@@ -18,13 +17,8 @@ import { figureWidth, layout, space } from '@/styles';
 import { currencySymbol } from '@/utils/currencySymbol';
 import { localTimestamp, wallTimeOf } from '@/utils/timestamp';
 
-import {
-  deleteWarning,
-  type EntryFormProps,
-  lastReadingHint,
-  NoteInput,
-  OdometerInput,
-} from './entryFields';
+import { lastReadingHint, NoteInput, OdometerInput } from './entryFields';
+import { type EntryFormProps, EntryPage } from './EntryPage';
 
 function confirmation(state: RootState, id: string): string {
   const history = selectHistory(state);
@@ -34,12 +28,8 @@ function confirmation(state: RootState, id: string): string {
   return `Fill-up saved · ${typeof outcome === 'string' ? NO_ECONOMY_LABELS[outcome] : figureText(selectDisplay(state).economy(outcome))}`;
 }
 
-export function FillUpForm({
-  log,
-  original,
-  onClose,
-  onDone,
-}: EntryFormProps<FillUp>): ReactElement {
+export function FillUpForm(props: EntryFormProps<FillUp>): ReactElement {
+  const { log, original, onDone } = props;
   const getState = useGetState();
   const { fontScale } = useWindowDimensions();
   const editor = useRecordEditor(original);
@@ -90,18 +80,7 @@ export function FillUpForm({
   });
 
   return (
-    <FormPage
-      noun="fill-up"
-      subtitle={log.vehicle.name}
-      form={form}
-      onClose={onClose}
-      deletion={
-        original && {
-          warning: deleteWarning(original, original.total, display),
-          run: () => editor.remove(original).then(() => onDone('Fill-up deleted')),
-        }
-      }
-    >
+    <EntryPage kind="fillUp" form={form} editor={editor} {...props}>
       <OdometerInput
         {...form.text('odometer')}
         display={display}
@@ -134,6 +113,6 @@ export function FillUpForm({
         onChange={form.set('date')}
       />
       <NoteInput {...form.text('note')} />
-    </FormPage>
+    </EntryPage>
   );
 }

@@ -4,18 +4,6 @@ import { TextField, type TextFieldProps } from '@/components/fields/TextField';
 import { type Display, figureText } from '@/domain/display';
 import type { VehicleLog } from '@/domain/garage';
 import { currentOdometer } from '@/domain/odometer';
-import { MONEY_SCALE } from '@/domain/quantities';
-import type { Expense, FillUp } from '@/domain/records';
-import { formatDay } from '@/utils/calendar';
-import { toScaled } from '@/utils/decimal';
-
-export interface EntryFormProps<Saved> {
-  log: VehicleLog;
-  original?: Saved;
-  onClose: () => void;
-  /** Called with a confirmation once a save or a delete is stored. */
-  onDone: (message: string) => void;
-}
 
 type InputProps = Omit<TextFieldProps, 'label'>;
 
@@ -23,15 +11,6 @@ type InputProps = Omit<TextFieldProps, 'label'>;
 export function lastReadingHint(log: VehicleLog, display: Display): string | undefined {
   const km = currentOdometer(log);
   return km > 0 ? `Last: ${figureText(display.distance(km))}` : undefined;
-}
-
-export function deleteWarning(
-  { date, currency }: FillUp | Expense,
-  amount: string,
-  display: Display,
-): string {
-  const cost = display.money(toScaled(amount, MONEY_SCALE), currency);
-  return `${figureText(cost)} on ${formatDay(date)}.`;
 }
 
 export function OdometerInput({

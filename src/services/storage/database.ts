@@ -126,16 +126,7 @@ export class Database {
     const batches = inBatches(touched, PAGES_PER_WRITE);
     for (const [done, batch] of batches.entries()) {
       await progress(done / batches.length);
-      // Whatever is written must pass the check that reading applies.
-      if (
-        !batch.every((page) =>
-          pages[page]!.every(
-            (record, at) => record === this.pages[page]?.[at] || isStoredRecord(record),
-          ),
-        )
-      ) {
-        throw new Error('An entry is not valid.');
-      }
+      for (const page of batch) this.checkChanged(page, pages[page]!);
       await storage.setMany(
         Object.fromEntries(
           batch.map((page) => [pageKey(page, slots[page]!), JSON.stringify(pages[page])]),
@@ -150,6 +141,12 @@ export class Database {
     await this.discard(
       touched.flatMap((page) => (old.slots[page] ? pageKey(page, old.slots[page]) : [])),
     );
+  }
+
+  /** Whatever is written must pass the check that reading applies. */
+  private checkChanged(page: number, records: readonly StoredRecord[]): void {
+    const changed = records.filter((record, at) => record !== this.pages[page]?.[at]);
+    if (!changed.every(isStoredRecord)) throw new Error('An entry is not valid.');
   }
 
   /** A known record keeps its place, and a new one joins the last page. */
