@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
-import { figureText } from '@/domain/display';
-import type { VehicleLog } from '@/domain/garage';
-import { currentOdometer } from '@/domain/odometer';
+import { figureText } from '@/domain/display/display';
+import type { VehicleLog } from '@/domain/garage/garage';
+import { currentOdometer } from '@/domain/distance/odometer';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay } from '@/store/selectors';
 

@@ -2,7 +2,7 @@ import { type ComponentType, useMemo } from 'react';
 
 import { useSheets } from '@/components/sheets/SheetHost';
 import { useAsk } from '@/components/sheets/useAsk';
-import type { VehicleLog } from '@/domain/garage';
+import type { VehicleLog } from '@/domain/garage/garage';
 import type { Expense, FillUp } from '@/domain/records';
 import type { EntryFormProps } from '@/features/entry-forms/EntryPage';
 import { ExpenseForm } from '@/features/entry-forms/ExpenseForm';

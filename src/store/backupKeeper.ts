@@ -1,4 +1,4 @@
-import { writeCsv } from '@/domain/csv/write';
+import { writeCsv } from '@/domain/files/write';
 import { backups } from '@/services/backups';
 import { paced } from '@/services/pacing';
 import { messageOf } from '@/utils/errors';

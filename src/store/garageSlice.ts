@@ -1,6 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { applyChange, type Change, EMPTY_GARAGE, type Garage } from '@/domain/garage';
+import { applyChange, type Change, EMPTY_GARAGE, type Garage } from '@/domain/garage/garage';
 import type { Version } from '@/services/storage/database';
 
 export type Status =

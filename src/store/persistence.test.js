@@ -1,10 +1,10 @@
 import { E, F, vehicle } from '@tests/support/records';
 import { disk } from '@tests/support/storage';
 
-import { changeSettings, deleteRecord, saveRecord } from '@/domain/changes';
-import { planMerge } from '@/domain/csv/merge';
-import { readCsv } from '@/domain/csv/read';
-import { applyChange, entryRecordsOf } from '@/domain/garage';
+import { changeSettings, deleteRecord, saveRecord } from '@/domain/garage/changes';
+import { planMerge } from '@/domain/files/merge';
+import { readCsv } from '@/domain/files/read';
+import { applyChange, entryRecordsOf } from '@/domain/garage/garage';
 import { MAX_NOTE_LENGTH } from '@/domain/records';
 
 import { csvOf, seededRandom, seededRecords } from '../../bench/garages';

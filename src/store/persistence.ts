@@ -1,4 +1,4 @@
-import type { ChangeBuilder, ChangeContext } from '@/domain/changes';
+import type { ChangeBuilder, ChangeContext } from '@/domain/garage/changes';
 import { backups } from '@/services/backups';
 import { Database } from '@/services/storage/database';
 import { NewerStore } from '@/services/storage/format';

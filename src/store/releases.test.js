@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 
 import { disk } from '@tests/support/storage';
 
-import { figureText } from '@/domain/display';
-import { recordsOf } from '@/domain/garage';
+import { figureText } from '@/domain/display/display';
+import { recordsOf } from '@/domain/garage/garage';
 
 import { load } from './persistence';
 import { selectDisplay, selectGarage, selectHistory, selectOwnership } from './selectors';

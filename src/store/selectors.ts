@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { costOfOwnership } from '@/domain/costs';
-import { Display } from '@/domain/display';
-import { workOutEconomy } from '@/domain/economy';
-import { activeLog, type Garage, type VehicleLog } from '@/domain/garage';
-import { figuresFor } from '@/domain/months';
-import { classifyReadings } from '@/domain/odometer';
-import type { Settings } from '@/domain/settings';
+import { costOfOwnership } from '@/domain/costs/costs';
+import { Display } from '@/domain/display/display';
+import { workOutEconomy } from '@/domain/fuel/economy';
+import { activeLog, type Garage, type VehicleLog } from '@/domain/garage/garage';
+import { figuresFor } from '@/domain/costs/months';
+import { classifyReadings } from '@/domain/distance/odometer';
+import type { Settings } from '@/domain/records/settings';
 import { type Day, dayOfMonth, monthOf, previousMonth } from '@/utils/calendar';
 
 import type { Status } from './garageSlice';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { deleteRecord, saveRecord } from '@/domain/changes';
+import { deleteRecord, saveRecord } from '@/domain/garage/changes';
 import type { EntryContext, FormSubject } from '@/domain/forms/form';
-import { logForEntry } from '@/domain/garage';
+import { logForEntry } from '@/domain/garage/garage';
 import type { LiveRecord } from '@/domain/records';
 import { newId } from '@/services/ids';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { CATEGORY_IDS, FUEL_TYPES, VEHICLE_TYPES } from '@/domain/records';
-import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from '@/domain/units';
+import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from '@/domain/records/units';
 import { Decimal } from '@/utils/decimal';
 
 const oneOf = (values) => fc.constantFrom(...values);

@@ -1,6 +1,6 @@
-import { Display } from '@/domain/display';
-import { applyChange, EMPTY_GARAGE } from '@/domain/garage';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { Display } from '@/domain/display/display';
+import { applyChange, EMPTY_GARAGE } from '@/domain/garage/garage';
+import { DEFAULT_SETTINGS } from '@/domain/records/settings';
 
 export const ZONES = [
   'UTC',

@@ -1,7 +1,7 @@
 import type { Day } from '@/utils/calendar';
 
-import type { Display } from '../display';
-import { MONEY } from '../quantities';
+import type { Display } from '../display/display';
+import { MONEY } from '../records/quantities';
 import type { CategoryId, Expense } from '../records';
 import { readDay } from './dateFields';
 import { collect, type EntryContext, type FormResult, type FormSubject } from './form';

@@ -1,11 +1,11 @@
 import { dayOf, formatDay } from '@/utils/calendar';
 import { instantOf, type WallTime } from '@/utils/timestamp';
 
-import { figureText } from '../display';
-import { scaled } from '../entries';
-import type { VehicleLog } from '../garage';
+import { figureText } from '../display/display';
+import { scaled } from '../garage/entries';
+import type { VehicleLog } from '../garage/garage';
 import type { FillUp, FuelType } from '../records';
-import { measureOf } from '../units';
+import { measureOf } from '../records/units';
 import { readMoment } from './dateFields';
 import {
   collect,

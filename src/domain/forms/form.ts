@@ -1,5 +1,5 @@
-import type { Display } from '../display';
-import type { VehicleLog } from '../garage';
+import type { Display } from '../display/display';
+import type { VehicleLog } from '../garage/garage';
 
 /** Something unusual but possible, which the driver confirms before it is saved. */
 export interface Question {

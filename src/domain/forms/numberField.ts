@@ -2,9 +2,9 @@ import { Decimal, round } from '@/utils/decimal';
 import { formatForInput } from '@/utils/formatNumber';
 import { readNumber } from '@/utils/readNumber';
 
-import type { Display } from '../display';
-import { type Quantity, rangeFault, roundAsTyped, storedSpelling } from '../quantities';
-import { type Unit, UNIT_SIZE } from '../units';
+import type { Display } from '../display/display';
+import { type Quantity, rangeFault, roundAsTyped, storedSpelling } from '../records/quantities';
+import { type Unit, UNIT_SIZE } from '../records/units';
 import type { Read } from './form';
 
 /** Carries one number between a form's text, in the driver's unit, and its stored value. */

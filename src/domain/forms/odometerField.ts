@@ -1,10 +1,10 @@
 import { formatDay } from '@/utils/calendar';
 
-import { type Display, figureText } from '../display';
-import { type Reading, scaled } from '../entries';
-import type { VehicleLog } from '../garage';
-import { classifyReadings, type Moment, type Neighbours, neighboursOf } from '../odometer';
-import { ODOMETER } from '../quantities';
+import { type Display, figureText } from '../display/display';
+import { type Reading, scaled } from '../garage/entries';
+import type { VehicleLog } from '../garage/garage';
+import { classifyReadings, type Moment, type Neighbours, neighboursOf } from '../distance/odometer';
+import { ODOMETER } from '../records/quantities';
 import type { Expense, FillUp } from '../records';
 import type { FormSubject, Question, Read } from './form';
 import { NumberField } from './numberField';

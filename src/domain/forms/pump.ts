@@ -1,6 +1,6 @@
-import type { Display } from '../display';
-import { MONEY, PRICE, VOLUME } from '../quantities';
-import type { Measure } from '../units';
+import type { Display } from '../display/display';
+import { MONEY, PRICE, VOLUME } from '../records/quantities';
+import type { Measure } from '../records/units';
 import { NumberField } from './numberField';
 
 /** The three numbers on a pump, any two of which give the third. */

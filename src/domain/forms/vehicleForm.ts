@@ -1,7 +1,7 @@
-import type { Display } from '../display';
-import { CAPACITY } from '../quantities';
+import type { Display } from '../display/display';
+import { CAPACITY } from '../records/quantities';
 import type { FuelType, Vehicle, VehicleType } from '../records';
-import { measureOf } from '../units';
+import { measureOf } from '../records/units';
 import { collect, type FormResult, type FormSubject } from './form';
 import { NumberField } from './numberField';
 import { odometerField } from './odometerField';

@@ -4,8 +4,8 @@ import { BigFigure } from '@/components/BigFigure';
 import { Card, CARD_INSET } from '@/components/Card';
 import { LineChart } from '@/components/charts/LineChart';
 import { Footnote } from '@/components/Footnote';
-import { type Display, figureText } from '@/domain/display';
-import { comparableSpans, type Span, totalConsumption } from '@/domain/economy';
+import { type Display, figureText } from '@/domain/display/display';
+import { comparableSpans, type Span, totalConsumption } from '@/domain/fuel/economy';
 import { useContentSize } from '@/styles';
 import { formatDay } from '@/utils/calendar';
 

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { BigFigure } from '@/components/BigFigure';
 import { Text } from '@/components/Text';
-import { type Display, NO_ECONOMY_LABELS } from '@/domain/display';
-import type { Economy } from '@/domain/economy';
-import { trendBetween } from '@/domain/trend';
-import { economyUnit } from '@/domain/units';
+import { type Display, NO_ECONOMY_LABELS } from '@/domain/display/display';
+import type { Economy } from '@/domain/fuel/economy';
+import { trendBetween } from '@/domain/display/trend';
+import { economyUnit } from '@/domain/records/units';
 import { layout, radius, space, stroke, themedStyles, useContentSize } from '@/styles';
 import { formatDay } from '@/utils/calendar';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import type { Trend } from '@/domain/trend';
+import type { Trend } from '@/domain/display/trend';
 import { layout, size, space, textPresets, themedStyles } from '@/styles';
 
 export function TrendLine({ trend }: { trend: Trend }): ReactElement {

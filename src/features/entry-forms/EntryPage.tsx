@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { FormPage } from '@/components/form/FormPage';
 import type { Form } from '@/components/form/useForm';
-import { figureText } from '@/domain/display';
-import { costOf } from '@/domain/entries';
-import type { VehicleLog } from '@/domain/garage';
-import { KIND_LABELS } from '@/domain/labels';
+import { figureText } from '@/domain/display/display';
+import { costOf } from '@/domain/garage/entries';
+import type { VehicleLog } from '@/domain/garage/garage';
+import { KIND_LABELS } from '@/domain/display/labels';
 import type { Expense, FillUp } from '@/domain/records';
 import type { RecordEditor } from '@/store/useRecordEditor';
 import { formatDay } from '@/utils/calendar';

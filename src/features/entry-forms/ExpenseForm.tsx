@@ -5,7 +5,7 @@ import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
 import { useForm } from '@/components/form/useForm';
 import { expenseDraft, readExpense } from '@/domain/forms/expenseForm';
-import { CATEGORY_LABELS } from '@/domain/labels';
+import { CATEGORY_LABELS } from '@/domain/display/labels';
 import { CATEGORY_IDS, type Expense } from '@/domain/records';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';

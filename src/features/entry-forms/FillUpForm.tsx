@@ -5,7 +5,7 @@ import { DateField } from '@/components/fields/DateField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { TextField, type TextFieldProps } from '@/components/fields/TextField';
 import { useForm } from '@/components/form/useForm';
-import { figureText, NO_ECONOMY_LABELS } from '@/domain/display';
+import { figureText, NO_ECONOMY_LABELS } from '@/domain/display/display';
 import { fillUpDraft, fillUpPumpFields, readFillUp } from '@/domain/forms/fillUpForm';
 import { editPump, type PumpName } from '@/domain/forms/pump';
 import type { FillUp } from '@/domain/records';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { TextField, type TextFieldProps } from '@/components/fields/TextField';
-import { type Display, figureText } from '@/domain/display';
-import type { VehicleLog } from '@/domain/garage';
-import { currentOdometer } from '@/domain/odometer';
+import { type Display, figureText } from '@/domain/display/display';
+import type { VehicleLog } from '@/domain/garage/garage';
+import { currentOdometer } from '@/domain/distance/odometer';
 
 type InputProps = Omit<TextFieldProps, 'label'>;
 

@@ -6,10 +6,10 @@ import { Card } from '@/components/Card';
 import { Donut, DONUT_HOLE } from '@/components/charts/Donut';
 import { Footnote } from '@/components/Footnote';
 import { ValueRow } from '@/components/ValueRow';
-import { spendByCategory, spendOf } from '@/domain/costs';
-import { type Display, figureText } from '@/domain/display';
-import type { ExpenseEntry } from '@/domain/entries';
-import { CATEGORY_LABELS } from '@/domain/labels';
+import { spendByCategory, spendOf } from '@/domain/costs/costs';
+import { type Display, figureText } from '@/domain/display/display';
+import type { ExpenseEntry } from '@/domain/garage/entries';
+import { CATEGORY_LABELS } from '@/domain/display/labels';
 import { space, themedStyles } from '@/styles';
 import { formatShare } from '@/utils/formatNumber';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { HistoryList } from '@/components/HistoryList';
-import { figureText, NO_ECONOMY_LABELS } from '@/domain/display';
+import { figureText, NO_ECONOMY_LABELS } from '@/domain/display/display';
 import type { FillUp } from '@/domain/records';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay, selectHistory } from '@/store/selectors';

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { ScrollPage } from '@/components/ScrollPage';
 import { Page } from '@/components/sheets/Page';
 import { useTask } from '@/components/useTask';
-import { BadFile, refusal } from '@/domain/csv/problems';
+import { BadFile, refusal } from '@/domain/files/problems';
 import type { PickedFile } from '@/services/files';
 import { paced } from '@/services/pacing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';

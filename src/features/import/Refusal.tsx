@@ -5,8 +5,8 @@ import { Card } from '@/components/Card';
 import { Footnote } from '@/components/Footnote';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { type BadFile, placeOf } from '@/domain/csv/problems';
-import type { Display } from '@/domain/display';
+import { type BadFile, placeOf } from '@/domain/files/problems';
+import type { Display } from '@/domain/display/display';
 import { layout } from '@/styles';
 
 export function Refusal({

@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollPage } from '@/components/ScrollPage';
 import { useAsk } from '@/components/sheets/useAsk';
 import { useTask } from '@/components/useTask';
-import { changeSettings } from '@/domain/changes';
+import { changeSettings } from '@/domain/garage/changes';
 import { backups } from '@/services/backups';
 import { paced } from '@/services/pacing';
 import type { Status } from '@/store/garageSlice';

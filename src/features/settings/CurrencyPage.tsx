@@ -8,7 +8,7 @@ import { Page } from '@/components/sheets/Page';
 import { useAsk } from '@/components/sheets/useAsk';
 import { Text } from '@/components/Text';
 import { useTask } from '@/components/useTask';
-import { changeCurrency, entriesInCurrentCurrency } from '@/domain/changes';
+import { changeCurrency, entriesInCurrentCurrency } from '@/domain/garage/changes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { commit } from '@/store/persistence';
 import { selectDisplay, selectGarage } from '@/store/selectors';

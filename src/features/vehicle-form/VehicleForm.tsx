@@ -4,10 +4,10 @@ import { ChoiceField } from '@/components/fields/ChoiceField';
 import { TextField } from '@/components/fields/TextField';
 import { FormPage } from '@/components/form/FormPage';
 import { useForm } from '@/components/form/useForm';
-import type { Display } from '@/domain/display';
+import type { Display } from '@/domain/display/display';
 import { capacityField, readVehicle, vehicleDraft, withFuelType } from '@/domain/forms/vehicleForm';
-import type { VehicleLog } from '@/domain/garage';
-import { FUEL_TYPE_LABELS, VEHICLE_TYPE_LABELS } from '@/domain/labels';
+import type { VehicleLog } from '@/domain/garage/garage';
+import { FUEL_TYPE_LABELS, VEHICLE_TYPE_LABELS } from '@/domain/display/labels';
 import { FUEL_TYPES, type Vehicle, VEHICLE_TYPES } from '@/domain/records';
 import { useRecordEditor } from '@/store/useRecordEditor';
 

@@ -1,8 +1,8 @@
 import { type AsyncStorage, createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-import type { Change } from '@/domain/garage';
+import type { Change } from '@/domain/garage/garage';
 import { isStoredRecord, type StoredRecord } from '@/domain/records';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
 import { inBatches } from '@/utils/grouping';
 import { noProgress, type Progress } from '@/utils/progress';
 

@@ -1,5 +1,5 @@
 import { isId, isStoredRecord, type StoredRecord } from '@/domain/records';
-import { isSettings } from '@/domain/settings';
+import { isSettings } from '@/domain/records/settings';
 import { arrayOf, isInteger, oneOf, shape, type TypeOf } from '@/utils/shape';
 
 export const STORE_VERSION = 1;

@@ -1,6 +1,6 @@
-import { type ChangeContext, nextUpdatedAt } from '../changes';
-import type { Change } from '../garage';
-import { KIND_LABELS } from '../labels';
+import { type ChangeContext, nextUpdatedAt } from '../garage/changes';
+import type { Change } from '../garage/garage';
+import { KIND_LABELS } from '../display/labels';
 import type { LiveRecord, RecordKind } from '../records';
 import { FIELDS, type FieldValues } from './format';
 import { ProblemList } from './problems';

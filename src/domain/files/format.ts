@@ -1,4 +1,4 @@
-import { CAPACITY, MONEY, ODOMETER, PRICE, type Quantity, VOLUME } from '../quantities';
+import { CAPACITY, MONEY, ODOMETER, PRICE, type Quantity, VOLUME } from '../records/quantities';
 import {
   CATEGORY_IDS,
   type Expense,
@@ -10,8 +10,8 @@ import {
   type Vehicle,
   VEHICLE_TYPES,
 } from '../records';
-import type { Settings } from '../settings';
-import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from '../units';
+import type { Settings } from '../records/settings';
+import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from '../records/units';
 
 export const CSV_VERSION = 1;
 /** Rows of records; the header, settings and empty rows are not counted. */

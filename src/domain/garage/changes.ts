@@ -6,7 +6,7 @@ import {
   logForEntry,
   recordsOf,
 } from './garage';
-import type { Expense, FillUp, LiveRecord, StoredRecord, Tombstone } from './records';
+import type { Expense, FillUp, LiveRecord, StoredRecord, Tombstone } from '../records';
 
 /** What a change is built against: the data as it stands at the moment of writing. */
 export interface ChangeContext {

@@ -16,12 +16,12 @@ import * as fc from 'fast-check';
 import { Decimal } from '@/utils/decimal';
 
 import { costOfOwnership, fuelPerDistance, spendByCategory, spendOf } from './costs';
-import { figureText } from './display';
-import { workOutEconomy } from './economy';
-import { applyChange, entriesOf } from './garage';
+import { figureText } from '../display/display';
+import { workOutEconomy } from '../fuel/economy';
+import { applyChange, entriesOf } from '../garage/garage';
 import { figuresFor } from './months';
-import { classifyReadings, currentOdometer } from './odometer';
-import { trendBetween } from './trend';
+import { classifyReadings, currentOdometer } from '../distance/odometer';
+import { trendBetween } from '../display/trend';
 
 const display = displayWith();
 const period = (log, month, throughDay) => figuresFor({ month, throughDay }, log, 'INR');

@@ -1,4 +1,4 @@
-import type { CategoryId, FuelType, RecordKind, VehicleType } from './records';
+import type { CategoryId, FuelType, RecordKind, VehicleType } from '../records';
 
 export const VEHICLE_TYPE_LABELS: Record<VehicleType, string> = {
   car: 'Car',

@@ -1,7 +1,7 @@
 import { Decimal } from '@/utils/decimal';
 
-import type { Entry, FillUpEntry } from './entries';
-import { type EconomyFormat, economyUnit, type Measure, UNIT_SIZE } from './units';
+import type { Entry, FillUpEntry } from '../garage/entries';
+import { type EconomyFormat, economyUnit, type Measure, UNIT_SIZE } from '../records/units';
 
 /** A distance and the fuel that covered it, both in `MEASURE_SCALE`. */
 export interface Consumption {

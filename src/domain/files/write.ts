@@ -5,7 +5,7 @@ import { noProgress, type Progress } from '@/utils/progress';
 import { guardText } from '@/utils/spreadsheetText';
 import { utf8SizeBound } from '@/utils/text';
 
-import { entryRecordsOf, type Garage } from '../garage';
+import { entryRecordsOf, type Garage } from '../garage/garage';
 import type { LiveRecord } from '../records';
 import {
   type Column,

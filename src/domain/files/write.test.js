@@ -3,7 +3,7 @@ import { contextOf, E, garageWith, NOW, vehicle, ZONES } from '@tests/support/re
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { applyChange, EMPTY_GARAGE } from '../garage';
+import { applyChange, EMPTY_GARAGE } from '../garage/garage';
 import { planMerge } from './merge';
 import { decodeCsv, readCsv } from './read';
 import { writeCsv } from './write';

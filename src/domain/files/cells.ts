@@ -6,7 +6,7 @@ import { unguardText } from '@/utils/spreadsheetText';
 import { fold, listOf, truncate } from '@/utils/text';
 import { instantOf, type Timestamp, withOffset } from '@/utils/timestamp';
 
-import { type Quantity, rangeFault, storedSpelling } from '../quantities';
+import { type Quantity, rangeFault, storedSpelling } from '../records/quantities';
 import { CURRENCY_CODE, ID } from '../records';
 import { dateOrdersOf, decimalSignsOf } from './conventions';
 import type { CellType } from './format';

@@ -4,9 +4,9 @@ import type { DateOrder } from '@/utils/readDate';
 import { readNumber } from '@/utils/readNumber';
 import { MS_PER_DAY } from '@/utils/timestamp';
 
-import { KIND_LABELS } from '../labels';
+import { KIND_LABELS } from '../display/labels';
 import { type LiveRecord, RECORD_KINDS, type RecordKind } from '../records';
-import type { Settings } from '../settings';
+import type { Settings } from '../records/settings';
 import { BadCell, CellReader, quoted, readChoice } from './cells';
 import {
   type Column,

@@ -2,10 +2,10 @@ import { dayOfMonth, type Month, previousMonth } from '@/utils/calendar';
 import { firstIndexWhere } from '@/utils/sorted';
 
 import { averagePrice, type Rate, type Spend, spendOf } from './costs';
-import { type Entry, hasReading, type Reading } from './entries';
-import type { VehicleLog } from './garage';
-import { classifyReadings } from './odometer';
-import { type Measure, measureOf } from './units';
+import { type Entry, hasReading, type Reading } from '../garage/entries';
+import type { VehicleLog } from '../garage/garage';
+import { classifyReadings } from '../distance/odometer';
+import { type Measure, measureOf } from '../records/units';
 
 /** A month, or its first days. */
 export interface Period {

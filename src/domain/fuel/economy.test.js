@@ -2,9 +2,9 @@ import { anyEntries } from '@tests/support/arbitraries';
 import { displayWith, E, F, logOf, M, P } from '@tests/support/records';
 import * as fc from 'fast-check';
 
-import { figureText } from './display';
+import { figureText } from '../display/display';
 import { comparableSpans, totalConsumption, workOutEconomy } from './economy';
-import { classifyReadings } from './odometer';
+import { classifyReadings } from '../distance/odometer';
 
 function economyOf(entries) {
   const log = logOf(entries);

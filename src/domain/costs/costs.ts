@@ -1,10 +1,10 @@
 import { groupBy } from '@/utils/grouping';
 
-import type { Span } from './economy';
-import type { Entry, ExpenseEntry, FillUpEntry } from './entries';
-import type { VehicleLog } from './garage';
-import { classifyReadings } from './odometer';
-import { CATEGORY_IDS, type CategoryId } from './records';
+import type { Span } from '../fuel/economy';
+import type { Entry, ExpenseEntry, FillUpEntry } from '../garage/entries';
+import type { VehicleLog } from '../garage/garage';
+import { classifyReadings } from '../distance/odometer';
+import { CATEGORY_IDS, type CategoryId } from '../records';
 
 /** A total in one currency, in `MONEY_SCALE`. */
 export interface Spend {

@@ -1,8 +1,8 @@
 import type { Day } from '@/utils/calendar';
 import { firstIndexWhere, outOfSequence } from '@/utils/sorted';
 
-import { type Entry, hasReading, type Reading, scaled } from './entries';
-import type { VehicleLog } from './garage';
+import { type Entry, hasReading, type Reading, scaled } from '../garage/entries';
+import type { VehicleLog } from '../garage/garage';
 
 export interface Readings {
   /** The readings that figures may rest on. */

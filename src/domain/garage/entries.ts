@@ -3,9 +3,9 @@ import { toScaled } from '@/utils/decimal';
 import { compareText } from '@/utils/sorted';
 import { instantOf } from '@/utils/timestamp';
 
-import { MEASURE_SCALE, MONEY_SCALE } from './quantities';
-import type { Expense, FillUp } from './records';
-import { type Measure, measureOf } from './units';
+import { MEASURE_SCALE, MONEY_SCALE } from '../records/quantities';
+import type { Expense, FillUp } from '../records';
+import { type Measure, measureOf } from '../records/units';
 
 /**
  * A record with its text parsed once, so that a pass over a long history only adds integers.

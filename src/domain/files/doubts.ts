@@ -1,5 +1,5 @@
-import { applyChange, type Change, type Garage } from '../garage';
-import { classifyReadings } from '../odometer';
+import { applyChange, type Change, type Garage } from '../garage/garage';
+import { classifyReadings } from '../distance/odometer';
 import type { ImportFile } from './read';
 
 /** What is importable but may be a slip, for the preview to point out. */

@@ -2,13 +2,20 @@ import { currencySymbol } from '@/utils/currencySymbol';
 import { Decimal, fromScaled, padPlaces, round } from '@/utils/decimal';
 import { formatNumber, type NumberStyle } from '@/utils/formatNumber';
 
-import { type Rate, spendOf } from './costs';
-import { type Consumption, economyValue, type NoEconomyReason } from './economy';
-import type { Entry } from './entries';
-import { MEASURE_SCALE, MONEY_SCALE } from './quantities';
-import type { FillUp } from './records';
-import type { Settings } from './settings';
-import { economyUnit, fuelUnit, type Measure, measureOf, type Unit, UNIT_SIZE } from './units';
+import { type Rate, spendOf } from '../costs/costs';
+import { type Consumption, economyValue, type NoEconomyReason } from '../fuel/economy';
+import type { Entry } from '../garage/entries';
+import { MEASURE_SCALE, MONEY_SCALE } from '../records/quantities';
+import type { FillUp } from '../records';
+import type { Settings } from '../records/settings';
+import {
+  economyUnit,
+  fuelUnit,
+  type Measure,
+  measureOf,
+  type Unit,
+  UNIT_SIZE,
+} from '../records/units';
 
 /** A number as it is shown. `value + unit` reads correctly: the unit holds any space between. */
 export interface Figure {

@@ -1,6 +1,6 @@
 import { isInteger, nullable, oneOf, shape, type TypeOf } from '@/utils/shape';
 
-import { isCurrency, isId } from './records';
+import { isCurrency, isId } from './index';
 import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from './units';
 
 export const isSettings = shape({

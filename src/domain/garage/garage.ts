@@ -10,8 +10,8 @@ import {
   type FillUpEntry,
   fillUpEntry,
 } from './entries';
-import type { Expense, FillUp, LiveRecord, StoredRecord, Vehicle } from './records';
-import { DEFAULT_SETTINGS, type Settings } from './settings';
+import type { Expense, FillUp, LiveRecord, StoredRecord, Vehicle } from '../records';
+import { DEFAULT_SETTINGS, type Settings } from '../records/settings';
 
 /** One vehicle with its live entries, oldest first. */
 export interface VehicleLog {

@@ -1,4 +1,4 @@
-import type { FuelType } from './records';
+import type { FuelType } from './index';
 
 export const DISTANCE_UNITS = ['km', 'mi'] as const;
 export const VOLUME_UNITS = ['L', 'US gal', 'imp gal'] as const;
