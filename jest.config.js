@@ -11,7 +11,7 @@ const phone = (platform) => ({
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|immer|@reduxjs|react-redux))',
+    '/node_modules/(?!(react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|immer|@reduxjs|react-redux))',
   ],
 });
 

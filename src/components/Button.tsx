@@ -15,13 +15,14 @@ import {
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export type ButtonKind = 'primary' | 'secondary' | 'danger' | 'plain' | 'plainDanger';
+export type ButtonKind = 'primary' | 'secondary' | 'danger' | 'plain' | 'plainDanger' | 'inverse';
 
 const KINDS: Record<ButtonKind, { ink: ColorName; fill?: ColorName; pressed: ColorName }> = {
   primary: { ink: 'onAccent', fill: 'accent', pressed: 'accentPressed' },
   secondary: { ink: 'accent', fill: 'accentSoft', pressed: 'accentSoftPressed' },
   danger: { ink: 'bad', fill: 'badSoft', pressed: 'badSoftPressed' },
   plainDanger: { ink: 'bad', pressed: 'badSoft' },
+  inverse: { ink: 'inverseAccent', pressed: 'inversePressed' },
   plain: { ink: 'text', pressed: 'pressed' },
 };
 

@@ -16,6 +16,7 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt-text';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -40,6 +41,7 @@ const ICONS = {
   expand: ChevronDown,
   forward: ChevronRight,
   warning: TriangleAlert,
+  missing: SearchX,
   calendar: Calendar,
   filter: Funnel,
   export: Upload,

@@ -10,8 +10,17 @@ export interface PickedFile {
   read: () => Promise<Uint8Array>;
 }
 
+let lastPicked: PickedFile | null = null;
+
+/** For the Import page, whose link cannot hold a file. */
+export function lastPickedFile(): PickedFile | null {
+  return lastPicked;
+}
+
 /** Null if the driver cancels. Any type is offered, as apps disagree on the type of a CSV file. */
 export async function pickFile(): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
-  return asset ? { name: asset.name, size: asset.size ?? 0, read: () => readBytes(asset) } : null;
+  if (!asset) return null;
+  lastPicked = { name: asset.name, size: asset.size ?? 0, read: () => readBytes(asset) };
+  return lastPicked;
 }

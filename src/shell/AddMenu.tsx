@@ -5,34 +5,31 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { Text } from '@/components/Text';
+import { useNavigate } from '@/components/useNavigate';
 import { layout } from '@/styles';
 
-interface Props {
-  onFillUp: () => void;
-  onExpense: () => void;
-  onClose: () => void;
-}
+const ITEMS = [
+  { label: 'Fill-up', hint: 'Fuel or a charge', icon: 'fuel', route: 'FillUp' },
+  {
+    label: 'Expense',
+    hint: 'Service, insurance, tolls, parking',
+    icon: 'expense',
+    route: 'Expense',
+  },
+] as const;
 
-export function AddMenu({ onFillUp, onExpense, onClose }: Props): ReactElement {
-  const items = [
-    { label: 'Fill-up', hint: 'Fuel or a charge', icon: 'fuel', onPress: onFillUp },
-    {
-      label: 'Expense',
-      hint: 'Service, insurance, tolls, parking',
-      icon: 'expense',
-      onPress: onExpense,
-    },
-  ] as const;
+export function AddMenu({ onClose }: { onClose: () => void }): ReactElement {
+  const navigate = useNavigate();
   return (
     <BottomSheet title="New entry" onClose={onClose}>
       <View style={layout.content}>
-        {items.map(({ label, hint, icon, onPress }, index) => (
+        {ITEMS.map(({ label, hint, icon, route }, index) => (
           <ListRow
             key={label}
             aria-label={label}
             first={index === 0}
-            last={index === items.length - 1}
-            onPress={onPress}
+            last={index === ITEMS.length - 1}
+            onPress={() => navigate.open(route)}
           >
             <IconBadge icon={icon} />
             <View style={layout.fill}>

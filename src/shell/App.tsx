@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { SheetHost } from '@/components/sheets/SheetHost';
 import { createStore } from '@/store/store';
 import { themedStyles } from '@/styles';
 
@@ -21,9 +20,7 @@ export function App(): ReactElement {
       <View style={styles.app}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
-          <SheetHost>
-            <Root />
-          </SheetHost>
+          <Root />
         </SafeAreaProvider>
       </View>
     </Provider>

@@ -1,38 +1,17 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { Toast } from '@/components/Toast';
-import { EmptyGarage } from '@/features/garage/EmptyGarage';
-import { Recovery } from '@/features/recovery/Recovery';
+import { startingLinks } from '@/services/address';
 import { useAppSelector } from '@/store/hooks';
-import { selectActiveLog, selectStatus } from '@/store/selectors';
+import { selectStatus } from '@/store/selectors';
 
-import { Tabs } from './Tabs';
-import { useNavigation } from './useNavigation';
-import { VehicleHeader } from './VehicleHeader';
+import { Navigator } from './Navigator';
 
-/** The screen under all sheets. */
+/** Waits for the store, and for what the app was opened to show. */
 export function Root(): ReactElement | null {
-  const status = useAppSelector(selectStatus);
-  const log = useAppSelector(selectActiveLog);
-  const [tab, setTab] = useState(0);
-  const [toast, setToast] = useState<{ message: string } | null>(null);
-  const hideToast = useCallback(() => setToast(null), []);
-  const navigation = useNavigation(
-    useCallback(() => setTab(0), []),
-    useCallback((message: string) => setToast({ message }), []),
-  );
+  const status = useAppSelector((state) => selectStatus(state).kind);
+  const [links, setLinks] = useState<string[]>();
+  useEffect(() => void startingLinks().then(setLinks), []);
 
-  if (status.kind === 'loading') return null;
-  if (status.kind !== 'ready') return <Recovery status={status} onImport={navigation.openImport} />;
-  if (!log)
-    return <EmptyGarage onAdd={navigation.openVehicle} onSettings={navigation.openSettings} />;
-  return (
-    <Screen toBottomEdge>
-      <VehicleHeader log={log} navigation={navigation} />
-      {/* Keyed, so that another vehicle starts at the top and unfiltered. */}
-      <Tabs key={log.vehicle.id} index={tab} onIndexChange={setTab} navigation={navigation} />
-      <Toast toast={toast} aboveAction={tab === 0} onDone={hideToast} />
-    </Screen>
-  );
+  if (status === 'loading' || !links) return null;
+  return <Navigator links={status === 'ready' ? links : []} />;
 }

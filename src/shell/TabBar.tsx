@@ -3,33 +3,28 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { pressOnSpace } from '@/components/pressOnSpace';
+import { useSheets } from '@/components/sheets/SheetHost';
 import { Text } from '@/components/Text';
+import { BottomBar } from '@/components/toast/BottomBar';
 import { CRAMPED_TEXT_SCALE, layout, radius, size, space, stroke, themedStyles } from '@/styles';
 
-export const TABS: {
-  key: 'dashboard' | 'fillUps' | 'expenses';
-  title: string;
-  iconName: IconName;
-}[] = [
-  { key: 'dashboard', title: 'Dashboard', iconName: 'dashboard' },
-  { key: 'fillUps', title: 'Fill-ups', iconName: 'fuel' },
-  { key: 'expenses', title: 'Expenses', iconName: 'expense' },
-];
+import { AddMenu } from './AddMenu';
+import { TABS } from './tabTable';
 
 interface Props {
   index: number;
   onSelect: (index: number) => void;
-  onAdd: () => void;
 }
 
-export const TabBar = memo(function TabBar({ index, onSelect, onAdd }: Props): ReactElement {
+export const TabBar = memo(function TabBar({ index, onSelect }: Props): ReactElement {
   const styles = useStyles();
+  const sheets = useSheets();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>
-      <View style={[layout.content, layout.row, styles.inner]}>
+      <BottomBar style={[layout.content, layout.row, styles.inner]}>
         <View role="tablist" style={styles.tabs}>
           {TABS.map(({ key, title, iconName }, position) => {
             const selected = position === index;
@@ -60,8 +55,13 @@ export const TabBar = memo(function TabBar({ index, onSelect, onAdd }: Props): R
             );
           })}
         </View>
-        <Button label="Add" icon="add" iconOnly onPress={onAdd} />
-      </View>
+        <Button
+          label="Add"
+          icon="add"
+          iconOnly
+          onPress={() => sheets.open((close) => <AddMenu onClose={close} />)}
+        />
+      </BottomBar>
     </View>
   );
 });

@@ -1,53 +1,47 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { createElement, memo, type ReactElement, useCallback } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 
 import { Layer, useInFront } from '@/components/sheets/Layer';
 import { useBack } from '@/components/sheets/useBack';
-import { Dashboard } from '@/features/dashboard/Dashboard';
-import { Expenses } from '@/features/expenses/Expenses';
-import { FillUps } from '@/features/fill-ups/FillUps';
+import { useNavigate } from '@/components/useNavigate';
 import { layout } from '@/styles';
 
-import { TabBar, TABS } from './TabBar';
-import type { Navigation } from './useNavigation';
+import { TabBar } from './TabBar';
+import { type TabKey, TABS } from './tabTable';
 
-interface Props {
-  index: number;
-  onIndexChange: (index: number) => void;
-  navigation: Navigation;
-}
+const TabScene = memo(function TabScene({ tab }: { tab: (typeof TABS)[number] }): ReactElement {
+  return createElement(tab.screen());
+});
 
-export const Tabs = memo(function Tabs({ index, onIndexChange, navigation }: Props): ReactElement {
+export const Tabs = memo(function Tabs({ tab }: { tab: TabKey }): ReactElement {
   const { width } = useWindowDimensions();
+  const navigate = useNavigate();
+  const index = Math.max(
+    TABS.findIndex(({ key }) => key === tab),
+    0,
+  );
+  const select = useCallback(
+    (next: number) => navigate.open('Home', next === 0 ? {} : { tab: TABS[next]?.key }),
+    [navigate],
+  );
   // Back leads to the Dashboard, and from there out of the app.
-  useBack(useInFront() && index !== 0, () => onIndexChange(0));
-
-  const scenes = useMemo(() => {
-    const { openFillUp, openExpense } = navigation;
-    return {
-      dashboard: <Dashboard onAddFillUp={openFillUp} />,
-      fillUps: <FillUps onAdd={openFillUp} onEdit={openFillUp} />,
-      expenses: <Expenses onAdd={openExpense} onEdit={openExpense} />,
-    };
-  }, [navigation]);
+  useBack(useInFront() && index !== 0, () => select(0));
 
   return (
     <TabView
       lazy
       navigationState={{ index, routes: TABS }}
-      onIndexChange={onIndexChange}
+      onIndexChange={select}
       initialLayout={{ width }}
       tabBarPosition="bottom"
       animationEnabled={false}
       swipeEnabled={Platform.OS !== 'web'}
       keyboardDismissMode="none"
-      renderTabBar={() => (
-        <TabBar index={index} onSelect={onIndexChange} onAdd={navigation.openAddMenu} />
-      )}
+      renderTabBar={() => <TabBar index={index} onSelect={select} />}
       renderScene={({ route }) => (
         <Layer inFront={route === TABS[index]} style={layout.fill}>
-          {scenes[route.key]}
+          <TabScene tab={route} />
         </Layer>
       )}
     />

@@ -2,20 +2,19 @@ import { memo, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
+import { useNavigate } from '@/components/useNavigate';
 import { figureText } from '@/domain/display/display';
 import type { VehicleLog } from '@/domain/garage/garage';
 import { currentOdometer } from '@/domain/distance/odometer';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay } from '@/store/selectors';
 
-import type { Navigation } from './useNavigation';
-
-interface Props {
+export const VehicleHeader = memo(function VehicleHeader({
+  log,
+}: {
   log: VehicleLog;
-  navigation: Navigation;
-}
-
-export const VehicleHeader = memo(function VehicleHeader({ log, navigation }: Props): ReactElement {
+}): ReactElement {
+  const navigate = useNavigate();
   const display = useAppSelector(selectDisplay);
   const km = currentOdometer(log);
   return (
@@ -23,13 +22,19 @@ export const VehicleHeader = memo(function VehicleHeader({ log, navigation }: Pr
       title={log.vehicle.name}
       subtitle={km > 0 ? figureText(display.distance(km)) : undefined}
     >
-      <Button label="Garage" icon="garage" iconOnly kind="plain" onPress={navigation.openGarage} />
+      <Button
+        label="Garage"
+        icon="garage"
+        iconOnly
+        kind="plain"
+        onPress={() => navigate.open('Garage')}
+      />
       <Button
         label="Settings"
         icon="settings"
         iconOnly
         kind="plain"
-        onPress={navigation.openSettings}
+        onPress={() => navigate.open('Settings')}
       />
     </Header>
   );

@@ -23,7 +23,7 @@ describe.each(Object.entries({ light, dark }))('%s', (_, colors) => {
     ...pairs(4.5, ['onSign', 'onSignMuted'], ['sign']),
     ...pairs(4.5, ['accent'], ['accentSoft', 'accentSoftPressed']),
     ...pairs(4.5, ['bad'], ['badSoft', 'badSoftPressed']),
-    ['onInverse', 'inverse', 4.5],
+    ...pairs(4.5, ['onInverse', 'inverseAccent'], ['inverse', 'inversePressed']),
     ...pairs(
       3,
       ['outline', 'service', 'insurance', 'tolls', 'parking', 'other'],

@@ -32,4 +32,10 @@ export const size = {
 export const opacity = { disabled: 0.5, scrim: 0.55 } as const;
 
 /** Milliseconds. */
-export const duration = { sheet: 180, toast: 3_500 } as const;
+export const duration = {
+  sheet: 180,
+  toast: 3_500,
+  undo: 10_000,
+  /** With a screen reader, which takes longer to reach the button. */
+  undoSpoken: 60_000,
+} as const;

@@ -16,6 +16,12 @@ export class Driver {
   figure = (id) => this.page.getByTestId(id);
   text = (text) => this.page.getByText(text);
 
+  /** Waits until this is the one page, sheet or question exposed; or with no name, none is. */
+  async sees(name) {
+    await expect(this.page.getByRole('dialog', { name, exact: true })).toHaveCount(name ? 1 : 0);
+    await expect(this.page.getByRole('dialog')).toHaveCount(name ? 1 : 0);
+  }
+
   async type(values) {
     for (const [name, value] of Object.entries(values)) {
       if (typeof value === 'boolean')

@@ -6,11 +6,12 @@ import { ActionBar } from '../ActionBar';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { ScrollPage } from '../ScrollPage';
-import { Page, type SheetProps } from '../sheets/Page';
+import { Page, type PageProps } from '../sheets/Page';
 import { useAsk } from '../sheets/useAsk';
+import { useToast } from '../toast/useToast';
 import type { Form } from './useForm';
 
-interface Props<Draft> extends Omit<SheetProps, 'title'> {
+interface Props<Draft> extends Omit<PageProps, 'title'> {
   /** What the form holds, such as `fill-up`. */
   noun: string;
   form: Form<Draft>;
@@ -23,25 +24,12 @@ export function FormPage<Draft>({
   subtitle,
   form,
   deletion,
-  onClose,
   children,
 }: Props<Draft>): ReactElement {
   const styles = useStyles();
   const ask = useAsk();
+  const toast = useToast();
   const { task } = form;
-
-  async function leave(): Promise<void> {
-    if (task.busy) return;
-    const discard =
-      !form.changed ||
-      (await ask({
-        title: 'Discard your changes?',
-        message: 'What you typed has not been saved.',
-        answers: [{ label: 'Discard', value: true, kind: 'danger' }],
-        cancel: 'Keep editing',
-      }));
-    if (discard) onClose();
-  }
 
   async function confirmAndDelete({
     warning,
@@ -54,12 +42,15 @@ export function FormPage<Draft>({
         message: `${warning} This cannot be undone.`,
         answers,
       })
-    )
+    ) {
       await run();
+      form.finish();
+      toast({ message: `${noun[0]!.toUpperCase()}${noun.slice(1)} deleted` });
+    }
   }
 
   return (
-    <Page title={`${deletion ? 'Edit' : 'New'} ${noun}`} subtitle={subtitle} onClose={leave}>
+    <Page title={`${deletion ? 'Edit' : 'New'} ${noun}`} subtitle={subtitle}>
       <ScrollPage>
         {children}
         {deletion && (

@@ -2,7 +2,9 @@ import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useAsk } from '../sheets/useAsk';
+import { useNavigate } from '../useNavigate';
 import { type Task, useTask } from '../useTask';
+import { useLeaving } from './useLeaving';
 
 type Errors<Draft> = Partial<Record<keyof Draft, string>>;
 type TextName<Draft> = {
@@ -18,6 +20,8 @@ interface Options<Draft, Saved> {
     { errors: Errors<Draft> } | { record: Saved; questions: { title: string; detail: string }[] };
   /** Rejects if the write failed, and then the form stays as it is. */
   save: (record: Saved) => Promise<void>;
+  /** Where to go once the record is saved or deleted, if not simply back. */
+  leave?: () => void;
 }
 
 export interface Form<Draft> {
@@ -25,7 +29,6 @@ export interface Form<Draft> {
   start: Draft;
   draft: Draft;
   errors: Errors<Draft>;
-  changed: boolean;
   task: Task;
   update: (change: (draft: Draft) => Draft) => void;
   set: <Name extends keyof Draft>(name: Name) => (value: Draft[Name]) => void;
@@ -38,6 +41,8 @@ export interface Form<Draft> {
   };
   focus: (name: keyof Draft) => void;
   submit: () => void;
+  /** Leaves without asking. */
+  finish: () => void;
 }
 
 function namesOf<T extends object>(values: T): (keyof T)[] {
@@ -49,12 +54,24 @@ export function useForm<Draft extends object, Saved>({
   initial,
   read,
   save,
+  leave,
 }: Options<Draft, Saved>): Form<Draft> {
   const [start] = useState(initial);
   const [{ draft, errors }, setState] = useState({ draft: start, errors: {} as Errors<Draft> });
   const inputs = useRef(new Map<keyof Draft, TextInput | null>());
   const task = useTask();
   const ask = useAsk();
+  const { close } = useNavigate();
+  // Lists in a draft are bookkeeping, not anything that was typed.
+  const changed = namesOf(draft).some(
+    (name) => !Array.isArray(draft[name]) && draft[name] !== start[name],
+  );
+  const release = useLeaving(changed, task.busy);
+
+  function finish(): void {
+    release();
+    (leave ?? close)();
+  }
 
   function update(change: (draft: Draft) => Draft): void {
     setState((old) => {
@@ -83,21 +100,20 @@ export function useForm<Draft extends object, Saved>({
         cancel: 'Go back',
         cancelKind: 'primary',
       }));
-    if (confirmed) await save(record);
+    if (!confirmed) return;
+    await save(record);
+    finish();
   }
 
   return {
     start,
     draft,
     errors,
-    // Lists in a draft are bookkeeping, not anything that was typed.
-    changed: namesOf(draft).some(
-      (name) => !Array.isArray(draft[name]) && draft[name] !== start[name],
-    ),
     task,
     update,
     set,
     focus,
+    finish,
     text: (name) => ({
       value: draft[name] as string,
       error: errors[name],

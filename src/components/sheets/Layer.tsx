@@ -16,6 +16,7 @@ interface Props {
 
 /** Hides its content from screen readers and the Tab key unless it is in front. */
 export function Layer({ inFront, style, children }: Props): ReactElement {
+  const outerInFront = useInFront();
   return (
     <View
       collapsable={false}
@@ -23,7 +24,7 @@ export function Layer({ inFront, style, children }: Props): ReactElement {
       {...(Platform.OS === 'web' && { inert: !inFront })}
       style={style}
     >
-      <InFront value={inFront}>{children}</InFront>
+      <InFront value={inFront && outerInFront}>{children}</InFront>
     </View>
   );
 }

@@ -1,48 +1,33 @@
-import type { ReactElement, ReactNode } from 'react';
-import {
-  Platform,
-  Pressable,
-  type StyleProp,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { duration, opacity, space, themedStyles } from '@/styles';
 
-import { useInFront } from './Layer';
-import { useBack } from './useBack';
+import { Dialog, type DialogProps } from './Dialog';
 
 const RISE = {
   from: { translateY: space.xxl },
   to: { translateY: 0 },
 };
 
-interface Props {
-  title: string;
-  place: 'page' | 'bottom' | 'centre';
-  /** Back, Escape, or a tap outside a bottom sheet. */
-  onDismiss: () => void;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
+interface Props extends DialogProps {
+  /** A tap outside dismisses a bottom sheet, but not a question in the centre. */
+  place: 'bottom' | 'centre';
 }
 
 /**
  * The one user of react-native-modal. It draws in the app's own view tree, not in a native modal:
  * Android opens no keyboard for a field that is focused as a native modal appears.
  */
-export function Overlay({ title, place, onDismiss, style, children }: Props): ReactElement {
+export function Overlay({ place, ...dialog }: Props): ReactElement {
   const styles = useStyles();
-
   const { width, height } = useWindowDimensions();
-  useBack(useInFront(), onDismiss);
-  // The second half of a double tap must not dismiss the question that the first half raised.
   const backdrop = (
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={place === 'bottom' ? onDismiss : undefined}
+      onPress={place === 'bottom' ? dialog.onDismiss : undefined}
       style={styles.scrim}
     />
   );
@@ -50,7 +35,6 @@ export function Overlay({ title, place, onDismiss, style, children }: Props): Re
     <Modal
       isVisible
       coverScreen={false}
-      hasBackdrop={place !== 'page'}
       // The library's own backdrop logs a React 19 error on the web.
       customBackdrop={backdrop}
       backdropOpacity={opacity.scrim}
@@ -60,21 +44,17 @@ export function Overlay({ title, place, onDismiss, style, children }: Props): Re
       animationIn={RISE}
       animationInTiming={duration.sheet}
       useNativeDriver={Platform.OS !== 'web'}
-
       // Its default would take Android's back button from `useBack` and do nothing.
       onBackButtonPress={null as never}
       style={styles[place]}
     >
-      <View role="dialog" aria-label={title} onAccessibilityEscape={onDismiss} style={style}>
-        {children}
-      </View>
+      <Dialog {...dialog} />
     </Modal>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  page: { margin: 0 },
   bottom: { margin: 0, justifyContent: 'flex-end' },
   centre: { margin: space.xl, alignItems: 'center' },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +7,9 @@ import { layout, themedStyles } from '@/styles';
 import { Button } from '../Button';
 import { Header } from '../Header';
 import { Screen } from '../Screen';
-import { Overlay } from './Overlay';
+import { ToastContext } from '../toast/useToast';
+import { useNavigate } from '../useNavigate';
+import { Dialog } from './Dialog';
 
 export interface SheetProps {
   title: string;
@@ -15,6 +17,8 @@ export interface SheetProps {
   onClose: () => void;
   children: ReactNode;
 }
+
+export type PageProps = Omit<SheetProps, 'onClose'>;
 
 export function SheetHeader({
   title,
@@ -28,21 +32,24 @@ export function SheetHeader({
   );
 }
 
-/** A full-screen sheet, which ends above the keyboard. */
-export function Page({ children, ...header }: SheetProps): ReactElement {
+/** A screen over Home, which ends above the keyboard. */
+export function Page({ children, ...header }: PageProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { close } = useNavigate();
+  const { hideConfirmation } = useContext(ToastContext);
+  useEffect(() => hideConfirmation(), [hideConfirmation]);
   return (
-    <Overlay title={header.title} place="page" onDismiss={header.onClose} style={styles.page}>
+    <Dialog title={header.title} onDismiss={close} style={styles.page}>
       {/* Android draws edge to edge and no longer resizes for the keyboard, so both phones pad.
           The keyboard covers the bottom inset, which the offset takes back. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
         <Screen>
-          <SheetHeader {...header} />
+          <SheetHeader {...header} onClose={close} />
           {children}
         </Screen>
       </KeyboardAvoidingView>
-    </Overlay>
+    </Dialog>
   );
 }
 

@@ -13,12 +13,19 @@ import { layout } from '@/styles';
 import { Layer } from './Layer';
 
 export interface Sheets {
-  /** Puts a sheet in front of everything else. */
-  open: (render: (close: () => void) => ReactNode) => void;
+  /** Puts a sheet in front of everything else. `onClosed` is called however it goes. */
+  open: (render: (close: () => void) => ReactNode, onClosed?: () => void) => void;
   closeAll: () => void;
 }
 
+interface Sheet {
+  key: number;
+  content: ReactNode;
+  onClosed?: () => void;
+}
+
 const SheetsContext = createContext<Sheets | null>(null);
+const SheetOpen = createContext(false);
 
 export function useSheets(): Sheets {
   const sheets = useContext(SheetsContext);
@@ -26,30 +33,39 @@ export function useSheets(): Sheets {
   return sheets;
 }
 
-/** The stack of sheets over the main screen. */
-export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const [stack, setStack] = useState<{ key: number; content: ReactNode }[]>([]);
+export function useSheetOpen(): boolean {
+  return useContext(SheetOpen);
+}
 
-  const sheets = useMemo((): Sheets => {
-    let lastKey = 0;
-    const change = (next: Parameters<typeof setStack>[0]): void => {
-      Keyboard.dismiss();
-      setStack(next);
-    };
-    return {
-      open: (render) => {
-        const key = ++lastKey;
-        const content = render(() => change((open) => open.filter((sheet) => sheet.key !== key)));
-        change((open) => [...open, { key, content }]);
-      },
-      closeAll: () => change([]),
-    };
-  }, []);
+function createSheets(show: (stack: Sheet[]) => void): Sheets {
+  let lastKey = 0;
+  let stack: Sheet[] = [];
+  function change(next: Sheet[]): void {
+    Keyboard.dismiss();
+    if (next.length === stack.length) return;
+    const closed = stack.filter((sheet) => !next.includes(sheet));
+    show((stack = next));
+    for (const sheet of closed) sheet.onClosed?.();
+  }
+  return {
+    open: (render, onClosed) => {
+      const key = ++lastKey;
+      const content = render(() => change(stack.filter((sheet) => sheet.key !== key)));
+      change([...stack, { key, content, onClosed }]);
+    },
+    closeAll: () => change([]),
+  };
+}
+
+/** The menus, small sheets and questions over the screens. */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [stack, setStack] = useState<Sheet[]>([]);
+  const sheets = useMemo(() => createSheets(setStack), []);
 
   return (
     <SheetsContext value={sheets}>
       <Layer inFront={stack.length === 0} style={layout.fill}>
-        {children}
+        <SheetOpen value={stack.length > 0}>{children}</SheetOpen>
       </Layer>
       {stack.map(({ key, content }, index) => (
         <Layer key={key} inFront={index === stack.length - 1} style={StyleSheet.absoluteFill}>

@@ -17,18 +17,18 @@ export interface Ask<Answer> {
   cancelKind?: ButtonKind;
 }
 
-interface DialogProps<Answer> extends Ask<Answer> {
+interface QuestionProps<Answer> extends Ask<Answer> {
   onAnswer: (answer: Answer | undefined) => void;
 }
 
-function Dialog<Answer>({
+function Question<Answer>({
   title,
   message,
   answers,
   cancel = 'Cancel',
   cancelKind = 'plain',
   onAnswer,
-}: DialogProps<Answer>): ReactElement {
+}: QuestionProps<Answer>): ReactElement {
   const styles = useStyles();
   const dismiss = (): void => onAnswer(undefined);
   return (
@@ -55,15 +55,18 @@ export function useAsk(): <Answer>(ask: Ask<Answer>) => Promise<Answer | undefin
   return useCallback(
     (ask) =>
       new Promise((resolve) =>
-        sheets.open((close) => (
-          <Dialog
-            {...ask}
-            onAnswer={(answer) => {
-              close();
-              resolve(answer);
-            }}
-          />
-        )),
+        sheets.open(
+          (close) => (
+            <Question
+              {...ask}
+              onAnswer={(answer) => {
+                resolve(answer);
+                close();
+              }}
+            />
+          ),
+          () => resolve(undefined),
+        ),
       ),
     [sheets],
   );

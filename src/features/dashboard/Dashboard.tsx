@@ -4,6 +4,7 @@ import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollPage } from '@/components/ScrollPage';
+import { useNavigate } from '@/components/useNavigate';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay, selectHistory } from '@/store/selectors';
 
@@ -12,7 +13,8 @@ import { CostCard } from './CostCard';
 import { EconomySign } from './EconomySign';
 import { MonthCards } from './MonthCards';
 
-export function Dashboard({ onAddFillUp }: { onAddFillUp: () => void }): ReactElement | null {
+export function Dashboard(): ReactElement | null {
+  const navigate = useNavigate();
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
   if (!history) return null;
@@ -36,7 +38,7 @@ export function Dashboard({ onAddFillUp }: { onAddFillUp: () => void }): ReactEl
         {hasEntries && <CostCard />}
       </ScrollPage>
       <ActionBar>
-        <Button label="Add fill-up" icon="fuel" onPress={onAddFillUp} />
+        <Button label="Add fill-up" icon="fuel" onPress={() => navigate.open('FillUp')} />
       </ActionBar>
     </>
   );

@@ -1,21 +1,56 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, useState } from 'react';
 
 import { FormPage } from '@/components/form/FormPage';
 import type { Form } from '@/components/form/useForm';
+import { GonePage } from '@/components/sheets/GonePage';
 import { figureText } from '@/domain/display/display';
-import { costOf } from '@/domain/garage/entries';
-import type { VehicleLog } from '@/domain/garage/garage';
 import { KIND_LABELS } from '@/domain/display/labels';
+import { costOf } from '@/domain/garage/entries';
+import { activeLog, findLog, type Garage, type VehicleLog } from '@/domain/garage/garage';
 import type { Expense, FillUp } from '@/domain/records';
+import { useGetState } from '@/store/hooks';
+import { selectGarage } from '@/store/selectors';
 import type { RecordEditor } from '@/store/useRecordEditor';
 import { formatDay } from '@/utils/calendar';
 
 export interface EntryFormProps<Saved> {
   log: VehicleLog;
   original?: Saved;
-  onClose: () => void;
-  /** Called with a confirmation once a save or a delete is stored. */
-  onDone: (message: string) => void;
+}
+
+function findEntry<Saved extends FillUp | Expense>(
+  garage: Garage,
+  kind: Saved['kind'],
+  id: string,
+): Saved | undefined {
+  for (const log of garage.logs) {
+    const entries = kind === 'fillUp' ? log.fillUps : log.expenses;
+    const found = entries.findLast(({ record }) => record.id === id);
+    if (found) return found.record as Saved;
+  }
+}
+
+interface RouteProps<Saved extends FillUp | Expense> {
+  kind: Saved['kind'];
+  /** The entry to edit. A new one goes to the active vehicle. */
+  id?: string;
+  Fields: ComponentType<EntryFormProps<Saved>>;
+}
+
+/** Finds a form's entry and vehicle once, as it opens. */
+export function EntryRoute<Saved extends FillUp | Expense>({
+  kind,
+  id,
+  Fields,
+}: RouteProps<Saved>): ReactElement {
+  const getState = useGetState();
+  const [{ log, original }] = useState(() => {
+    const garage = selectGarage(getState());
+    const found = id ? findEntry<Saved>(garage, kind, id) : undefined;
+    return { original: found, log: found ? findLog(garage, found.vehicleId) : activeLog(garage) };
+  });
+  if (id && !original) return <GonePage noun={KIND_LABELS[kind]} />;
+  return log ? <Fields log={log} original={original} /> : <GonePage noun="vehicle" />;
 }
 
 interface Props<Draft, Saved extends FillUp | Expense> extends EntryFormProps<Saved> {
@@ -25,8 +60,6 @@ interface Props<Draft, Saved extends FillUp | Expense> extends EntryFormProps<Sa
   children: ReactNode;
 }
 
-const DELETED = { fillUp: 'Fill-up deleted', expense: 'Expense deleted' };
-
 /** The page around a fill-up's or an expense's fields. */
 export function EntryPage<Draft, Saved extends FillUp | Expense>({
   kind,
@@ -34,23 +67,15 @@ export function EntryPage<Draft, Saved extends FillUp | Expense>({
   original,
   form,
   editor,
-  onClose,
-  onDone,
   children,
 }: Props<Draft, Saved>): ReactElement {
   const { display } = editor.subject;
   const deletion = original && {
     warning: `${figureText(display.money(costOf(original), original.currency))} on ${formatDay(original.date)}.`,
-    run: () => editor.remove(original).then(() => onDone(DELETED[kind])),
+    run: () => editor.remove(original),
   };
   return (
-    <FormPage
-      noun={KIND_LABELS[kind]}
-      subtitle={log.vehicle.name}
-      form={form}
-      onClose={onClose}
-      deletion={deletion}
-    >
+    <FormPage noun={KIND_LABELS[kind]} subtitle={log.vehicle.name} form={form} deletion={deletion}>
       {children}
     </FormPage>
   );

@@ -4,6 +4,7 @@ import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
 import { useForm } from '@/components/form/useForm';
+import { useToast } from '@/components/toast/useToast';
 import { expenseDraft, readExpense } from '@/domain/forms/expenseForm';
 import { CATEGORY_LABELS } from '@/domain/display/labels';
 import { CATEGORY_IDS, type Expense } from '@/domain/records';
@@ -13,10 +14,15 @@ import { useRecordEditor } from '@/store/useRecordEditor';
 import { currencySymbol } from '@/utils/currencySymbol';
 
 import { lastReadingHint, NoteInput, OdometerInput } from './entryFields';
-import { type EntryFormProps, EntryPage } from './EntryPage';
+import { type EntryFormProps, EntryPage, EntryRoute } from './EntryPage';
 
-export function ExpenseForm(props: EntryFormProps<Expense>): ReactElement {
-  const { log, original, onDone } = props;
+export function ExpenseForm({ id }: { id?: string }): ReactElement {
+  return <EntryRoute kind="expense" id={id} Fields={ExpenseFields} />;
+}
+
+function ExpenseFields(props: EntryFormProps<Expense>): ReactElement {
+  const { log, original } = props;
+  const toast = useToast();
   const today = useAppSelector(selectToday);
   const editor = useRecordEditor(original);
   const { subject } = editor;
@@ -26,7 +32,7 @@ export function ExpenseForm(props: EntryFormProps<Expense>): ReactElement {
   const form = useForm({
     initial: () => expenseDraft(subject),
     read: (draft) => readExpense(draft, subject, editor.entryContext(log.vehicle.id)),
-    save: (record: Expense) => editor.save(record).then(() => onDone('Expense saved')),
+    save: (record: Expense) => editor.save(record).then(() => toast({ message: 'Expense saved' })),
   });
   const { draft } = form;
 

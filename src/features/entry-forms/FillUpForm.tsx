@@ -5,6 +5,7 @@ import { DateField } from '@/components/fields/DateField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { TextField, type TextFieldProps } from '@/components/fields/TextField';
 import { useForm } from '@/components/form/useForm';
+import { useToast } from '@/components/toast/useToast';
 import { figureText, NO_ECONOMY_LABELS } from '@/domain/display/display';
 import { fillUpDraft, fillUpPumpFields, readFillUp } from '@/domain/forms/fillUpForm';
 import { editPump, type PumpName } from '@/domain/forms/pump';
@@ -18,7 +19,7 @@ import { currencySymbol } from '@/utils/currencySymbol';
 import { localTimestamp, wallTimeOf } from '@/utils/timestamp';
 
 import { lastReadingHint, NoteInput, OdometerInput } from './entryFields';
-import { type EntryFormProps, EntryPage } from './EntryPage';
+import { type EntryFormProps, EntryPage, EntryRoute } from './EntryPage';
 
 function confirmation(state: RootState, id: string): string {
   const history = selectHistory(state);
@@ -28,8 +29,13 @@ function confirmation(state: RootState, id: string): string {
   return `Fill-up saved · ${typeof outcome === 'string' ? NO_ECONOMY_LABELS[outcome] : figureText(selectDisplay(state).economy(outcome))}`;
 }
 
-export function FillUpForm(props: EntryFormProps<FillUp>): ReactElement {
-  const { log, original, onDone } = props;
+export function FillUpForm({ id }: { id?: string }): ReactElement {
+  return <EntryRoute kind="fillUp" id={id} Fields={FillUpFields} />;
+}
+
+function FillUpFields(props: EntryFormProps<FillUp>): ReactElement {
+  const { log, original } = props;
+  const toast = useToast();
   const getState = useGetState();
   const { fontScale } = useWindowDimensions();
   const editor = useRecordEditor(original);
@@ -46,7 +52,7 @@ export function FillUpForm(props: EntryFormProps<FillUp>): ReactElement {
     read: (draft) => readFillUp(draft, subject, editor.entryContext(log.vehicle.id)),
     save: async (record: FillUp) => {
       await editor.save(record);
-      onDone(confirmation(getState(), record.id));
+      toast({ message: confirmation(getState(), record.id) });
     },
   });
   const { draft } = form;

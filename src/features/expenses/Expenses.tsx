@@ -1,9 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { HistoryList } from '@/components/HistoryList';
+import { useNavigate } from '@/components/useNavigate';
 import type { ExpenseEntry } from '@/domain/garage/entries';
 import { CATEGORY_LABELS } from '@/domain/display/labels';
 import { CATEGORY_IDS, type CategoryId, type Expense } from '@/domain/records';
@@ -17,11 +18,6 @@ import { Breakdown } from './Breakdown';
 import { ExpenseRow } from './ExpenseRow';
 import { FilterChip } from './FilterChip';
 
-interface Props {
-  onAdd: () => void;
-  onEdit: (record: Expense) => void;
-}
-
 const NONE: readonly ExpenseEntry[] = [];
 
 function inCategory(
@@ -31,7 +27,9 @@ function inCategory(
   return category ? expenses.filter(({ record }) => record.categoryId === category) : expenses;
 }
 
-export function Expenses({ onAdd, onEdit }: Props): ReactElement {
+export function Expenses(): ReactElement {
+  const navigate = useNavigate();
+  const edit = useCallback(({ id }: Expense) => navigate.open('Expense', { id }), [navigate]);
   const styles = useStyles();
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
@@ -83,7 +81,7 @@ export function Expenses({ onAdd, onEdit }: Props): ReactElement {
             entry={entry}
             outOfOrder={history?.outOfOrder.has(entry) ?? false}
             display={display}
-            onPress={onEdit}
+            onPress={edit}
             {...place}
           />
         )}
@@ -94,7 +92,7 @@ export function Expenses({ onAdd, onEdit }: Props): ReactElement {
               title="No expenses yet"
               message="Log service, insurance, tolls and parking to see where the money goes."
             >
-              <Button label="Add expense" onPress={onAdd} />
+              <Button label="Add expense" onPress={() => navigate.open('Expense')} />
             </EmptyState>
           ) : (
             <EmptyState

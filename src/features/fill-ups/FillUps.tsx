@@ -1,8 +1,9 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { HistoryList } from '@/components/HistoryList';
+import { useNavigate } from '@/components/useNavigate';
 import { figureText, NO_ECONOMY_LABELS } from '@/domain/display/display';
 import type { FillUp } from '@/domain/records';
 import { useAppSelector } from '@/store/hooks';
@@ -11,12 +12,9 @@ import { groupByMonth } from '@/utils/grouping';
 
 import { FillUpRow } from './FillUpRow';
 
-interface Props {
-  onAdd: () => void;
-  onEdit: (record: FillUp) => void;
-}
-
-export function FillUps({ onAdd, onEdit }: Props): ReactElement | null {
+export function FillUps(): ReactElement | null {
+  const navigate = useNavigate();
+  const edit = useCallback(({ id }: FillUp) => navigate.open('FillUp', { id }), [navigate]);
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
   const fillUps = history?.log.fillUps;
@@ -36,7 +34,7 @@ export function FillUps({ onAdd, onEdit }: Props): ReactElement | null {
             economy={hasFigure ? figureText(display.economy(outcome)) : NO_ECONOMY_LABELS[outcome]}
             tone={hasFigure ? 'figure' : outcome === 'outOfOrder' ? 'fault' : 'reason'}
             display={display}
-            onPress={onEdit}
+            onPress={edit}
             {...place}
           />
         );
@@ -47,7 +45,7 @@ export function FillUps({ onAdd, onEdit }: Props): ReactElement | null {
           title="No fill-ups yet"
           message="Each fill-up you log is listed here with its economy."
         >
-          <Button label="Add fill-up" onPress={onAdd} />
+          <Button label="Add fill-up" onPress={() => navigate.open('FillUp')} />
         </EmptyState>
       }
     />

@@ -6,17 +6,20 @@ import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { ScrollPage } from '@/components/ScrollPage';
+import { useNavigate } from '@/components/useNavigate';
 
-interface Props {
-  onAdd: () => void;
-  onSettings: () => void;
-}
-
-export function EmptyGarage({ onAdd, onSettings }: Props): ReactElement {
+export function EmptyGarage(): ReactElement {
+  const navigate = useNavigate();
   return (
     <Screen>
       <Header title="Garage">
-        <Button label="Settings" icon="settings" iconOnly kind="plain" onPress={onSettings} />
+        <Button
+          label="Settings"
+          icon="settings"
+          iconOnly
+          kind="plain"
+          onPress={() => navigate.open('Settings')}
+        />
       </Header>
       <ScrollPage>
         <EmptyState
@@ -26,7 +29,7 @@ export function EmptyGarage({ onAdd, onSettings }: Props): ReactElement {
         />
       </ScrollPage>
       <ActionBar>
-        <Button label="Add vehicle" icon="add" onPress={onAdd} />
+        <Button label="Add vehicle" icon="add" onPress={() => navigate.open('Vehicle')} />
       </ActionBar>
     </Screen>
   );

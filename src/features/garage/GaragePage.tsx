@@ -5,6 +5,7 @@ import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/sheets/Page';
+import { useNavigate } from '@/components/useNavigate';
 import { useTask } from '@/components/useTask';
 import { changeSettings } from '@/domain/garage/changes';
 import type { VehicleLog } from '@/domain/garage/garage';
@@ -15,13 +16,8 @@ import { layout } from '@/styles';
 
 import { VehicleRow } from './VehicleRow';
 
-interface Props {
-  onAdd: () => void;
-  onEdit: (log: VehicleLog) => void;
-  onClose: () => void;
-}
-
-export function GaragePage({ onAdd, onEdit, onClose }: Props): ReactElement {
+export function GaragePage(): ReactElement {
+  const navigate = useNavigate();
   const dispatch = useAppDispatch();
   const logs = useAppSelector(selectLogs);
   const active = useAppSelector(selectActiveLog);
@@ -29,11 +25,11 @@ export function GaragePage({ onAdd, onEdit, onClose }: Props): ReactElement {
 
   async function activate(log: VehicleLog): Promise<void> {
     if (log !== active) await dispatch(commit(changeSettings({ activeVehicleId: log.vehicle.id })));
-    onClose();
+    navigate.close();
   }
 
   return (
-    <Page title="Garage" onClose={onClose}>
+    <Page title="Garage">
       <FlatList
         data={logs}
         keyExtractor={(log) => log.vehicle.id}
@@ -43,13 +39,13 @@ export function GaragePage({ onAdd, onEdit, onClose }: Props): ReactElement {
             log={item}
             active={item === active}
             onPress={() => task.run('The vehicle was not switched.', () => activate(item))}
-            onEdit={() => onEdit(item)}
+            onEdit={() => navigate.open('Vehicle', { id: item.vehicle.id })}
           />
         )}
       />
       <ActionBar>
         <Notice message={task.failure} />
-        <Button label="Add vehicle" icon="add" onPress={onAdd} />
+        <Button label="Add vehicle" icon="add" onPress={() => navigate.open('Vehicle')} />
       </ActionBar>
     </Page>
   );

@@ -1,105 +1,35 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { ProgressBar } from '@/components/ProgressBar';
+import { EmptyState } from '@/components/EmptyState';
 import { ScrollPage } from '@/components/ScrollPage';
 import { Page } from '@/components/sheets/Page';
-import { useTask } from '@/components/useTask';
-import { BadFile, refusal } from '@/domain/files/problems';
-import type { PickedFile } from '@/services/files';
-import { paced } from '@/services/pacing';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectDisplay } from '@/store/selectors';
-import { applyImport, type ImportPreview, previewImport } from '@/store/transfer';
-import { messageOf } from '@/utils/errors';
-import type { DateOrder } from '@/utils/readDate';
+import { useImport } from '@/components/useImport';
+import { lastPickedFile, pickFile } from '@/services/files';
 
-import { Preview } from './Preview';
-import { Refusal } from './Refusal';
+import { FilePage } from './FilePage';
 
-interface Props {
-  picked: PickedFile;
-  onPickAnother: () => void;
-  onClose: () => void;
-  onDone: () => void;
-}
+export function ImportPage(): ReactElement {
+  const [{ picked, turn }, setFile] = useState({ picked: lastPickedFile(), turn: 0 });
+  const pick = useImport(async () => {
+    const next = await pickFile();
+    if (next) setFile({ picked: next, turn: turn + 1 });
+    return next;
+  });
 
-export function ImportPage({ picked, onPickAnother, onClose, onDone }: Props): ReactElement {
-  const dispatch = useAppDispatch();
-  const display = useAppSelector(selectDisplay);
-  const task = useTask();
-  const [dateOrder, setDateOrder] = useState<DateOrder>();
-  const [outcome, setOutcome] = useState<ImportPreview | BadFile | null>(null);
-  const [replaceNewer, setReplaceNewer] = useState(false);
-  const [done, setDone] = useState(0);
-
-  useEffect(() => {
-    let closed = false;
-    const progress = paced((share) => {
-      if (closed) throw new Error('Closed');
-      setDone(share);
-    });
-    dispatch(previewImport(picked, dateOrder, progress))
-      .catch((error: unknown) =>
-        error instanceof BadFile
-          ? error
-          : refusal(`The file could not be read. ${messageOf(error)}`),
-      )
-      .then((result) => closed || setOutcome(result));
-    return () => {
-      closed = true;
-    };
-  }, [dispatch, picked, dateOrder]);
-
-  function readAs(order: DateOrder): void {
-    setOutcome(null);
-    setDateOrder(order);
-  }
-
-  function apply({ file }: ImportPreview): void {
-    setDone(0);
-    void task.run('Nothing was imported.', () =>
-      dispatch(applyImport(file, replaceNewer, paced(setDone))).then(onDone),
-    );
-  }
-
-  function actions(): ReactElement {
-    if (!outcome || task.busy)
-      return <ProgressBar label={outcome ? 'Importing' : 'Checking the file'} done={done} />;
-    if (!(outcome instanceof BadFile))
-      return <Button label="Import records" onPress={() => apply(outcome)} />;
-    if (!outcome.needsDateOrder)
-      return <Button label="Choose another file" onPress={onPickAnother} />;
-    return (
-      <>
-        <Button label="Day first" kind="secondary" onPress={() => readAs('dayFirst')} />
-        <Button label="Month first" kind="secondary" onPress={() => readAs('monthFirst')} />
-      </>
-    );
-  }
-
+  if (picked) return <FilePage key={turn} picked={picked} onPickAnother={pick} />;
+  // Reached by a link, or reloaded.
   return (
-    <Page title="Import" subtitle={picked.name} onClose={() => task.busy || onClose()}>
+    <Page title="Import">
       <ScrollPage>
-        {outcome instanceof BadFile ? (
-          <Refusal refusal={outcome} display={display} />
-        ) : (
-          outcome && (
-            <Preview
-              preview={outcome}
-              display={display}
-              replaceNewer={replaceNewer}
-              onReplaceNewer={setReplaceNewer}
-            />
-          )
-        )}
+        <EmptyState
+          icon="import"
+          title="No file is chosen"
+          message="You will see what a file holds before anything is imported."
+        >
+          <Button label="Choose a file" onPress={pick} />
+        </EmptyState>
       </ScrollPage>
-      <ActionBar>
-        <Notice message={task.failure} />
-        {actions()}
-      </ActionBar>
     </Page>
   );
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/sheets/Page';
 import { useAsk } from '@/components/sheets/useAsk';
 import { Text } from '@/components/Text';
+import { useNavigate } from '@/components/useNavigate';
 import { useTask } from '@/components/useTask';
 import { changeCurrency, entriesInCurrentCurrency } from '@/domain/garage/changes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -16,7 +17,8 @@ import { layout, space, themedStyles } from '@/styles';
 
 import { searchCurrencies } from './currencies';
 
-export function CurrencyPage({ onClose }: { onClose: () => void }): ReactElement {
+export function CurrencyPage(): ReactElement {
+  const navigate = useNavigate();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const garage = useAppSelector(selectGarage);
@@ -27,7 +29,7 @@ export function CurrencyPage({ onClose }: { onClose: () => void }): ReactElement
   const current = garage.settings.currency;
 
   async function choose(code: string): Promise<void> {
-    if (code === current) return onClose();
+    if (code === current) return navigate.close();
     const count = entriesInCurrentCurrency(garage).length;
     const relabel =
       count > 0 &&
@@ -41,11 +43,11 @@ export function CurrencyPage({ onClose }: { onClose: () => void }): ReactElement
       }));
     if (relabel === undefined) return;
     await dispatch(commit(changeCurrency(code, relabel)));
-    onClose();
+    navigate.close();
   }
 
   return (
-    <Page title="Currency" onClose={onClose}>
+    <Page title="Currency">
       <View style={[layout.content, layout.stack, styles.search]}>
         <TextField
           label="Search"

@@ -6,8 +6,10 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { useImport } from '@/components/useImport';
 import { useTask } from '@/components/useTask';
 import { ValueRow } from '@/components/ValueRow';
+import { pickFile } from '@/services/files';
 import { paced } from '@/services/pacing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectBackupError, selectLogs, selectSettings } from '@/store/selectors';
@@ -16,12 +18,13 @@ import { layout, size, themedStyles } from '@/styles';
 import { formatDay } from '@/utils/calendar';
 import { localDay } from '@/utils/timestamp';
 
-export function DataCard({ onImport }: { onImport: () => void }): ReactElement {
+export function DataCard(): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { lastExportAt } = useAppSelector(selectSettings);
   const isEmpty = useAppSelector(selectLogs).length === 0;
   const backupError = useAppSelector(selectBackupError);
+  const startImport = useImport(pickFile);
   const task = useTask();
   const [done, setDone] = useState<number | null>(null);
 
@@ -55,7 +58,7 @@ export function DataCard({ onImport }: { onImport: () => void }): ReactElement {
           label="Import"
           icon="import"
           kind="secondary"
-          onPress={onImport}
+          onPress={startImport}
           style={styles.button}
         />
       </View>

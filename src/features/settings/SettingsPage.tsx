@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ScrollPage } from '@/components/ScrollPage';
 import { Page } from '@/components/sheets/Page';
-import { useSheets } from '@/components/sheets/SheetHost';
 import { Text } from '@/components/Text';
+import { useNavigate } from '@/components/useNavigate';
 import { changeSettings } from '@/domain/garage/changes';
 import type { Settings } from '@/domain/records/settings';
 import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from '@/domain/records/units';
@@ -20,17 +20,11 @@ import { layout } from '@/styles';
 import { messageOf } from '@/utils/errors';
 
 import { currencyName } from './currencies';
-import { CurrencyPage } from './CurrencyPage';
 import { DataCard } from './DataCard';
 
-interface Props {
-  onImport: () => void;
-  onClose: () => void;
-}
-
-export function SettingsPage({ onImport, onClose }: Props): ReactElement {
+export function SettingsPage(): ReactElement {
   const dispatch = useAppDispatch();
-  const sheets = useSheets();
+  const navigate = useNavigate();
   const settings = useAppSelector(selectSettings);
   const [failure, setFailure] = useState<string | null>(null);
   // Choices on their way to storage, so that a tap shows at once. Quick taps queue; none is dropped.
@@ -46,10 +40,10 @@ export function SettingsPage({ onImport, onClose }: Props): ReactElement {
   }
 
   return (
-    <Page title="Settings" onClose={onClose}>
+    <Page title="Settings">
       <ScrollPage>
         <Notice message={failure} />
-        <ListRow onPress={() => sheets.open((close) => <CurrencyPage onClose={close} />)}>
+        <ListRow onPress={() => navigate.open('Currency')}>
           <View style={layout.fill}>
             <Text preset="label">Currency</Text>
             <Text color="muted">{`${currencyName(settings.currency)} (${settings.currency})`}</Text>
@@ -76,7 +70,7 @@ export function SettingsPage({ onImport, onClose }: Props): ReactElement {
             onChange={(economyFormat) => change({ economyFormat })}
           />
         </Card>
-        <DataCard onImport={onImport} />
+        <DataCard />
       </ScrollPage>
     </Page>
   );

@@ -1,22 +1,19 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { TextField } from '@/components/fields/TextField';
 import { FormPage } from '@/components/form/FormPage';
 import { useForm } from '@/components/form/useForm';
+import { GonePage } from '@/components/sheets/GonePage';
+import { useNavigate } from '@/components/useNavigate';
 import type { Display } from '@/domain/display/display';
 import { capacityField, readVehicle, vehicleDraft, withFuelType } from '@/domain/forms/vehicleForm';
-import type { VehicleLog } from '@/domain/garage/garage';
+import { findLog, type VehicleLog } from '@/domain/garage/garage';
 import { FUEL_TYPE_LABELS, VEHICLE_TYPE_LABELS } from '@/domain/display/labels';
 import { FUEL_TYPES, type Vehicle, VEHICLE_TYPES } from '@/domain/records';
+import { useGetState } from '@/store/hooks';
+import { selectGarage, selectLogs } from '@/store/selectors';
 import { useRecordEditor } from '@/store/useRecordEditor';
-
-interface Props {
-  /** The vehicle to edit, if it is not a new one. */
-  log?: VehicleLog;
-  onClose: () => void;
-  onDone: () => void;
-}
 
 function deleteWarning({ vehicle, fillUps, expenses }: VehicleLog, display: Display): string {
   const total = fillUps.length + expenses.length;
@@ -25,14 +22,29 @@ function deleteWarning({ vehicle, fillUps, expenses }: VehicleLog, display: Disp
   return `${vehicle.name} will be deleted with its ${display.count(total, 'entry', 'entries')} (${parts}).`;
 }
 
-export function VehicleForm({ log, onClose, onDone }: Props): ReactElement {
+/** Edits the vehicle with this id, or else makes a new one. */
+export function VehicleForm({ id }: { id?: string }): ReactElement {
+  const getState = useGetState();
+  const [log] = useState(() => findLog(selectGarage(getState()), id ?? null));
+  return id && !log ? <GonePage noun="vehicle" /> : <VehicleFields log={log} />;
+}
+
+function VehicleFields({ log }: { log?: VehicleLog }): ReactElement {
+  const getState = useGetState();
+  const navigate = useNavigate();
   const editor = useRecordEditor(log?.vehicle);
   const { subject } = editor;
   const { display } = subject;
   const form = useForm({
     initial: () => vehicleDraft(subject),
     read: (draft) => readVehicle(draft, subject, Date.now()),
-    save: (record: Vehicle) => editor.save(record).then(onDone),
+    save: (record: Vehicle) => editor.save(record),
+    leave: () => {
+      // The first vehicle leads to its Dashboard, and deleting the last to the empty Garage.
+      const { length } = selectLogs(getState());
+      if (length === (log ? 0 : 1)) navigate.open('Home');
+      else navigate.close();
+    },
   });
   const { draft } = form;
 
@@ -40,11 +52,10 @@ export function VehicleForm({ log, onClose, onDone }: Props): ReactElement {
     <FormPage
       noun="vehicle"
       form={form}
-      onClose={onClose}
       deletion={
         log && {
           warning: deleteWarning(log, display),
-          run: () => editor.remove(log.vehicle).then(onDone),
+          run: () => editor.remove(log.vehicle),
         }
       }
     >

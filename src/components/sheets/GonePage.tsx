@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { ScrollPage } from '../ScrollPage';
+import { useNavigate } from '../useNavigate';
+import { Page } from './Page';
+
+/** Where a link leads once its record, such as a `fill-up`, is no longer there. */
+export function GonePage({ noun }: { noun: string }): ReactElement {
+  const navigate = useNavigate();
+  return (
+    <Page title="Not found">
+      <ScrollPage>
+        <EmptyState
+          icon="missing"
+          title={`This ${noun} is not here`}
+          message="It has been deleted, or it is stored on another device."
+        >
+          <Button label="Go back" kind="secondary" onPress={navigate.close} />
+        </EmptyState>
+      </ScrollPage>
+    </Page>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+
+import { duration, layout, radius, size, space, themedStyles } from '@/styles';
+
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { useInFront } from '../sheets/Layer';
+import { Text } from '../Text';
+import { useTask } from '../useTask';
+import type { Toast } from './useToast';
+
+/** A browser does not tell, but there the toast waits while its button has the focus. */
+function useScreenReader(): boolean {
+  const [enabled, setEnabled] = useState(false);
+  useEffect(() => {
+    if (Platform.OS !== 'web') void AccessibilityInfo.isScreenReaderEnabled().then(setEnabled);
+  }, []);
+  return enabled;
+}
+
+interface Props {
+  toast: Toast;
+  onDone: () => void;
+}
+
+export function ToastCard({ toast: { message, undo }, onDone }: Props): ReactElement | null {
+  const styles = useStyles();
+  const task = useTask();
+  const inFront = useInFront();
+  const [focused, setFocused] = useState(false);
+  const undoTime = useScreenReader() ? duration.undoSpoken : duration.undo;
+  const time = undo ? undoTime : duration.toast;
+  const text = task.failure ?? message;
+
+  const spoken = undo ? `${text}. Undo is available.` : text;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+
+  const done = useEffectEvent(onDone);
+  const waiting = undo !== undefined && (!inFront || focused || task.busy);
+  useEffect(() => {
+    if (waiting) return;
+    const timer = setTimeout(() => done(), time);
+    return () => clearTimeout(timer);
+  }, [waiting, time, text]);
+
+  if (!inFront) return null;
+  return (
+    <View
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[layout.row, styles.toast]}
+    >
+      <View style={[layout.row, styles.words]}>
+        <Icon name={task.failure ? 'warning' : 'check'} color="onInverse" />
+        <Text preset="label" color="onInverse" style={layout.shrink}>
+          {text}
+        </Text>
+      </View>
+      {undo && (
+        <Button
+          label="Undo"
+          kind="inverse"
+          onPress={() => task.run('Not restored.', () => undo().then(onDone))}
+          style={styles.undo}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // Only Undo takes a tap, so a toast never holds up the next entry.
+  toast: { backgroundColor: colors.inverse, borderRadius: radius.md, pointerEvents: 'box-none' },
+  words: { flex: 1, paddingVertical: space.md, paddingHorizontal: space.lg, pointerEvents: 'none' },
+  undo: { minHeight: size.touch },
+}));

@@ -1,0 +1,46 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, space, themedStyles } from '@/styles';
+
+import { ToastCard } from './ToastCard';
+import { type Toast, ToastContext, type Toasts } from './useToast';
+
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const [toast, setToast] = useState<(Toast & { key: number }) | null>(null);
+  const [clearance, setClearance] = useState(0);
+  const bottom = useSafeAreaInsets().bottom + clearance + space.sm;
+
+  const toasts = useMemo(
+    (): Toasts => ({
+      show: (next) => setToast((old) => ({ ...next, key: (old?.key ?? 0) + 1 })),
+      hideConfirmation: () => setToast((old) => (old?.undo ? old : null)),
+      keepClear: (height) => {
+        setClearance((total) => total + height);
+        return () => setClearance((total) => total - height);
+      },
+    }),
+    [],
+  );
+
+  return (
+    <ToastContext value={toasts}>
+      {children}
+      <View role="status" style={[layout.content, styles.place, { bottom }]}>
+        {toast && (
+          <ToastCard
+            key={toast.key}
+            toast={toast}
+            onDone={() => setToast((old) => (old === toast ? null : old))}
+          />
+        )}
+      </View>
+    </ToastContext>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  place: { position: 'absolute', pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,26 @@
+import { createContext, useContext } from 'react';
+
+export interface Toast {
+  message: string;
+  /** Adds an Undo button. If this rejects, the toast says why and stays. */
+  undo?: () => Promise<void>;
+}
+
+export interface Toasts {
+  show: (toast: Toast) => void;
+  /** Hides a toast that only confirms, as another page opens. */
+  hideConfirmation: () => void;
+  /** Keeps toasts this much further from the bottom edge, until the function returned is called. */
+  keepClear: (height: number) => () => void;
+}
+
+export const ToastContext = createContext<Toasts>({
+  show: () => {},
+  hideConfirmation: () => {},
+  keepClear: () => () => {},
+});
+
+/** Shows a short message over whichever screen is in front, in place of the last one. */
+export function useToast(): Toasts['show'] {
+  return useContext(ToastContext).show;
+}

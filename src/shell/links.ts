@@ -1,0 +1,43 @@
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+
+import { type RouteName, ROUTES } from './routes';
+
+/** A screen with its parameters. */
+export interface Place {
+  name: string;
+  params?: object;
+}
+
+const CONFIG = {
+  screens: Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
+};
+
+export const HOME: Place = { name: 'Home' satisfies RouteName };
+
+/** Such as `/fill-up/3f2a`. */
+export function linkTo({ name, params = {} }: Place): string {
+  const given = Object.entries(params).filter(([, value]) => value !== undefined);
+  return getPathFromState({ routes: [{ name, params: Object.fromEntries(given) }] }, CONFIG);
+}
+
+/** Null for a link that leads nowhere. */
+export function placeOf(link: string): Place | null {
+  try {
+    const route = getStateFromPath(link, CONFIG)?.routes[0];
+    if (!route) return null;
+    const texts = Object.entries(route.params ?? {}).filter(([, each]) => typeof each === 'string');
+    return { name: route.name, params: Object.fromEntries(texts) };
+  } catch {
+    return null;
+  }
+}
+
+/** The stack that shows these links, the last in front. Home is always under them. */
+export function stackOf(links: readonly string[]): Place[] {
+  const places = links.flatMap((link) => placeOf(link) ?? []);
+  const pages = places.filter(({ name }) => name !== HOME.name);
+  return [
+    places.findLast(({ name }) => name === HOME.name) ?? HOME,
+    ...new Map(pages.map((page) => [linkTo(page), page])).values(),
+  ];
+}
