@@ -21,6 +21,7 @@ export default function appConfig({ config }: ConfigContext): Partial<ExpoConfig
   const blocked = [...UNUSED_PERMISSIONS, ...(release ? NETWORK_PERMISSIONS : [])];
   return {
     ...config,
+    experiments: { ...config.experiments, baseUrl: process.env.WEB_BASE_URL },
     plugins: [
       [
         'expo-splash-screen',

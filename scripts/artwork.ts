@@ -1,10 +1,8 @@
-// Draws the app's icons into assets/, in the colours of src/styles.
+// Draws the app's icons into assets/ and public/, in the colours of src/styles.
 import { chromium } from '@playwright/test';
 
 import { light } from '../src/styles/colors';
 import { systemChromium } from './chromium';
-
-const SIZE = 1024;
 
 /** A drop of fuel that holds a gauge, on a 100-unit square. */
 function mark(scale: number): string {
@@ -24,20 +22,26 @@ function mark(scale: number): string {
 const ground = `<rect width="100" height="100" fill="${light.sign}"/>`;
 const border = `<rect x="8" y="8" width="84" height="84" rx="15" fill="none" stroke="${light.onSign}" stroke-width="2.5"/>`;
 
-const PICTURES = {
-  icon: ground + border + mark(1),
-  'icon-foreground': mark(0.8),
-  'icon-background': ground,
-};
+const icon = ground + border + mark(1);
+
+const PICTURES: [path: string, size: number, drawing: string][] = [
+  ['assets/icon.png', 1024, icon],
+  ['assets/icon-foreground.png', 1024, mark(0.8)],
+  ['assets/icon-background.png', 1024, ground],
+  ['public/icon-192.png', 192, icon],
+  ['public/icon-512.png', 512, icon],
+  ['public/icon-maskable.png', 512, ground + mark(1)],
+];
 
 async function main(): Promise<void> {
   const browser = await chromium.launch(systemChromium());
-  const page = await browser.newPage({ viewport: { width: SIZE, height: SIZE } });
-  for (const [name, drawing] of Object.entries(PICTURES)) {
+  const page = await browser.newPage();
+  for (const [path, size, drawing] of PICTURES) {
+    await page.setViewportSize({ width: size, height: size });
     await page.setContent(
       `<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">${drawing}</svg>`,
     );
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+    await page.screenshot({ path, omitBackground: true });
   }
   await browser.close();
 }

@@ -1,3 +1,3 @@
 import { expo } from './expo';
 
-expo('start', '--web', '--dev-client', ...process.argv.slice(2));
+expo(['start', '--web', '--dev-client', ...process.argv.slice(2)]);

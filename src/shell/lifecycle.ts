@@ -6,10 +6,13 @@ import { followOtherTabs, load } from '@/store/persistence';
 import type { AppStore } from '@/store/store';
 import { localDay } from '@/utils/timestamp';
 
+import { keepOnDevice } from './offline';
+
 const DAY_CHECK_MS = 60_000;
 
 /** Loads the store and keeps it, its backup and today's date current. Returns a function that stops. */
 export function startStore(store: AppStore): () => void {
+  keepOnDevice(store);
   void store.dispatch(load());
   const stopFollowing = store.dispatch(followOtherTabs());
   const backup = keepBackup(store);

@@ -1,0 +1,60 @@
+import { createHash } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { build } from 'esbuild';
+import { getManifest } from 'workbox-build';
+
+import app from '../app.json';
+import { dark, light } from '../src/styles/colors';
+
+const HEAD = `<link rel="manifest" href="./manifest.json">
+<link rel="apple-touch-icon" href="./icon-192.png">
+<meta name="theme-color" media="(prefers-color-scheme: dark)" content="${dark.background}">
+<meta name="theme-color" content="${light.background}">`;
+
+const MANIFEST = {
+  name: app.expo.name,
+  start_url: './',
+  scope: './',
+  display: 'standalone',
+  background_color: light.sign,
+  theme_color: light.background,
+  icons: [
+    { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+    { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+    { src: 'icon-maskable.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+  ],
+};
+
+export function makeInstallable(folder: string): void {
+  writeFileSync(join(folder, 'manifest.json'), JSON.stringify(MANIFEST));
+  const page = join(folder, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${HEAD}</head>`));
+}
+
+/** Writes the service worker that keeps every file in `folder`, so it comes last. */
+export async function writeWorker(folder: string): Promise<void> {
+  const { manifestEntries = [], warnings } = await getManifest({
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    // Workbox's default would leave out the images of libraries, in assets/node_modules.
+    globIgnores: ['sw.js', 'metadata.json', '**/*.map'],
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+  // With these, a half-uploaded build or a stale proxy fails the install and the old build stays.
+  const files = manifestEntries.map((entry) => {
+    const hash = createHash('sha256').update(readFileSync(join(folder, entry.url)));
+    return { ...entry, integrity: `sha256-${hash.digest('base64')}` };
+  });
+  await build({
+    entryPoints: ['src/services/web/worker.ts'],
+    outfile: join(folder, 'sw.js'),
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+    define: { FILES: JSON.stringify(files), 'process.env.NODE_ENV': '"production"' },
+  });
+}

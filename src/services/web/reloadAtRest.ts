@@ -1,0 +1,25 @@
+/** Longer than any message with an Undo stays. */
+const QUIET_MS = 30_000;
+const POLL_MS = 5_000;
+const SIGNS_OF_USE = ['pointerdown', 'keydown', 'wheel', 'click', 'focus'];
+/** Forms, questions and previews. A cancelled file picker leaves its input behind. */
+const UNFINISHED = '[role=dialog], [role=alertdialog], input:not([type=file]), textarea';
+
+/** Reloads the page once that can cost the driver nothing. */
+export function reloadAtRest(): void {
+  let usedAt = Date.now();
+  const noteUse = (): void => void (usedAt = Date.now());
+  for (const type of SIGNS_OF_USE)
+    addEventListener(type, noteUse, { capture: true, passive: true });
+  // Someone who has just come back to the app is about to tap.
+  document.addEventListener('visibilitychange', () => document.hidden || noteUse());
+
+  const timer = setInterval(async () => {
+    // Every write to the store holds a lock.
+    const { held = [] } = await navigator.locks.query();
+    if (held.length > 0 || document.querySelector(UNFINISHED)) noteUse();
+    if (Date.now() - usedAt < QUIET_MS) return;
+    clearInterval(timer);
+    location.reload();
+  }, POLL_MS);
+}

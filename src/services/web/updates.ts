@@ -1,0 +1,30 @@
+import { reloadAtRest } from './reloadAtRest';
+
+const CHECK_MS = 60 * 60_000;
+
+/** Keeps the app's files on the device, and moves the page to each new build. */
+export function keepAppCurrent(): void {
+  // Absent over plain HTTP, and in some private windows.
+  const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+  if (__DEV__ || !workers) return;
+
+  const tags = document.querySelectorAll<HTMLScriptElement>('body > script[src^="./"]');
+  const scripts = Array.from(tags, ({ src }) => src);
+  const compareBuilds = (): void => workers.controller?.postMessage(scripts);
+  workers.addEventListener('message', reloadAtRest, { once: true });
+  workers.addEventListener('controllerchange', compareBuilds);
+  workers.startMessages();
+  compareBuilds();
+
+  const address = new URL('sw.js', document.baseURI);
+  // Registering each time also mends a first install that was cut off. Offline, a later check does.
+  const check = (): void =>
+    void workers
+      .register(address)
+      .then((registration) => registration.update())
+      .catch(() => {});
+  check();
+  setInterval(check, CHECK_MS);
+  addEventListener('online', check);
+  document.addEventListener('visibilitychange', () => document.hidden || check());
+}

@@ -1,0 +1,22 @@
+import { askToKeepStorage } from '@/services/web/persistentStorage';
+import { keepAppCurrent } from '@/services/web/updates';
+import { selectLogs, selectStatus } from '@/store/selectors';
+import type { AppStore, RootState } from '@/store/store';
+
+import type * as Phone from './offline';
+
+/** Lets the screen that a change brings be drawn first. */
+const DELAY_MS = 1_000;
+
+function once(store: AppStore, holds: (state: RootState) => boolean, job: () => void): void {
+  const stop = store.subscribe(() => {
+    if (!holds(store.getState())) return;
+    stop();
+    setTimeout(job, DELAY_MS);
+  });
+}
+
+export const keepOnDevice: typeof Phone.keepOnDevice = (store) => {
+  once(store, (state) => selectStatus(state).kind !== 'loading', keepAppCurrent);
+  once(store, (state) => selectLogs(state).length > 0, askToKeepStorage);
+};
