@@ -17,6 +17,23 @@ const MAY_IMPORT = {
 const FOLDERS = ['shell', ...Object.keys(MAY_IMPORT)];
 const PURE = ['domain', 'utils'];
 
+const serverImports = {
+  files: ['server/**'],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^(@/|(\\.\\./)+src/)(?!(${PURE.join('|')})/)|^(react|expo|@react-native)`,
+            message: `server may import from src: ${PURE.join(', ')}.`,
+          },
+        ],
+      },
+    ],
+  },
+};
+
 const importDirections = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   files: [`src/${folder}/**`],
   ignores: TESTS,
@@ -29,6 +46,7 @@ const importDirections = Object.entries(MAY_IMPORT).map(([folder, allowed]) => (
             regex: `^(@/|(\\.\\./)+)(${FOLDERS.filter((name) => !allowed.includes(name)).join('|')})(/|$)`,
             message: `src/${folder} may import: ${allowed.join(', ') || 'nothing in src'}.`,
           },
+          { regex: '^(\\.\\./)+server/', message: 'The app never imports the server.' },
           ...(folder === 'features'
             ? [{ regex: '^\\.\\./', message: 'A feature never imports another.' }]
             : []),
@@ -47,7 +65,7 @@ const SIZE_NAMES =
 module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
   expo,
-  { files: ['*.js', 'scripts/**'], languageOptions: { globals: globals.node } },
+  { files: ['*.js', 'scripts/**', 'server/**'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
@@ -58,6 +76,7 @@ module.exports = defineConfig([
     },
   },
   ...importDirections,
+  serverImports,
   {
     files: ['src/**'],
     ignores: ['src/styles/**', ...TESTS],

@@ -25,6 +25,12 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
       moduleNameMapper: alias,
     },
+    {
+      displayName: 'server',
+      testMatch: ['<rootDir>/tests/server/**/*.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+      moduleNameMapper: alias,
+    },
     phone('ios'),
     phone('android'),
   ],

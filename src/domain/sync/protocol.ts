@@ -1,0 +1,133 @@
+// What the app and the server say to each other. docs/server.md explains it.
+
+export const PATHS = {
+  setup: '/setup',
+  emailStart: '/auth/email/start',
+  emailVerify: '/auth/email/verify',
+  google: '/auth/google',
+  signOut: '/auth/sign-out',
+  signOutEverywhere: '/auth/sign-out-everywhere',
+  account: '/account',
+  push: '/sync/push',
+  pull: '/sync/pull',
+} as const;
+
+export const DEFAULT_PORT = 8787;
+export const CODE_DIGITS = 6;
+export const CODE_MINUTES = 10;
+export const CODE_TRIES = 5;
+
+/** Sizes are of JSON in UTF-8. */
+export const MAX_PUSH_CHANGES = 1_000;
+export const MAX_PUSH_BYTES = 8_000_000;
+export const MAX_RECORD_BYTES = 6_000_000;
+
+/** What a server has set up. */
+export interface Setup {
+  codesGoTo: 'email' | 'terminal';
+  /** OAuth client ids. Android signs in with the web client's. */
+  google: { webClientId: string; iosClientId?: string } | null;
+}
+
+export interface Session {
+  token: string;
+  userId: string;
+  email: string;
+}
+
+/** When each field was last written. `*` stands for every field not named, absent ones too. */
+export type Stamps = Readonly<Record<string, number>>;
+
+/** A record or tombstone of any kind. With no `stamps`, every field dates from `updatedAt`. */
+export interface Row {
+  kind: string;
+  id: string;
+  updatedAt: number;
+  deleted: boolean;
+  stamps?: Stamps;
+}
+
+/** The fields that a change writes, with `null` for one that it clears. */
+export interface Payload {
+  updatedAt: number;
+  stamps?: Stamps;
+  [field: string]: unknown;
+}
+
+export interface PendingChange {
+  /** The server applies each id once, so a change with new content needs a new id. */
+  id: string;
+  /** The record's kind. */
+  table: string;
+  recordId: string;
+  op: 'upsert' | 'delete';
+  payload: Payload;
+  /** True if the payload is the entire record, and false if it needs a record to apply to. */
+  whole?: boolean;
+  /** Changes folded into this one that may have been sent. A late copy of one is then ignored. */
+  replaces?: readonly string[];
+}
+
+/** Sent with the device's cursor as `?since=`. */
+export interface PushRequest {
+  changes: readonly PendingChange[];
+}
+
+/** `incomplete` asks for the record to be sent whole. The others are for the driver to see. */
+export const REJECTION_CODES = ['incomplete', 'invalid', 'tooLarge', 'accountFull'] as const;
+
+export interface Rejection {
+  id: string;
+  code: (typeof REJECTION_CODES)[number];
+  reason: string;
+}
+
+export interface PushReply {
+  accepted: string[];
+  rejected: Rejection[];
+  /** Replaces the device's cursor, in the write that takes these changes off its queue. */
+  cursor: string;
+}
+
+export interface PullReply {
+  rows: Row[];
+  cursor: string;
+  more: boolean;
+}
+
+/** The cursor of a device that has pulled nothing. */
+export const START = '';
+
+export const ERROR_STATUS = {
+  malformed: 400,
+  wrongCode: 401,
+  /** Too old, used, out of tries or never sent. */
+  expiredCode: 401,
+  badGoogleToken: 401,
+  /** The token has ended or lapsed, and its account is still there. */
+  signedOut: 401,
+  accountDeleted: 401,
+  /** Another server's token, or that of an account made after the backup now in use. */
+  unknownAccount: 401,
+  notFound: 404,
+  notSetUp: 404,
+  /** The server lacks something that the cursor has seen: send every record, from `START`. */
+  restored: 409,
+  tooLarge: 413,
+  notJson: 415,
+  tooFrequent: 429,
+  internal: 500,
+  /** The database, the mail server or Google did not answer. */
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export interface ErrorReply {
+  code: ErrorCode;
+  /** A sentence that can be shown as it is. */
+  message: string;
+  limit?: number;
+  /** In seconds. */
+  retryAfter?: number;
+}
