@@ -13,6 +13,7 @@ import {
 } from '@/styles';
 
 import { Icon, type IconName } from './Icon';
+import { useTapShield } from './TapShield';
 import { Text } from './Text';
 
 export type ButtonKind = 'primary' | 'secondary' | 'danger' | 'plain' | 'plainDanger' | 'inverse';
@@ -48,13 +49,18 @@ export function Button({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const shield = useTapShield();
   const { ink, fill, pressed: pressedFill } = KINDS[kind];
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        // Also for a button that starts a task, or gives its place to another.
+        shield();
+        onPress();
+      }}
       style={({ pressed }) => [
         styles.button,
         iconOnly ? styles.round : styles.wide,

@@ -3,7 +3,7 @@ import { Pressable, type PressableProps, type ViewProps } from 'react-native';
 
 import { radius, size, space, stroke, themedStyles } from '@/styles';
 
-import { pressOnSpace } from './pressOnSpace';
+import { groupKeys } from './groupKeys';
 
 interface Props
   extends
@@ -28,7 +28,7 @@ export function ListRow({
       role="button"
       {...rest}
       onPress={() => onPress()}
-      {...(rest.role === 'radio' && pressOnSpace(onPress))}
+      {...(rest.role === 'radio' && groupKeys(onPress, 'move'))}
       style={({ pressed }) => [
         styles.row,
         first ? styles.first : styles.later,

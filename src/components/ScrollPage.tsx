@@ -3,15 +3,19 @@ import { ScrollView } from 'react-native';
 
 import { layout, space, themedStyles } from '@/styles';
 
+import { RevealContext, useScrolling } from './useReveal';
+
 /** A screen's scrolling content. Its controls take a tap while the keyboard is open. */
 export function ScrollPage({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const [revealer, scrolling] = useScrolling();
   return (
     <ScrollView
+      {...scrolling}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.content, layout.stack, styles.page]}
     >
-      {children}
+      <RevealContext value={revealer}>{children}</RevealContext>
     </ScrollView>
   );
 }

@@ -1,14 +1,22 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 
 export function readBytes(asset: DocumentPickerAsset): Promise<Uint8Array> {
   return new File(asset.uri).bytes();
 }
 
-/** Hands a file to the driver: the share sheet on a phone, a download on the web. */
-export async function shareCsv(name: string, text: string): Promise<void> {
+/**
+ * Hands a file to the driver: the share sheet on a phone, a download on the web. False if they
+ * dismissed it, which only iOS tells.
+ */
+export async function shareCsv(name: string, text: string): Promise<boolean> {
   const file = new File(Paths.cache, name);
   file.write(text);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  // expo-sharing does not pass the answer on, and React Native's own shares no files on Android.
+  if (Platform.OS === 'ios')
+    return (await Share.share({ url: file.uri })).action === 'sharedAction';
+  await shareAsync(file.uri, { mimeType: 'text/csv' });
+  return true;
 }

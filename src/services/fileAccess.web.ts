@@ -12,4 +12,5 @@ export const shareCsv: typeof Phone.shareCsv = async (name, text) => {
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), KEEP_URL_MS);
+  return true;
 };

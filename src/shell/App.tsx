@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { TapShield } from '@/components/TapShield';
+import { CrashScreen } from '@/features/crash/Crash';
 import { createStore } from '@/store/store';
 import { themedStyles } from '@/styles';
 
@@ -20,7 +23,11 @@ export function App(): ReactElement {
       <View style={styles.app}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
-          <Root />
+          <TapShield>
+            <ErrorBoundary Fallback={CrashScreen}>
+              <Root />
+            </ErrorBoundary>
+          </TapShield>
         </SafeAreaProvider>
       </View>
     </Provider>

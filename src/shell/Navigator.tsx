@@ -18,13 +18,15 @@ import {
 } from 'react';
 import { Platform } from 'react-native';
 
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Layer } from '@/components/sheets/Layer';
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { ToastHost } from '@/components/toast/ToastHost';
+import { CrashPage, CrashScreen } from '@/features/crash/Crash';
 import { layout, useTheme } from '@/styles';
 
 import { AddressKeeper } from './AddressKeeper';
-import { type Place, stackOf } from './links';
+import { HOME, type Place, stackOf } from './links';
 import { type RouteName, ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -35,14 +37,16 @@ const OPTIONS: NativeStackNavigationOptions = {
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
 };
 
+const Content = memo(function Content({ route }: { route: Place }): ReactElement {
+  return createElement(ROUTES[route.name as RouteName].screen() as ComponentType, route.params);
+});
+
 function Scene({ route }: { route: Place }): ReactElement {
-  const content = useMemo(
-    () => createElement(ROUTES[route.name as RouteName].screen() as ComponentType, route.params),
-    [route],
-  );
   return (
     <Layer inFront={useIsFocused()} style={layout.fill}>
-      {content}
+      <ErrorBoundary Fallback={route.name === HOME.name ? CrashScreen : CrashPage}>
+        <Content route={route} />
+      </ErrorBoundary>
     </Layer>
   );
 }

@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
+import { groupKeys } from '@/components/groupKeys';
 import { Icon } from '@/components/Icon';
-import { pressOnSpace } from '@/components/pressOnSpace';
 import { useSheets } from '@/components/sheets/SheetHost';
 import { Text } from '@/components/Text';
 import { BottomBar } from '@/components/toast/BottomBar';
@@ -36,7 +36,7 @@ export const TabBar = memo(function TabBar({ index, onSelect }: Props): ReactEle
                 aria-label={title}
                 aria-selected={selected}
                 onPress={() => onSelect(position)}
-                {...pressOnSpace(() => onSelect(position))}
+                {...groupKeys(() => onSelect(position), 'choose')}
                 style={styles.tab}
               >
                 {({ pressed }) => (

@@ -2,16 +2,18 @@ import { createElement, memo, type ReactElement, useCallback } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Layer, useInFront } from '@/components/sheets/Layer';
 import { useBack } from '@/components/sheets/useBack';
 import { useNavigate } from '@/components/useNavigate';
+import { Crash } from '@/features/crash/Crash';
 import { layout } from '@/styles';
 
 import { TabBar } from './TabBar';
 import { type TabKey, TABS } from './tabTable';
 
 const TabScene = memo(function TabScene({ tab }: { tab: (typeof TABS)[number] }): ReactElement {
-  return createElement(tab.screen());
+  return <ErrorBoundary Fallback={Crash}>{createElement(tab.screen())}</ErrorBoundary>;
 });
 
 export const Tabs = memo(function Tabs({ tab }: { tab: TabKey }): ReactElement {

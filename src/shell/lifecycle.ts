@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { followDeviceZone } from '@/services/timeZone';
 import { keepBackup } from '@/store/backupKeeper';
 import { dayChecked } from '@/store/deviceSlice';
 import { followOtherTabs, load } from '@/store/persistence';
@@ -17,7 +18,11 @@ export function startStore(store: AppStore): () => void {
   const stopFollowing = store.dispatch(followOtherTabs());
   const backup = keepBackup(store);
 
-  const checkDay = (): void => void store.dispatch(dayChecked(localDay(Date.now())));
+  function checkDay(): void {
+    followDeviceZone();
+    store.dispatch(dayChecked(localDay(Date.now())));
+  }
+  checkDay();
   const timer = setInterval(checkDay, DAY_CHECK_MS);
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') checkDay();

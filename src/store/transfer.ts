@@ -22,7 +22,7 @@ export const exportGarage =
     const texts = await writeCsv(getState().data.garage, progress);
     for (const [index, text] of texts.entries()) {
       const part = texts.length > 1 ? `-part-${index + 1}-of-${texts.length}` : '';
-      await shareCsv(`fuel-ledger-${localDay(now)}${part}.csv`, text);
+      if (!(await shareCsv(`fuel-ledger-${localDay(now)}${part}.csv`, text))) return;
     }
     // The file is made. A store too full to note that is when an export matters most.
     await dispatch(commit(changeSettings({ lastExportAt: now }))).catch(() => {});

@@ -25,6 +25,8 @@ export const size = {
   share: 52,
   /** Below this, times the text scale, things side by side stack instead. */
   column: 128,
+  /** The square around a tap in which a second one counts as a double tap. */
+  tapShield: 64,
   dialog: 400,
   content: 640,
 } as const;
@@ -34,6 +36,7 @@ export const opacity = { disabled: 0.5, scrim: 0.55 } as const;
 /** Milliseconds. */
 export const duration = {
   sheet: 180,
+  doubleTap: 300,
   toast: 3_500,
   undo: 10_000,
   /** With a screen reader, which takes longer to reach the button. */

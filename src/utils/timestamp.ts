@@ -1,4 +1,5 @@
 import { type Day, dayOf, isDay, twoDigits } from './calendar';
+import { engineZone, MS_PER_MINUTE, type Zone } from './timeZone';
 
 /** An instant with the offset where it happened: `2026-04-30T21:00:00-05:00`. */
 export type Timestamp = string;
@@ -7,6 +8,13 @@ export type WallTime = string;
 
 const TIME = /^T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?[+-](?:0\d|1[0-4]):[0-5]\d$/;
 export const MS_PER_DAY = 86_400_000;
+
+let localZone = engineZone;
+
+/** Sets the zone of everything "local" below, for an engine whose own is out of date. */
+export function setLocalZone(zone: Zone): void {
+  localZone = zone;
+}
 
 export function isTimestamp(text: string): boolean {
   return TIME.test(text.slice(10)) && isDay(dayOf(text));
@@ -27,8 +35,8 @@ export function wallTimeOf(timestamp: Timestamp): WallTime {
 
 /** An instant in the device's time zone, to the second. */
 export function localTimestamp(instant: number): Timestamp {
-  const east = -Math.round(new Date(instant).getTimezoneOffset());
-  const wall = new Date(instant + east * 60_000).toISOString().slice(0, 19);
+  const east = localZone(instant);
+  const wall = new Date(instant + east * MS_PER_MINUTE).toISOString().slice(0, 19);
   const minutes = Math.abs(east);
   const offset = `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
   return `${wall}${east < 0 ? '-' : '+'}${offset}`;
@@ -43,7 +51,14 @@ export function localDate(wall: WallTime | Day): Date {
   const [year = NaN, month = NaN, day = NaN, hour = 0, minute = 0, second = 0] = wall
     .split(/\D/)
     .map(Number);
-  return new Date(year, month - 1, day, hour, minute, second);
+  const clock = Date.UTC(year, month - 1, day, hour, minute, second);
+  if (Number.isNaN(clock)) return new Date(NaN);
+  // As `Date` does, a time that clocks skip or repeat takes the offset from before they changed.
+  const before = localZone(clock - MS_PER_DAY);
+  const after = localZone(clock + MS_PER_DAY);
+  const holds = (east: number): boolean => localZone(clock - east * MS_PER_MINUTE) === east;
+  const east = before !== after && !holds(before) && holds(after) ? after : before;
+  return new Date(clock - east * MS_PER_MINUTE);
 }
 
 /** Gives a wall time an offset: the one stated, or else the device's at that time. */

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, Share } from 'react-native';
 
 import { App } from '@/shell/App';
 
@@ -106,7 +106,9 @@ export async function launchWithTwoTanks() {
 /** From Settings. Returns the file that was shared. */
 export async function exportFile() {
   await tap('Export');
-  return new File(shareAsync.mock.lastCall[0]);
+  return new File(
+    Platform.OS === 'ios' ? Share.share.mock.lastCall[0].url : shareAsync.mock.lastCall[0],
+  );
 }
 
 export async function pickFile(text, size = text.length) {

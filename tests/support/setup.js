@@ -10,6 +10,7 @@ configureGlobal({
 jest.mock('@react-native-async-storage/async-storage', () => require('./storage'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{ timeZone: 'UTC' }]),
   getLocales: () => [{ decimalSeparator: '.', digitGroupingSeparator: ',', regionCode: 'US' }],
 }));
 

@@ -1,4 +1,5 @@
 import { Paths } from 'expo-file-system';
+import { Share } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -25,6 +26,7 @@ beforeEach(() => {
   });
   jest.useFakeTimers({ now: new Date(2026, 2, 20, 12) });
   jest.clearAllMocks();
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   // expo-file-system ships an in-memory stand-in for its native side, which jest-expo installs.
   for (const item of Paths.document.list()) item.delete();
 });

@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 
 import { layout, radius, size, space, stroke, themedStyles } from '@/styles';
 
+import { groupKeys } from '../groupKeys';
 import { Icon, type IconName } from '../Icon';
-import { pressOnSpace } from '../pressOnSpace';
 import { Text } from '../Text';
 
 interface Props {
@@ -34,7 +34,7 @@ export function Chip({
       aria-label={name}
       aria-checked={role === 'radio' ? selected : undefined}
       onPress={() => onPress()}
-      {...(role === 'radio' && pressOnSpace(onPress))}
+      {...(role === 'radio' && groupKeys(onPress, 'choose'))}
       style={styles.target}
     >
       {({ pressed }) => (

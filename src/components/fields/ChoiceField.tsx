@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { space, themedStyles } from '@/styles';
 
 import { Chip } from './Chip';
-import { Field } from './Field';
+import { Field, type FieldProps } from './Field';
 
-interface Props<T extends string> {
-  label: string;
+interface Props<T extends string> extends FieldProps {
   options: readonly T[];
   /** Where an option is not its own label. */
   labels?: Record<T, string>;
@@ -16,16 +15,16 @@ interface Props<T extends string> {
 }
 
 export function ChoiceField<T extends string>({
-  label,
   options,
   labels,
   value,
   onChange,
+  ...field
 }: Props<T>): ReactElement {
   const styles = useStyles();
   return (
-    <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.options}>
+    <Field {...field}>
+      <View role="radiogroup" aria-label={field.label} style={styles.options}>
         {options.map((option) => (
           <Chip
             key={option}

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { Keyboard, Platform, Pressable } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 
 import { layout, useTheme } from '@/styles';
-import { dayOf, formatDay } from '@/utils/calendar';
+import { type Day, dayOf, formatDay } from '@/utils/calendar';
 import { localDate, localTimestamp, wallTimeOf } from '@/utils/timestamp';
 
 import { Icon } from '../Icon';
@@ -21,6 +21,11 @@ export function DateField({ mode, value, onChange, ...field }: DateFieldProps): 
   const { scheme } = useTheme();
   // The latest that can be picked, while the picker is open.
   const [latest, setLatest] = useState<Date | null>(null);
+  // Android picks the day and then the time. The library would join them in the engine's time zone,
+  // which is stale after travel.
+  const inTwoSteps = mode === 'datetime' && Platform.OS === 'android';
+  const [day, setDay] = useState<Day | null>(null);
+  const step = inTwoSteps ? (day ? 'time' : 'date') : mode;
   const box = useInputBox(latest !== null, field.error !== undefined);
   const shown = mode === 'date' ? formatDay(value) : `${formatDay(value)}, ${value.slice(11)}`;
 
@@ -29,10 +34,16 @@ export function DateField({ mode, value, onChange, ...field }: DateFieldProps): 
     setLatest(new Date());
   }
 
-  function confirm(date: Date): void {
+  function close(): void {
     setLatest(null);
-    const timestamp = localTimestamp(date.getTime());
-    const picked = mode === 'date' ? dayOf(timestamp) : wallTimeOf(timestamp);
+    setDay(null);
+  }
+
+  function confirm(date: Date): void {
+    const wall = wallTimeOf(localTimestamp(date.getTime()));
+    if (inTwoSteps && !day) return setDay(dayOf(wall));
+    close();
+    const picked = (day ?? dayOf(wall)) + (mode === 'date' ? '' : wall.slice(10));
     if (picked !== value) onChange(picked);
   }
 
@@ -49,13 +60,14 @@ export function DateField({ mode, value, onChange, ...field }: DateFieldProps): 
         <Icon name="calendar" color="muted" />
       </Pressable>
       <DateTimePicker
+        key={step}
         isVisible={latest !== null}
-        mode={mode}
+        mode={step}
         date={localDate(value)}
         maximumDate={latest ?? undefined}
         isDarkModeEnabled={scheme === 'dark'}
         onConfirm={confirm}
-        onCancel={() => setLatest(null)}
+        onCancel={close}
       />
     </Field>
   );

@@ -1,16 +1,37 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { layout, radius, size, space, stroke, themedStyles } from '@/styles';
 
 import { Text } from '../Text';
+import { useRevealer } from '../useReveal';
+
+export interface FieldHandle {
+  /** Scrolls to the field and its message, and gives it the keyboard if it takes one. */
+  focus: () => void;
+}
 
 export interface FieldProps {
+  ref?: Ref<FieldHandle>;
   label: string;
   /** Shown at the right of the label. */
   hint?: string;
   error?: string;
   style?: StyleProp<ViewStyle>;
+}
+
+interface Props extends FieldProps {
+  /** While it has the keyboard, the field is kept in view. */
+  focused?: boolean;
+  focusInput?: () => void;
+  children: ReactNode;
 }
 
 /** A label above a control, and its message below. */
@@ -19,11 +40,29 @@ export function Field({
   hint,
   error,
   style,
+  ref,
+  focused,
+  focusInput,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: Props): ReactElement {
   const styles = useStyles();
+  const view = useRef<View>(null);
+  const revealer = useRevealer();
+  const reveal = (): void => void (view.current && revealer?.reveal(view.current));
+
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      focusInput?.();
+      reveal();
+    },
+  }));
+  useEffect(
+    () => (focused && view.current ? revealer?.follow(view.current) : undefined),
+    [focused, revealer],
+  );
+
   return (
-    <View style={[styles.field, style]}>
+    <View ref={view} onLayout={() => focused && reveal()} style={[styles.field, style]}>
       <View style={layout.spread}>
         <Text preset="label">{label}</Text>
         {hint && (

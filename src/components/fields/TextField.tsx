@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { size, space, textPresets, themedStyles, useTheme } from '@/styles';
@@ -19,7 +19,8 @@ export interface TextFieldProps
       | 'onSubmitEditing'
       | 'autoCorrect'
     > {
-  ref?: Ref<TextInput>;
+  /** Makes the keyboard's key Next, in place of Done. */
+  onNext?: () => void;
   /** Brings up the decimal keypad. */
   numeric?: boolean;
   /** For a value that the app filled in, so that typing replaces it. */
@@ -29,6 +30,7 @@ export interface TextFieldProps
 }
 
 export function TextField({
+  ref,
   label,
   hint,
   error,
@@ -36,31 +38,46 @@ export function TextField({
   numeric,
   selectOnFocus,
   unit,
+  onNext,
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useInputBox(focused, error !== undefined);
+  const control = useRef<TextInput>(null);
+
+  // `selectTextOnFocus` works only on Android. iOS ignores it for a tap, and react-native-web
+  // selects a moment late, which swallows a quick first key.
+  function selectAll(): void {
+    if (Platform.OS === 'web') (control.current as unknown as HTMLInputElement).select();
+    if (Platform.OS === 'ios') control.current?.setSelection(0, input.value?.length ?? 0);
+  }
+
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field
+      {...{ ref, label, hint, error, style, focused }}
+      focusInput={() => control.current?.focus()}
+    >
       <View style={box}>
         <TextInput
           {...input}
+          {...(onNext && { onSubmitEditing: onNext, submitBehavior: 'submit' })}
+          ref={control}
+          // iOS's number pads have no such key unless it is named.
+          returnKeyType={input.multiline ? undefined : onNext ? 'next' : 'done'}
           aria-label={unit ? `${label} (${unit})` : label}
           aria-invalid={error !== undefined}
           accessibilityHint={error ?? hint}
           keyboardType={numeric ? 'decimal-pad' : 'default'}
           keyboardAppearance={scheme}
           autoComplete="off"
-          selectTextOnFocus={selectOnFocus && Platform.OS !== 'web'}
+          selectTextOnFocus={selectOnFocus && Platform.OS === 'android'}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
-          onFocus={({ target }) => {
+          onFocus={() => {
             setFocused(true);
-            // react-native-web selects a moment late, which swallows a quick first key.
-            if (selectOnFocus && Platform.OS === 'web')
-              (target as unknown as HTMLInputElement).select();
+            if (selectOnFocus) selectAll();
           }}
           onBlur={() => setFocused(false)}
           style={[styles.input, numeric && styles.numeric, input.multiline && styles.multiline]}

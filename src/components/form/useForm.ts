@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { type Ref, useEffect, useRef, useState } from 'react';
 
+import type { FieldHandle } from '../fields/Field';
 import { useAsk } from '../sheets/useAsk';
 import { useNavigate } from '../useNavigate';
 import { type Task, useTask } from '../useTask';
@@ -24,21 +24,22 @@ interface Options<Draft, Saved> {
   leave?: () => void;
 }
 
+interface Bound {
+  error?: string;
+  ref: Ref<FieldHandle>;
+}
+
 export interface Form<Draft> {
   /** The draft as the form opened. */
   start: Draft;
   draft: Draft;
-  errors: Errors<Draft>;
   task: Task;
   update: (change: (draft: Draft) => Draft) => void;
   set: <Name extends keyof Draft>(name: Name) => (value: Draft[Name]) => void;
-  /** The props that tie a text field to the draft. */
-  text: (name: TextName<Draft>) => {
-    value: string;
-    error?: string;
-    onChangeText: (text: string) => void;
-    ref: (input: TextInput | null) => void;
-  };
+  /** The props that show a field's message, and bring it into view. */
+  field: (name: keyof Draft) => Bound;
+  /** Those, and the props that tie a text field to the draft. */
+  text: (name: TextName<Draft>) => Bound & { value: string; onChangeText: (text: string) => void };
   focus: (name: keyof Draft) => void;
   submit: () => void;
   /** Leaves without asking. */
@@ -58,7 +59,7 @@ export function useForm<Draft extends object, Saved>({
 }: Options<Draft, Saved>): Form<Draft> {
   const [start] = useState(initial);
   const [{ draft, errors }, setState] = useState({ draft: start, errors: {} as Errors<Draft> });
-  const inputs = useRef(new Map<keyof Draft, TextInput | null>());
+  const inputs = useRef(new Map<keyof Draft, FieldHandle | null>());
   const task = useTask();
   const ask = useAsk();
   const { close } = useNavigate();
@@ -85,10 +86,19 @@ export function useForm<Draft extends object, Saved>({
   const set: Form<Draft>['set'] = (name) => (value) => update((old) => ({ ...old, [name]: value }));
   const focus = (name: keyof Draft): void => inputs.current.get(name)?.focus();
 
+  const field: Form<Draft>['field'] = (name) => ({
+    error: errors[name],
+    ref: (input) => void inputs.current.set(name, input),
+  });
+
+  // Once the messages are drawn, so that the first is scrolled to with its field.
+  const [refused, setRefused] = useState<{ name: keyof Draft }>();
+  useEffect(() => refused && inputs.current.get(refused.name)?.focus(), [refused]);
+
   async function checkAndSave(): Promise<void> {
     const result = read(draft);
     setState((old) => ({ ...old, errors: 'errors' in result ? result.errors : {} }));
-    if ('errors' in result) return focus(namesOf(result.errors)[0]!);
+    if ('errors' in result) return setRefused({ name: namesOf(result.errors)[0]! });
 
     const { record, questions } = result;
     const confirmed =
@@ -108,17 +118,16 @@ export function useForm<Draft extends object, Saved>({
   return {
     start,
     draft,
-    errors,
     task,
     update,
     set,
     focus,
     finish,
+    field,
     text: (name) => ({
+      ...field(name),
       value: draft[name] as string,
-      error: errors[name],
       onChangeText: set(name) as (text: string) => void,
-      ref: (input) => void inputs.current.set(name, input),
     }),
     submit: () => void task.run('Not saved. What you typed is still here.', checkAndSave),
   };

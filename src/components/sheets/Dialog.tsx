@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useInFront } from './Layer';
 import { useBack } from './useBack';
@@ -12,12 +12,23 @@ export interface DialogProps {
   children: ReactNode;
 }
 
+/** A browser's focus moves into a dialog as it opens. */
+const FOCUSABLE = Platform.OS === 'web' && { tabIndex: -1 as const };
+
 /** What pages, sheets and questions have in common: a name, and a way back. */
 export function Dialog({ title, onDismiss, style, children }: DialogProps): ReactElement {
   useBack(useInFront(), onDismiss);
   return (
-    <View role="dialog" aria-label={title} onAccessibilityEscape={onDismiss} style={style}>
+    <View
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={onDismiss}
+      {...FOCUSABLE}
+      style={[styles.dialog, style]}
+    >
       {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ dialog: { outlineWidth: 0, outlineStyle: 'solid' } });

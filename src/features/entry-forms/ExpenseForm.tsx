@@ -57,7 +57,7 @@ function ExpenseFields(props: EntryFormProps<Expense>): ReactElement {
         label="Date"
         mode="date"
         value={draft.date ?? original?.date ?? today}
-        error={form.errors.date}
+        {...form.field('date')}
         onChange={form.set('date')}
       />
       <OdometerInput

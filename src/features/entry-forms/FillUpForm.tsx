@@ -92,7 +92,7 @@ function FillUpFields(props: EntryFormProps<FillUp>): ReactElement {
         display={display}
         hint={opened.lastReading}
         autoFocus={!original}
-        onSubmitEditing={() => form.focus('volume')}
+        onNext={() => form.focus('volume')}
       />
       <TextField label="Volume" unit={unit} {...pump('volume')} />
       <View style={layout.columns}>
@@ -115,7 +115,7 @@ function FillUpFields(props: EntryFormProps<FillUp>): ReactElement {
         label="Date"
         mode="datetime"
         value={draft.date ?? opened.date}
-        error={form.errors.date}
+        {...form.field('date')}
         onChange={form.set('date')}
       />
       <NoteInput {...form.text('note')} />

@@ -63,7 +63,7 @@ function VehicleFields({ log }: { log?: VehicleLog }): ReactElement {
         label="Name"
         placeholder="What you call it"
         autoFocus={!log}
-        onSubmitEditing={() => form.focus('startOdometer')}
+        onNext={() => form.focus('startOdometer')}
         {...form.text('name')}
       />
       <TextField

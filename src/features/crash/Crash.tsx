@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import type { FallbackProps } from '@/components/ErrorBoundary';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { ScrollPage } from '@/components/ScrollPage';
+import { Page } from '@/components/sheets/Page';
+import { Text } from '@/components/Text';
+import { useTask } from '@/components/useTask';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectLogs } from '@/store/selectors';
+import { exportGarage } from '@/store/transfer';
+import { messageOf } from '@/utils/errors';
+
+/** In place of a tab that failed. It works out no figure, so it cannot fail in the same way. */
+export function Crash({ error, retry }: FallbackProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const hasData = useAppSelector(selectLogs).length > 0;
+  const task = useTask();
+  return (
+    <>
+      <ScrollPage>
+        <EmptyState
+          icon="warning"
+          title="This screen could not be shown"
+          message="Your entries are safe: nothing that you saved has changed."
+        >
+          <Text preset="detail" color="muted" align="center" selectable>
+            {messageOf(error)}
+          </Text>
+        </EmptyState>
+      </ScrollPage>
+      <ActionBar>
+        <Notice message={task.failure} />
+        <Button label="Try again" onPress={retry} />
+        {hasData && (
+          <Button
+            label="Export"
+            icon="export"
+            kind="secondary"
+            onPress={() => task.run('Nothing was exported.', () => dispatch(exportGarage()))}
+          />
+        )}
+      </ActionBar>
+    </>
+  );
+}
+
+export function CrashPage(props: FallbackProps): ReactElement {
+  return (
+    <Page title="Something went wrong">
+      <Crash {...props} />
+    </Page>
+  );
+}
+
+/** In place of Home or of the whole app, where there is nothing to go back to. */
+export function CrashScreen(props: FallbackProps): ReactElement {
+  return (
+    <Screen>
+      <Crash {...props} />
+    </Screen>
+  );
+}

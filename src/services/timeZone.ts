@@ -1,0 +1,23 @@
+import { getCalendars } from 'expo-localization';
+
+import { setLocalZone } from '@/utils/timestamp';
+import { namedZone } from '@/utils/timeZone';
+
+let known: string | null | undefined;
+
+/**
+ * Makes local time follow the device after travel: Hermes's `Date` keeps the zone that it started in.
+ * Call it at start-up, and then before reading the clock after a pause.
+ */
+export function followDeviceZone(): void {
+  const name = getCalendars()[0].timeZone;
+  const moved = known !== undefined && name !== known;
+  known = name;
+  if (!moved) return;
+  try {
+    setLocalZone(namedZone(name ?? undefined));
+  } catch {
+    // Hermes refuses some newer names, such as Europe/Kyiv.
+    setLocalZone(namedZone());
+  }
+}
