@@ -3,6 +3,7 @@ import 'tsx/cjs';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
+import { withBackupRules } from './plugins/backupRules';
 import { dark, light } from './src/styles/colors';
 
 /** Expo's template and modules declare these, and the app uses none of them. */
@@ -16,13 +17,14 @@ const UNUSED_PERMISSIONS = [
 /** Only a development build needs the network, to reach Metro. */
 const NETWORK_PERMISSIONS = ['INTERNET', 'CHANGE_WIFI_MULTICAST_STATE'];
 
-export default function appConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+export default function appConfig({ config }: ConfigContext): ExpoConfig {
   const release = process.env.APP_VARIANT === 'release';
   const blocked = [...UNUSED_PERMISSIONS, ...(release ? NETWORK_PERMISSIONS : [])];
-  return {
-    ...config,
+  return withBackupRules({
+    ...(config as ExpoConfig),
     experiments: { ...config.experiments, baseUrl: process.env.WEB_BASE_URL },
     plugins: [
+      ...(config.plugins ?? []),
       [
         'expo-splash-screen',
         {
@@ -37,5 +39,5 @@ export default function appConfig({ config }: ConfigContext): Partial<ExpoConfig
       ...config.android,
       blockedPermissions: blocked.map((name) => `android.permission.${name}`),
     },
-  };
+  });
 }

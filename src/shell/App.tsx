@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -7,15 +7,14 @@ import { Provider } from 'react-redux';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { TapShield } from '@/components/TapShield';
 import { CrashScreen } from '@/features/crash/Crash';
-import { createStore } from '@/store/store';
+import { type AppStore, appStore } from '@/store/store';
 import { themedStyles } from '@/styles';
 
 import { startStore } from './lifecycle';
 import { Root } from './Root';
 
-export function App(): ReactElement {
+export function App({ store = appStore() }: { store?: AppStore }): ReactElement {
   const styles = useStyles();
-  const [store] = useState(createStore);
   useEffect(() => startStore(store), [store]);
 
   return (

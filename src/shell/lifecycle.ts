@@ -5,16 +5,22 @@ import { keepBackup } from '@/store/backupKeeper';
 import { dayChecked } from '@/store/deviceSlice';
 import { followOtherTabs, load } from '@/store/persistence';
 import type { AppStore } from '@/store/store';
+import { tidy } from '@/store/upkeep';
 import { localDay } from '@/utils/timestamp';
 
 import { keepOnDevice } from './offline';
 
 const DAY_CHECK_MS = 60_000;
+/** Lets the first screen be drawn. */
+const TIDY_AFTER_MS = 1_000;
 
 /** Loads the store and keeps it, its backup and today's date current. Returns a function that stops. */
 export function startStore(store: AppStore): () => void {
   keepOnDevice(store);
-  void store.dispatch(load());
+  let tidying: ReturnType<typeof setTimeout> | undefined;
+  void store.dispatch(load()).then(() => {
+    tidying = setTimeout(() => void store.dispatch(tidy()), TIDY_AFTER_MS);
+  });
   const stopFollowing = store.dispatch(followOtherTabs());
   const backup = keepBackup(store);
 
@@ -30,6 +36,7 @@ export function startStore(store: AppStore): () => void {
   });
 
   return () => {
+    clearTimeout(tidying);
     stopFollowing();
     backup.stop();
     clearInterval(timer);

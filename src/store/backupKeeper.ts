@@ -1,9 +1,10 @@
-import { writeCsv } from '@/domain/files/write';
-import { backups } from '@/services/backups';
+import { backups } from '@/services/backups/backups';
 import { paced } from '@/services/pacing';
 import { messageOf } from '@/utils/errors';
+import type { Progress } from '@/utils/progress';
 
 import { backupEnded } from './deviceSlice';
+import { inspect } from './persistence';
 import type { AppStore } from './store';
 
 /** Lets a save be shown, and a run of edits end, before the copy is written. */
@@ -19,26 +20,32 @@ export interface BackupKeeper {
 export function keepBackup(store: AppStore): BackupKeeper {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let seen: unknown;
+  let last = Promise.resolve();
+  /** Timers stop in the background, so a flush ends the pause that an update is in, and any after. */
+  let hurry: (() => void) | undefined;
+  let flushes = 0;
 
-  async function update(inBackground: boolean): Promise<void> {
-    clearTimeout(timer);
-    const { data } = store.getState();
-    if (!backups || data.status.kind !== 'ready') return;
-    const { version } = data.status;
+  async function update(): Promise<void> {
+    if (!backups || store.getState().data.status.kind !== 'ready') return;
+    const pause = paced();
+    const progress: Progress = (done) =>
+      flushes > 0
+        ? undefined
+        : new Promise((resolve) => {
+            hurry = resolve;
+            void Promise.resolve(pause(done)).then(resolve);
+          });
     try {
-      if (backups.has(version)) return;
-      // Timers stop in the background, so there the job must not pause.
-      const texts =
-        data.garage.logs.length > 0
-          ? await writeCsv(data.garage, inBackground ? undefined : paced())
-          : [];
-      // A later change has its own turn coming.
-      if (store.getState().data !== data) return;
-      backups.save(version, texts);
+      await backups.update(await store.dispatch(inspect((_, database) => database)), progress);
       store.dispatch(backupEnded(null));
     } catch (error) {
       store.dispatch(backupEnded(messageOf(error)));
     }
+  }
+
+  function enqueue(): Promise<void> {
+    clearTimeout(timer);
+    return (last = last.then(update));
   }
 
   function schedule(): void {
@@ -46,13 +53,18 @@ export function keepBackup(store: AppStore): BackupKeeper {
     if (!backups || data === seen) return;
     seen = data;
     clearTimeout(timer);
-    timer = setTimeout(() => void update(false), DELAY_MS);
+    timer = setTimeout(enqueue, DELAY_MS);
   }
 
   schedule();
   const unsubscribe = store.subscribe(schedule);
   return {
-    flush: () => update(true),
+    flush: async () => {
+      flushes++;
+      hurry?.();
+      await enqueue();
+      flushes--;
+    },
     stop: () => {
       unsubscribe();
       clearTimeout(timer);

@@ -1,28 +1,19 @@
-import { E, F, vehicle } from '@tests/support/records';
+import { E, F, settingsRecord, vehicle } from '@tests/support/records';
 import { disk } from '@tests/support/storage';
+import { start } from '@tests/support/store';
 
 import { changeSettings, deleteRecord, saveRecord } from '@/domain/garage/changes';
 import { planMerge } from '@/domain/files/merge';
 import { readCsv } from '@/domain/files/read';
 import { applyChange, entryRecordsOf } from '@/domain/garage/garage';
+import { entryRecordsIn } from '@/domain/garage/lists';
 import { MAX_NOTE_LENGTH } from '@/domain/records';
+import { PAGE_BYTES } from '@/services/storage/pages';
 
 import { csvOf, seededRandom, seededRecords } from '../../bench/garages';
-import { commit, load } from './persistence';
-import { selectGarage, selectStatus } from './selectors';
-import { createStore } from './store';
+import { commitConfirmed, commitUndoably } from './confirmed';
 
-jest.mock('@/services/backups', () => ({ backups: null }));
-
-async function start() {
-  const store = createStore();
-  await store.dispatch(load());
-  return {
-    write: (build) => store.dispatch(commit(build)),
-    status: () => selectStatus(store.getState()).kind,
-    garage: () => selectGarage(store.getState()),
-  };
-}
+jest.mock('@/services/backups/backups', () => ({ backups: null }));
 
 const all = (records) => () => ({ records });
 
@@ -34,7 +25,7 @@ test('what is saved is there after a restart', async () => {
     app.write(saveRecord(E('tolls', 5))),
     app.write(changeSettings({ distanceUnit: 'mi' })),
   ]);
-  expect(entryRecordsOf(app.garage().logs)).toHaveLength(2);
+  expect(entryRecordsOf(app.garage())).toHaveLength(2);
   expect((await start()).garage()).toEqual(app.garage());
 });
 
@@ -54,10 +45,7 @@ test('a first save that stops anywhere leaves a store that opens', async () => {
   for (let stopAt = 0; stopAt < 8; stopAt++) {
     disk.reset();
     const app = await start();
-    let steps = 0;
-    disk.onStep = () => {
-      if (steps++ >= stopAt) throw new Error('Killed');
-    };
+    disk.killAfter(stopAt);
     await app.write(saveRecord(vehicle())).catch(() => {});
     disk.onStep = null;
     expect((await start()).status()).toBe('ready');
@@ -78,11 +66,13 @@ test('a record that could not be read back is never written', async () => {
   expect((await start()).garage().logs).toEqual([]);
 });
 
-test('pages of the longest notes stay within what Android can read', async () => {
+test('pages of the longest notes stay within their bytes', async () => {
   const app = await start();
   const note = '₹'.repeat(MAX_NOTE_LENGTH);
   await app.write(all([vehicle(), ...Array.from({ length: 400 }, (_, km) => F(km, 30, { note }))]));
   expect((await start()).garage().logs[0].fillUps).toHaveLength(400);
+  const sizes = Object.values(disk.data.garage).map((text) => Buffer.byteLength(text));
+  expect(Math.max(...sizes)).toBeLessThanOrEqual(PAGE_BYTES);
 });
 
 test('a deleted entry’s text leaves the device', async () => {
@@ -93,47 +83,109 @@ test('a deleted entry’s text leaves the device', async () => {
   expect(JSON.stringify(disk.data)).not.toContain('private');
 });
 
-describe('a store that cannot be opened', () => {
-  beforeEach(async () => (await start()).write(all([vehicle(), F(1000)])));
+test('two stores in one process, as a background task would make, lose nothing', async () => {
+  const [screens, task] = [await start(), await start()];
+  await screens.write(saveRecord(vehicle()));
+  await Promise.all(
+    Array.from({ length: 20 }, (_, km) => (km % 2 ? screens : task).write(saveRecord(F(km)))),
+  );
+  expect((await start()).garage().logs[0].fillUps).toHaveLength(20);
+});
 
-  test.each([
-    ['a cut-off index', (db) => (db.index = db.index.slice(0, 20))],
-    ['a lost index', (db) => delete db.index],
-    ['a lost page', (db) => delete db['page/0/a']],
-    ['a bad value', (db) => (db['page/0/a'] = db['page/0/a'].replace('"1000"', '"10o0"'))],
-  ])('with %s says so, and stays untouched even by a fresh start', async (_, damage) => {
-    damage(disk.data.garage);
-    const before = disk.snapshot();
+test('a save writes one page and the index, however long the history', async () => {
+  const app = await start();
+  await app.write(all(seededRecords({ fillUps: 3_000, seed: 1, now: Date.now() })));
+  const before = disk.snapshot().garage;
+  await app.write(saveRecord(F(1, 30, { vehicleId: app.garage().logs[0].vehicle.id })));
+  const changed = Object.entries(disk.data.garage).filter(([key, text]) => before[key] !== text);
+  expect(changed).toHaveLength(2);
+  expect(Object.keys(disk.data.garage)).toHaveLength(Object.keys(before).length);
+});
+
+test('the active vehicle stays on the device, and the units are a record', async () => {
+  const app = await start();
+  await app.write(saveRecord(vehicle()));
+  await app.write(changeSettings({ distanceUnit: 'mi' }));
+  expect(await app.records()).toEqual([
+    { ...vehicle(), updatedAt: expect.any(Number) },
+    { ...settingsRecord({ distanceUnit: 'mi' }), updatedAt: expect.any(Number) },
+  ]);
+  expect((await start()).garage().local).toEqual({ activeVehicleId: 'car' });
+});
+
+describe('a record from a newer app', () => {
+  const route = '🚗"\\'.repeat(200_000);
+  const trip = { kind: 'drive', id: 'd', updatedAt: 1, deleted: false, vehicleId: 'car', route };
+  const stored = async (app) => (await app.records()).find(({ id }) => id === 'd');
+  const whole = async (app) => (await app.records({ whole: true })).find(({ id }) => id === 'd');
+  beforeEach(async () => (await start()).write(all([vehicle(), trip])));
+
+  test('is kept through saves to its page, and its route is read only on demand', async () => {
+    await (await start()).write(saveRecord(F(1000)));
+    let reads = 0;
+    disk.onStep = (step) => (reads += step === 'read');
     const app = await start();
-    expect(app.status()).toBe('unreadable');
-    expect(disk.data).toEqual(before);
-
-    await app.write(saveRecord(vehicle({ name: 'New' })));
-    expect(disk.data.garage).toEqual(before.garage);
-    expect((await start()).garage().logs).toMatchObject([
-      { vehicle: { name: 'New' }, fillUps: [] },
-    ]);
+    expect(reads).toBe(3);
+    expect((await stored(app)).route).toBeUndefined();
+    await app.tidy();
+    expect(await whole(app)).toEqual(trip);
   });
 
-  test('from a newer app takes no write at all', async () => {
-    disk.data.garage.index = '{"formatVersion":2}';
-    const before = disk.snapshot();
+  test('keeps its route through an edit, and leaves no keys behind when that is replaced', async () => {
     const app = await start();
-    expect(app.status()).toBe('newer');
-    await expect(app.write(saveRecord(vehicle()))).rejects.toThrow('newer version');
-    expect(disk.data).toEqual(before);
+    await app.write(all([{ ...(await stored(app)), purpose: 'business' }]));
+    expect(await whole(app)).toEqual({ ...trip, purpose: 'business' });
+    await app.write(all([{ ...(await stored(app)), route: 'short' }]));
+    expect((await whole(app)).route).toBe('short');
+    expect(Object.keys(disk.data.garage)).toHaveLength(2);
   });
 
-  test('for a passing reason is used, not replaced, once it can be read', async () => {
-    disk.onStep = () => {
-      throw new Error('Busy');
-    };
+  test('comes back with its route when the deletion of its vehicle is undone', async () => {
     const app = await start();
-    expect(app.status()).toBe('unreadable');
-    disk.onStep = null;
-    await app.write(changeSettings({}));
-    expect(app.garage().logs[0].fillUps).toHaveLength(1);
+    const undo = await app.dispatch(commitUndoably(deleteRecord(vehicle())));
+    expect(Object.keys(disk.data.garage)).toHaveLength(2);
+    await undo();
+    expect(await whole(await start())).toEqual({ ...trip, updatedAt: expect.any(Number) });
   });
+});
+
+test('a question is asked again when what it was about changes before the answer', async () => {
+  const [app, otherTab] = [await start(), await start()];
+  await app.write(all([vehicle(), F(1000)]));
+  const asked = [];
+  const confirm = async (garage) => {
+    asked.push(entryRecordsOf(garage).length);
+    if (asked.length === 1) await otherTab.write(saveRecord(E('tolls', 5)));
+    return asked.length === 1;
+  };
+  expect(await app.dispatch(commitConfirmed(deleteRecord(vehicle()), confirm))).toBeNull();
+  expect(asked).toEqual([1, 2]);
+  expect(entryRecordsOf((await start()).garage())).toHaveLength(2);
+});
+
+test('an import that fills the storage says so, leaves no page behind, and blocks no save', async () => {
+  const app = await start();
+  await app.write(saveRecord(vehicle()));
+  const before = disk.snapshot();
+  disk.quota = 3e6;
+  await expect(
+    app.write(all(seededRecords({ fillUps: 12_000, seed: 1, now: Date.now() }))),
+  ).rejects.toThrow('storage is full');
+  expect(disk.data).toEqual(before);
+  await app.write(saveRecord(F(1000)));
+  expect((await start()).garage().logs[0].fillUps).toHaveLength(1);
+});
+
+test('the pages of an import that was killed are removed at the next start', async () => {
+  const app = await start();
+  await app.write(saveRecord(vehicle()));
+  const before = disk.snapshot();
+  disk.killAfter(20);
+  await app.write(all(seededRecords({ fillUps: 3_000, seed: 1, now: Date.now() }))).catch(() => {});
+  disk.onStep = null;
+  expect(disk.data).not.toEqual(before);
+  await (await start()).tidy();
+  expect(disk.data).toEqual(before);
 });
 
 test('after each of 1,000 faults, a restart shows the state before or after, and nothing saved is lost', async () => {
@@ -150,7 +202,7 @@ test('after each of 1,000 faults, a restart shows the state before or after, and
 
   function anyChange({ logs }) {
     const log = pick(logs);
-    const entry = log && pick(entryRecordsOf([log]));
+    const entry = log && pick(entryRecordsIn(log));
     const kind = entry
       ? pick(['save', 'save', 'edit', 'delete', 'deleteVehicle', 'import'])
       : 'import';
@@ -165,9 +217,10 @@ test('after each of 1,000 faults, a restart shows the state before or after, and
     return { kind, build };
   }
 
+  const stateOf = ({ logs, settings, local }) => JSON.stringify([logs, settings, local]);
   const seen = new Set();
   let app = await start();
-  let before = JSON.stringify(app.garage());
+  let before = stateOf(app.garage());
   for (let faults = 0; faults < 1_000;) {
     const { kind, build } = anyChange(app.garage());
     // One step fails, or the app is killed there and every later step fails too.
@@ -180,7 +233,7 @@ test('after each of 1,000 faults, a restart shows the state before or after, and
     const saved = await app
       .write((context) => {
         const change = build(context);
-        after = JSON.stringify(applyChange(context.garage, change));
+        after = stateOf(applyChange(context.garage, change));
         return change;
       })
       .then(
@@ -190,7 +243,7 @@ test('after each of 1,000 faults, a restart shows the state before or after, and
     disk.onStep = null;
 
     const restarted = await start();
-    const shown = JSON.stringify(restarted.garage());
+    const shown = stateOf(restarted.garage());
     expect(restarted.status()).toBe('ready');
     expect(shown === after || (!saved && shown === before)).toBe(true);
     if (steps > failAt) {

@@ -1,8 +1,13 @@
 import type { ChangeBuilder, ChangeContext } from '@/domain/garage/changes';
-import { backups } from '@/services/backups';
-import { Database } from '@/services/storage/database';
-import { NewerStore } from '@/services/storage/format';
+import { withRepairs } from '@/domain/garage/damage';
+import { type Change, EMPTY_GARAGE } from '@/domain/garage/garage';
+import { backups } from '@/services/backups/backups';
+import { announceWrite, onWriteElsewhere } from '@/services/storage/coordination';
+import { withStorage } from '@/services/storage/current';
+import type { Database } from '@/services/storage/database';
+import { NewerStore } from '@/services/storage/storeIndex';
 import { messageOf } from '@/utils/errors';
+import { sameJson } from '@/utils/json';
 import type { Progress } from '@/utils/progress';
 import { localDay } from '@/utils/timestamp';
 
@@ -10,24 +15,40 @@ import { dayChecked } from './deviceSlice';
 import { loaded, notLoaded, written } from './garageSlice';
 import type { Thunk } from './store';
 
-/** Brings the state up to date with storage, which another tab may have written to. */
-const catchUp = (): Thunk<Promise<Database>> => async (dispatch, _, connection) => {
-  const database = await Database.open(connection.database);
-  if (database !== connection.database) {
-    connection.database = database;
-    const { contents, version } = database;
-    const restorable = version.revision === 0 && backups !== null && backups.latest().length > 0;
+const show =
+  ({ contents, version }: Database): Thunk<void> =>
+  (dispatch) => {
+    const restorable = version.revision === 0 && backups?.latest();
     dispatch(restorable ? notLoaded({ kind: 'missing' }) : loaded({ contents, version }));
-  }
-  return database;
-};
+  };
+
+/** Brings the state up to date with the database, which another tab may have written to. */
+const catchUp =
+  (database: Database): Thunk<ChangeContext> =>
+  (dispatch, getState) => {
+    const { status } = getState().data;
+    if (status.kind !== 'ready' || !sameJson(status.version, database.version))
+      dispatch(show(database));
+    return {
+      garage: getState().data.garage,
+      find: (id) => database.find(id),
+      all: () => database.contents.records,
+      now: Date.now(),
+    };
+  };
+
+/** Runs a job on the data as it is stored, while nothing else reads or writes it. */
+export const inspect =
+  <T>(job: (context: ChangeContext, database: Database) => T | Promise<T>): Thunk<Promise<T>> =>
+  (dispatch) =>
+    withStorage(async ({ open }) => {
+      const database = await open();
+      return job(dispatch(catchUp(database)), database);
+    });
 
 /** Reads the store. If that fails the state says so, and storage is left untouched. */
-export const load = (): Thunk<Promise<void>> => async (dispatch, _, connection) => {
-  try {
-    await connection.exclusively(() => dispatch(catchUp()));
-  } catch (error) {
-    connection.database = null;
+export const load = (): Thunk<Promise<void>> => (dispatch) =>
+  withStorage(async ({ open }) => dispatch(show(await open(true)))).catch((error: unknown) => {
     dispatch(
       notLoaded(
         error instanceof NewerStore
@@ -35,44 +56,56 @@ export const load = (): Thunk<Promise<void>> => async (dispatch, _, connection) 
           : { kind: 'unreadable', reason: messageOf(error) },
       ),
     );
-  }
-};
+  });
 
 /** Follows what other tabs save. Returns a function that stops it. */
-export const followOtherTabs = (): Thunk<() => void> => (dispatch, _, connection) =>
-  connection.onWriteElsewhere(() => {
-    // If this fails, the next write catches up or shows why it cannot.
-    connection.exclusively(() => dispatch(catchUp())).catch(() => {});
-  });
+export const followOtherTabs = (): Thunk<() => void> => (dispatch) =>
+  // If this fails, the next write catches up or shows why it cannot.
+  onWriteElsewhere(() => void dispatch(inspect(() => {})).catch(() => {}));
 
-export const changeContext =
-  (): Thunk<ChangeContext> =>
-  (_, getState, { database }) => ({
-    garage: getState().data.garage,
-    find: (id) => database?.find(id),
-    now: Date.now(),
-  });
+/** Shows a change that has been stored, here and in other tabs. */
+export const showWritten =
+  (change: Change, { version }: Database): Thunk<void> =>
+  (dispatch) => {
+    dispatch(dayChecked(localDay(Date.now())));
+    dispatch(written({ change, version }));
+    announceWrite();
+  };
+
+/** The one write path, for a job that `inspect` is running. */
+export const write =
+  (
+    change: Change,
+    context: ChangeContext,
+    database: Database,
+    progress?: Progress,
+  ): Thunk<Promise<void>> =>
+  async (dispatch) =>
+    dispatch(showWritten(await database.write(withRepairs(change, context), progress), database));
+
+/** What a change is built against when no store will open. */
+export function emptyContext(): ChangeContext {
+  return { garage: EMPTY_GARAGE, find: () => undefined, all: () => [], now: Date.now() };
+}
 
 /**
- * The one write path. The change is built against what is stored now and written atomically, and
- * only then shown. It rejects if the write failed.
+ * Builds a change against what is stored now, writes it atomically, and only then shows it. It
+ * rejects if the write failed.
  */
 export const commit =
   (build: ChangeBuilder, progress?: Progress): Thunk<Promise<void>> =>
-  (dispatch, getState, connection) =>
-    connection.exclusively(async () => {
+  (dispatch, getState) =>
+    withStorage(async ({ open, startBeside }) => {
       // Only the recovery screen writes while the store is known to be unreadable.
       const recovering = getState().data.status.kind === 'unreadable';
-      const database = await dispatch(catchUp()).catch((error: unknown) => {
+      const database = await open().catch((error: unknown) => {
         if (recovering && !(error instanceof NewerStore)) return null;
         throw error;
       });
-
-      const change = build(dispatch(changeContext()));
-      if (database) await database.write(change, progress);
-      const { version } = (connection.database =
-        database ?? (await Database.createBeside(change, progress)));
-      dispatch(dayChecked(localDay(Date.now())));
-      dispatch(written({ change, version }));
-      connection.announceWrite();
+      if (database) {
+        const context = dispatch(catchUp(database));
+        return dispatch(write(build(context), context, database, progress));
+      }
+      dispatch(show(await startBeside(build(emptyContext()), progress)));
+      announceWrite();
     });

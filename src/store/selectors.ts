@@ -6,7 +6,7 @@ import { workOutEconomy } from '@/domain/fuel/economy';
 import { activeLog, type Garage, type VehicleLog } from '@/domain/garage/garage';
 import { figuresFor } from '@/domain/costs/months';
 import { classifyReadings } from '@/domain/distance/odometer';
-import type { Settings } from '@/domain/records/settings';
+import type { LocalSettings, Settings } from '@/domain/records/settings';
 import { type Day, dayOfMonth, monthOf, previousMonth } from '@/utils/calendar';
 
 import type { Status } from './garageSlice';
@@ -15,6 +15,7 @@ import type { RootState } from './store';
 export const selectStatus = (state: RootState): Status => state.data.status;
 export const selectGarage = (state: RootState): Garage => state.data.garage;
 export const selectSettings = (state: RootState): Settings => state.data.garage.settings;
+export const selectLocal = (state: RootState): LocalSettings => state.data.garage.local;
 export const selectLogs = (state: RootState): readonly VehicleLog[] => state.data.garage.logs;
 export const selectToday = (state: RootState): Day => state.device.today;
 export const selectBackupError = (state: RootState): string | null => state.device.backupError;
@@ -39,7 +40,7 @@ export const selectDisplay = createSelector(
 export const selectHistory = createSelector([selectActiveLog], (log) => {
   if (!log) return null;
   const { outOfOrder } = classifyReadings(log);
-  return { log, outOfOrder, ...workOutEconomy(log.fillUps, outOfOrder) };
+  return { log, outOfOrder, ...workOutEconomy(log) };
 });
 
 export const selectMonthFigures = createSelector(

@@ -6,9 +6,6 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
-import { type Coordination, createCoordination } from '@/services/storage/coordination';
-import type { Database } from '@/services/storage/database';
-
 import { deviceReducer } from './deviceSlice';
 import { garageReducer, type GarageState } from './garageSlice';
 
@@ -17,26 +14,22 @@ export interface RootState {
   device: ReturnType<typeof deviceReducer>;
 }
 
-/** What the write path holds besides the state. `database` is null until the store has been read. */
-export interface Connection extends Coordination {
-  database: Database | null;
-}
-
-export type Thunk<Result> = ThunkAction<Result, RootState, Connection, UnknownAction>;
-export type AppDispatch = ThunkDispatch<RootState, Connection, UnknownAction>;
+export type Thunk<Result> = ThunkAction<Result, RootState, undefined, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
 
 export function createStore(): AppStore {
-  const connection: Connection = { ...createCoordination(), database: null };
   return configureStore({
     reducer: { data: garageReducer, device: deviceReducer },
     // These development checks walk the whole history on every action.
-    middleware: (defaults) =>
-      defaults({
-        thunk: { extraArgument: connection },
-        immutableCheck: false,
-        serializableCheck: false,
-      }),
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
     devTools: false,
   });
+}
+
+let shared: AppStore | undefined;
+
+/** The store of this process, which the screens share with any background task. */
+export function appStore(): AppStore {
+  return (shared ??= createStore());
 }

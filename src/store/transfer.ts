@@ -1,4 +1,4 @@
-import { changeSettings } from '@/domain/garage/changes';
+import { type ChangeContext, changeLocal } from '@/domain/garage/changes';
 import { type Doubts, doubtsAbout } from '@/domain/files/doubts';
 import { MAX_BYTES } from '@/domain/files/format';
 import { type MergeSummary, planMerge } from '@/domain/files/merge';
@@ -6,33 +6,34 @@ import { tooManyBytes } from '@/domain/files/problems';
 import { decodeCsv, type ImportFile, readCsv } from '@/domain/files/read';
 import { writeCsv } from '@/domain/files/write';
 import { findLog } from '@/domain/garage/garage';
-import { backups } from '@/services/backups';
 import { type PickedFile, shareCsv } from '@/services/files';
 import type { Progress } from '@/utils/progress';
 import type { DateOrder } from '@/utils/readDate';
 import { localDay } from '@/utils/timestamp';
 
-import { changeContext, commit } from './persistence';
+import { commit, emptyContext, inspect } from './persistence';
 import type { Thunk } from './store';
 
 export const exportGarage =
   (progress?: Progress): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
     const now = Date.now();
-    const texts = await writeCsv(getState().data.garage, progress);
+    const records = inspect(({ all }, database) => database.whole(all()));
+    const exported = { records: await dispatch(records), local: getState().data.garage.local };
+    const texts = await writeCsv(exported, progress);
     for (const [index, text] of texts.entries()) {
       const part = texts.length > 1 ? `-part-${index + 1}-of-${texts.length}` : '';
       if (!(await shareCsv(`fuel-ledger-${localDay(now)}${part}.csv`, text))) return;
     }
     // The file is made. A store too full to note that is when an export matters most.
-    await dispatch(commit(changeSettings({ lastExportAt: now }))).catch(() => {});
+    await dispatch(commit(changeLocal({ lastExportAt: now }))).catch(() => {});
   };
 
 export interface ImportPreview extends MergeSummary, Doubts {
   file: ImportFile;
 }
 
-const readFile =
+export const readFile =
   (picked: PickedFile, dateOrder?: DateOrder, progress?: Progress): Thunk<Promise<ImportFile>> =>
   async (_, getState) => {
     if (picked.size > MAX_BYTES) throw tooManyBytes();
@@ -47,11 +48,14 @@ const readFile =
 /** Reads a file and says what it would change. Rejects with `BadFile` if it is refused. */
 export const previewImport =
   (picked: PickedFile, dateOrder?: DateOrder, progress?: Progress): Thunk<Promise<ImportPreview>> =>
-  async (dispatch) => {
+  async (dispatch, getState) => {
     const file = await dispatch(readFile(picked, dateOrder, progress));
-    const context = dispatch(changeContext());
-    const { change, ...summary } = planMerge(file, context);
-    return { file, ...summary, ...doubtsAbout(file, context.garage, change) };
+    const preview = (context: ChangeContext): ImportPreview => {
+      const { change, ...summary } = planMerge(file, context);
+      return { file, ...summary, ...doubtsAbout(file, context.garage, change) };
+    };
+    const unreadable = getState().data.status.kind === 'unreadable';
+    return unreadable ? preview(emptyContext()) : dispatch(inspect(preview));
   };
 
 export function applyImport(
@@ -61,19 +65,3 @@ export function applyImport(
 ): Thunk<Promise<void>> {
   return commit((context) => planMerge(file, context, replaceNewer).change, progress);
 }
-
-/** Imports the phone's own backup copy, all its parts in one write. */
-export const restoreBackup =
-  (progress?: Progress): Thunk<Promise<void>> =>
-  async (dispatch) => {
-    const parts: ImportFile[] = [];
-    for (const part of backups?.latest() ?? []) {
-      parts.push(await dispatch(readFile(part, undefined, progress)));
-    }
-    if (!parts[0]) throw new Error('There is no backup on this phone.');
-    // Every part repeats the vehicles.
-    const records = parts.flatMap((part, index) =>
-      part.records.filter(({ record }) => index === 0 || record.kind !== 'vehicle'),
-    );
-    await dispatch(applyImport({ ...parts[0], records }, false, progress));
-  };

@@ -6,6 +6,7 @@ import { logForEntry } from '@/domain/garage/garage';
 import type { LiveRecord } from '@/domain/records';
 import { newId } from '@/services/ids';
 
+import { commitConfirmed, type Confirm, type Undo } from './confirmed';
 import { useAppDispatch, useGetState } from './hooks';
 import { commit } from './persistence';
 import { selectDisplay, selectGarage } from './selectors';
@@ -15,7 +16,8 @@ export interface RecordEditor<Saved> {
   /** The vehicle's entries and the time, as they are when this is called. */
   entryContext: (vehicleId: string) => EntryContext;
   save: (record: Saved) => Promise<void>;
-  remove: (record: Saved) => Promise<void>;
+  /** Null if the driver declines. */
+  remove: (record: Saved, confirm: Confirm) => Promise<Undo | null>;
 }
 
 /**
@@ -39,6 +41,6 @@ export function useRecordEditor<Saved extends LiveRecord>(
       now: Date.now(),
     }),
     save: (record) => dispatch(commit(saveRecord(record, original))),
-    remove: (record) => dispatch(commit(deleteRecord(record))),
+    remove: (record, confirm) => dispatch(commitConfirmed(deleteRecord(record), confirm)),
   };
 }

@@ -21,3 +21,7 @@ export function listOf(items: readonly string[], conjunction: 'and' | 'or'): str
 export function utf8SizeBound(text: string): number {
   return text.length + 2 * text.replace(/[\0-\x7f]+/g, '').length;
 }
+
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -93,7 +93,8 @@ test('unreadable data is reported and left alone, also when an export is importe
   await app.addFillUp(12000, 30);
   const { text } = await app.export();
   await expect.poll(async () => (await stored(page)).index).toMatch(/"lastExportAt":\d/);
-  const damaged = await stored(page, { index: '{"formatV' });
+  const keys = Object.keys(await stored(page));
+  const damaged = await stored(page, Object.fromEntries(keys.map((key) => [key, '{"formatV'])));
   await page.reload();
   await expect(app.text('Your data could not be read')).toBeVisible();
 

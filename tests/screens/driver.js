@@ -6,6 +6,7 @@ import { createElement } from 'react';
 import { BackHandler, Platform, Share } from 'react-native';
 
 import { App } from '@/shell/App';
+import { createStore } from '@/store/store';
 
 let backHandlers = [];
 let running = false;
@@ -20,7 +21,7 @@ export async function launch() {
     backHandlers = [handler, ...backHandlers];
     return { remove: () => (backHandlers = backHandlers.filter((each) => each !== handler)) };
   });
-  render(createElement(App));
+  render(createElement(App, { store: createStore() }));
   await wait();
 }
 

@@ -114,7 +114,7 @@ test('a failed write says why and keeps the form', async () => {
   await launchWithTwoTanks();
   disk.failWrites('The disk is full.');
   await addFillUp(12930, 30);
-  expect(screen.getByRole('alert')).toHaveTextContent(/Not saved.*The disk is full\./);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Not saved.*storage is full\./);
   disk.onStep = null;
   await tap('Save');
   expect(figure('last-economy')).toHaveTextContent('16.0 km/l');

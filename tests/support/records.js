@@ -28,7 +28,6 @@ export const vehicle = (more) => ({
   name: 'Blue hatchback',
   type: 'car',
   fuelType: 'petrol',
-  tankCapacity: null,
   startOdometerKm: '0',
   ...more,
 });
@@ -62,12 +61,19 @@ export const E = (categoryId, amount, date = '2026-03-10', more) => ({
   categoryId,
   amount: amount.toFixed(2),
   currency: 'INR',
-  odometerKm: null,
   note: '',
   ...more,
 });
 
-export const garageWith = (records, settings) => applyChange(EMPTY_GARAGE, { records, settings });
+export const settingsRecord = (settings) => ({
+  kind: 'settings',
+  ...common(),
+  id: 'settings',
+  ...DEFAULT_SETTINGS,
+  ...settings,
+});
+
+export const garageWith = (records, local) => applyChange(EMPTY_GARAGE, { records, local });
 export const logOf = (entries, car = vehicle()) => garageWith([car, ...entries]).logs[0];
 export const displayWith = (settings, style = ENGLISH) =>
   new Display({ ...DEFAULT_SETTINGS, ...settings }, style);
@@ -76,5 +82,6 @@ export const displayWith = (settings, style = ENGLISH) =>
 export const contextOf = (records, now = NOW) => ({
   garage: garageWith(records),
   find: (id) => records.find((record) => record.id === id),
+  all: () => records,
   now,
 });

@@ -5,13 +5,28 @@ export const disk = {
   data: {},
   /** Called around each key that is read or written. It throws to inject a fault. */
   onStep: null,
+  /** In characters. Past it a write fails as Chromium's does, with no message. */
+  quota: Infinity,
+  size() {
+    return Object.values(this.data)
+      .flatMap(Object.values)
+      .reduce((sum, text) => sum + text.length, 0);
+  },
   reset() {
+    this.quota = Infinity;
     this.data = {};
     this.onStep = null;
   },
   failWrites(message) {
     this.onStep = (step) => {
       if (step === 'write') throw new Error(message);
+    };
+  },
+  /** Every step from this one on fails, as when the app is killed. */
+  killAfter(steps) {
+    let left = steps;
+    this.onStep = () => {
+      if (left-- <= 0) throw new Error('Killed');
     };
   },
   snapshot() {
@@ -21,15 +36,17 @@ export const disk = {
 
 export function createAsyncStorage(name) {
   const read = (key) => {
-    disk.onStep?.('read');
+    disk.onStep?.('read', name);
     return disk.data[name]?.[key] ?? null;
   };
   const write = (key, value) => {
-    disk.onStep?.('write');
+    disk.onStep?.('write', name);
     if (Buffer.byteLength(value ?? '') >= 1e6) throw new Error('Row too big for a cursor window');
-    if (value === null) delete disk.data[name][key];
+    if (value !== null && disk.quota < Infinity && disk.size() + value.length > disk.quota)
+      throw new Error('');
+    if (value === null) delete disk.data[name]?.[key];
     else (disk.data[name] ??= {})[key] = value;
-    disk.onStep?.('written');
+    disk.onStep?.('written', name);
   };
   const limited = (list) => {
     if (list.length >= 999) throw new Error('Too many SQL variables');
@@ -41,6 +58,7 @@ export function createAsyncStorage(name) {
     getAllKeys: async () => Object.keys(disk.data[name] ?? {}),
     setItem: async (key, value) => write(key, value),
     setMany: async (values) => limited(Object.entries(values)).forEach((pair) => write(...pair)),
+    removeItem: async (key) => write(key, null),
     removeMany: async (keys) => limited(keys).forEach((key) => write(key, null)),
   };
 }

@@ -18,7 +18,7 @@ import { Decimal } from '@/utils/decimal';
 import { costOfOwnership, fuelPerDistance, spendByCategory, spendOf } from './costs';
 import { figureText } from '../display/display';
 import { workOutEconomy } from '../fuel/economy';
-import { applyChange, entriesOf } from '../garage/garage';
+import { applyChange } from '../garage/garage';
 import { figuresFor } from './months';
 import { classifyReadings, currentOdometer } from '../distance/odometer';
 import { trendBetween } from '../display/trend';
@@ -26,9 +26,8 @@ import { trendBetween } from '../display/trend';
 const display = displayWith();
 const period = (log, month, throughDay) => figuresFor({ month, throughDay }, log, 'INR');
 const ownership = (log) => costOfOwnership(log, 'INR');
-const fuelRate = (log) =>
-  fuelPerDistance(workOutEconomy(log.fillUps, classifyReadings(log).outOfOrder).spans, 'INR');
-const monthsOf = (log) => [...new Set(entriesOf(log).map(({ month }) => month))];
+const fuelRate = (log) => fuelPerDistance(workOutEconomy(log).spans, 'INR');
+const monthsOf = (log) => [...new Set([...log.fillUps, ...log.expenses].map(({ month }) => month))];
 const sum = (values) => values.reduce((total, value) => total + (value ?? 0), 0);
 
 describe.each(ZONES)('months, with the phone in %s', (zone) => {
@@ -224,7 +223,7 @@ test('months add up to the whole, and none has a negative distance', () => {
 
 test('the order of entry changes no figure', () => {
   const figures = (log) => ({
-    economy: workOutEconomy(log.fillUps, classifyReadings(log).outOfOrder),
+    economy: workOutEconomy(log),
     ownership: ownership(log),
     months: monthsOf(log).map((month) => period(log, month)),
     slices: spendByCategory(log.expenses, 'INR'),

@@ -38,6 +38,7 @@ export const NO_ECONOMY_LABELS: Record<NoEconomyReason, string> = {
   partial: 'Partial fill',
   toppedOff: 'Topped off',
   missed: 'Missed fill-up',
+  damaged: 'After a damaged record',
   outOfOrder: 'Odometer out of order',
   nearOutOfOrder: 'After a reading out of order',
   mixedFuel: 'Fuel changed',
@@ -46,7 +47,7 @@ export const NO_ECONOMY_LABELS: Record<NoEconomyReason, string> = {
 /** Turns stored quantities into figures in the driver's units, currency and number style. */
 export class Display {
   constructor(
-    readonly settings: Pick<Settings, 'currency' | 'distanceUnit' | 'volumeUnit' | 'economyFormat'>,
+    readonly settings: Settings,
     readonly style: NumberStyle,
   ) {}
 

@@ -1,4 +1,4 @@
-import type { CategoryId, FuelType, RecordKind, VehicleType } from '../records';
+import type { CategoryId, FuelType, VehicleType } from '../records';
 
 export const VEHICLE_TYPE_LABELS: Record<VehicleType, string> = {
   car: 'Car',
@@ -23,10 +23,4 @@ export const CATEGORY_LABELS: Record<CategoryId, string> = {
   tolls: 'Tolls',
   parking: 'Parking',
   other: 'Other',
-};
-
-export const KIND_LABELS: Record<RecordKind, string> = {
-  vehicle: 'vehicle',
-  fillUp: 'fill-up',
-  expense: 'expense',
 };

@@ -1,15 +1,16 @@
 import { type Day, formatDay } from '@/utils/calendar';
 import { roundText } from '@/utils/decimal';
+import { parseJson } from '@/utils/json';
 import { type DateOrder, type DateReading, readDate } from '@/utils/readDate';
 import { type DecimalSign, readNumber } from '@/utils/readNumber';
+import { isObject } from '@/utils/shape';
 import { unguardText } from '@/utils/spreadsheetText';
 import { fold, listOf, truncate } from '@/utils/text';
 import { instantOf, type Timestamp, withOffset } from '@/utils/timestamp';
 
 import { type Quantity, rangeFault, storedSpelling } from '../records/quantities';
-import { CURRENCY_CODE, ID } from '../records';
+import { CURRENCY_CODE, type Field, type FieldValues, ID } from '../records';
 import { dateOrdersOf, decimalSignsOf } from './conventions';
-import type { CellType } from './format';
 import type { Table } from './table';
 
 /** Returned in place of a value. A file can hold a million of these, so they are not thrown. */
@@ -75,6 +76,12 @@ function readText(cell: string, longest: number): string | BadCell {
   return text.length > longest ? new BadCell(`This is longer than ${longest} characters.`) : text;
 }
 
+/** The fields that a newer app added. */
+export function readExtra(cell: string): FieldValues | BadCell {
+  const values = parseJson(cell);
+  return isObject(values) ? values : new BadCell('This cell is damaged. Copy it from the export.');
+}
+
 /** Reads one file's cells. A cell that could mean two things is settled by the rest of the file. */
 export class CellReader {
   /** How many fill-ups gave no offset, and were read in the device's time zone. */
@@ -87,9 +94,9 @@ export class CellReader {
     private readonly chosenOrder?: DateOrder,
   ) {}
 
-  read(cell: string, spec: CellType): string | boolean | null | BadCell {
-    if (cell === '')
-      return spec.ifEmpty === undefined ? new BadCell('This cell is empty.') : spec.ifEmpty;
+  /** The field's value, or a `BadCell`. */
+  read(cell: string, spec: Field): unknown {
+    if (cell === '') return spec.empty ? spec.empty.value : new BadCell('This cell is empty.');
     switch (spec.type) {
       case 'id':
         return readId(cell);

@@ -6,7 +6,7 @@ import { cellOf, type Table } from './table';
 
 const NUMBER_COLUMNS = [
   ...new Set(
-    Object.values(FIELDS).flatMap((fields) =>
+    [...FIELDS.values()].flatMap((fields) =>
       fields.filter(({ type }) => type === 'number').map(({ column }) => column),
     ),
   ),

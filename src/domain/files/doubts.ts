@@ -1,5 +1,6 @@
 import { applyChange, type Change, type Garage } from '../garage/garage';
 import { classifyReadings } from '../distance/odometer';
+import { isLive } from '../records';
 import type { ImportFile } from './read';
 
 /** What is importable but may be a slip, for the preview to point out. */
@@ -19,7 +20,7 @@ function outOfOrderIn({ logs }: Garage): number {
 
 export function doubtsAbout(file: ImportFile, garage: Garage, change: Change): Doubts {
   const oddTotals = file.records.filter(({ record }) => {
-    if (record.kind !== 'fillUp') return false;
+    if (!isLive('fillUp', record)) return false;
     const total = Number(record.total);
     return (
       Math.abs(Number(record.volume) * Number(record.unitPrice) - total) >

@@ -1,4 +1,4 @@
-import { contextOf, E, F, garageWith, NOW, vehicle } from '@tests/support/records';
+import { contextOf, E, F, NOW, settingsRecord, vehicle } from '@tests/support/records';
 
 import { planMerge } from './merge';
 import { readCsv } from './read';
@@ -8,18 +8,22 @@ const car = vehicle();
 const fillUp = F(1000, 30, { note: 'mine' });
 
 async function merge(inFile, onDevice, { edit = (text) => text, replaceNewer } = {}) {
-  const [text] = await writeCsv(garageWith([car, ...inFile], { currency: 'EUR' }));
+  const [text] = await writeCsv({ records: [car, ...inFile, settingsRecord({ currency: 'EUR' })] });
   return planMerge(await readCsv(edit(text), { now: NOW }), contextOf(onDevice), replaceNewer);
 }
 
 test('adds what is new and deletes nothing', async () => {
   const { counts, change } = await merge([fillUp], [car, E('tolls', 5)]);
-  expect([counts.add.fillUp, counts.unchanged.vehicle, change.records]).toEqual([1, 1, [fillUp]]);
+  expect([counts.add.get('fillUp'), counts.unchanged.get('vehicle'), change.records]).toEqual([
+    1,
+    1,
+    [fillUp],
+  ]);
 });
 
 test('updates a known id that was edited in a spreadsheet', async () => {
   const { counts, change } = await merge([{ ...fillUp, volume: '31' }], [car, fillUp]);
-  expect([counts.update.fillUp, change.records]).toEqual([
+  expect([counts.update.get('fillUp'), change.records]).toEqual([
     1,
     [{ ...fillUp, volume: '31', updatedAt: NOW }],
   ]);
@@ -30,7 +34,7 @@ test('restores a deleted record with a new updatedAt', async () => {
     [fillUp],
     [car, { kind: 'fillUp', id: fillUp.id, updatedAt: NOW + 9, deleted: true }],
   );
-  expect([counts.restore.fillUp, change.records]).toEqual([
+  expect([counts.restore.get('fillUp'), change.records]).toEqual([
     1,
     [{ ...fillUp, updatedAt: NOW + 10 }],
   ]);
@@ -39,7 +43,7 @@ test('restores a deleted record with a new updatedAt', async () => {
 test('keeps the device’s newer copy unless told otherwise', async () => {
   const device = [car, { ...fillUp, volume: '31', updatedAt: fillUp.updatedAt + 1 }];
   expect(await merge([fillUp], device)).toMatchObject({
-    counts: { newerHere: { fillUp: 1 } },
+    counts: { newerHere: new Map([['fillUp', 1]]) },
     change: { records: [] },
   });
   expect((await merge([fillUp], device, { replaceNewer: true })).change.records).toEqual([
@@ -63,8 +67,8 @@ test('digits that a spreadsheet dropped are no edit', async () => {
 });
 
 test('settings apply only to an empty garage', async () => {
-  expect((await merge([], [])).change.settings.currency).toBe('EUR');
-  expect((await merge([], [vehicle({ id: 'van' })])).change.settings).toBeUndefined();
+  expect((await merge([], [])).change.records).toMatchObject([car, { currency: 'EUR' }]);
+  expect((await merge([], [vehicle({ id: 'van' })])).change.records).toEqual([car]);
 });
 
 test('an id cannot change its kind', async () => {

@@ -1,8 +1,9 @@
-import { type ChangeContext, nextUpdatedAt } from '../garage/changes';
-import type { Change } from '../garage/garage';
-import { KIND_LABELS } from '../display/labels';
-import type { LiveRecord, RecordKind } from '../records';
-import { FIELDS, type FieldValues } from './format';
+import { sameJson } from '@/utils/json';
+
+import { allOf, type ChangeContext, changeLocal, changeSettings, stamped } from '../garage/changes';
+import { type Change, findLog } from '../garage/garage';
+import { labelOf, ownerOf, type StoredRecord, valuesOf } from '../records';
+import { extrasOf, FIELDS } from './format';
 import { ProblemList } from './problems';
 import { type ImportFile, unknownVehicle } from './read';
 
@@ -10,7 +11,8 @@ import { type ImportFile, unknownVehicle } from './read';
 export type MergeAction = 'add' | 'update' | 'restore' | 'newerHere' | 'unchanged';
 
 export interface MergeSummary {
-  counts: Record<MergeAction, Record<RecordKind, number>>;
+  /** For each action, how many records there are of each kind. */
+  counts: Record<MergeAction, Map<string, number>>;
   appliesSettings: boolean;
 }
 
@@ -19,27 +21,28 @@ const SPREADSHEET_PRECISION = 1e-9;
 
 function sameNumber(a: number, b: number): boolean {
   const difference = Math.abs(a - b);
-  return difference < 0.005 && difference <= SPREADSHEET_PRECISION * Math.max(a, 1);
+  return difference < 0.0005 && difference <= SPREADSHEET_PRECISION * Math.max(a, 1);
 }
 
 /** The device's record with the fields that the file changes, or null if it changes none. */
-function edited(here: LiveRecord, incoming: LiveRecord, file: ImportFile): LiveRecord | null {
-  let result: FieldValues | null = null;
-  for (const { column, type } of FIELDS[here.kind]) {
-    const old = (here as FieldValues)[column];
-    const value = (incoming as FieldValues)[column];
-    if (old === value || !file.columns.has(column)) continue;
-    if (
-      type === 'number' &&
-      old !== null &&
-      value !== null &&
-      sameNumber(Number(old), Number(value))
-    )
-      continue;
-    result ??= { ...here };
-    result[column] = value;
+function edited(here: StoredRecord, incoming: StoredRecord, file: ImportFile): StoredRecord | null {
+  const old = valuesOf(here);
+  const values = valuesOf(incoming);
+  const changed = (FIELDS.get(here.kind) ?? [])
+    .filter(({ column, type }) => {
+      if (old[column] === values[column] || !file.columns.has(column)) return false;
+      return type !== 'number' || !sameNumber(Number(old[column]), Number(values[column]));
+    })
+    .map(({ column }) => column);
+  for (const name in extrasOf(incoming)) {
+    // A large field is not loaded to be compared. No sheet edits one, so the later copy is right.
+    const differs = here.large?.[name]
+      ? incoming.updatedAt > here.updatedAt
+      : !sameJson(old[name], values[name]);
+    if (differs) changed.push(name);
   }
-  return result as LiveRecord | null;
+  if (changed.length === 0) return null;
+  return { ...here, ...Object.fromEntries(changed.map((name) => [name, values[name]])) };
 }
 
 /** What importing a file would change. It never deletes. Throws `BadFile` if it cannot be merged. */
@@ -48,53 +51,54 @@ export function planMerge(
   context: ChangeContext,
   replaceNewer = false,
 ): MergeSummary & { change: Change } {
-  const none = (): Record<RecordKind, number> => ({ vehicle: 0, fillUp: 0, expense: 0 });
-  const counts = {
-    add: none(),
-    update: none(),
-    restore: none(),
-    newerHere: none(),
-    unchanged: none(),
+  const counts: MergeSummary['counts'] = {
+    add: new Map(),
+    update: new Map(),
+    restore: new Map(),
+    newerHere: new Map(),
+    unchanged: new Map(),
   };
-  const records: LiveRecord[] = [];
+  const count = (action: MergeAction, kind: string): void =>
+    void counts[action].set(kind, (counts[action].get(kind) ?? 0) + 1);
+  const records: StoredRecord[] = [];
   const problems = new ProblemList();
-  const vehicleIds = new Set(context.garage.logs.map((log) => log.vehicle.id));
-  for (const { record } of file.records) if (record.kind === 'vehicle') vehicleIds.add(record.id);
 
   for (const { row, record, hasUpdatedAt } of file.records) {
     const { id, kind } = record;
     const here = context.find(id);
-    if (kind !== 'vehicle' && !vehicleIds.has(record.vehicleId)) {
-      problems.add(unknownVehicle(row, record.vehicleId));
+    const owner = ownerOf(record);
+    if (owner && !file.vehicleIds.has(owner) && !findLog(context.garage, owner)) {
+      problems.add(unknownVehicle(row, owner));
     } else if (here && here.kind !== kind) {
-      problems.add({
-        row,
-        column: 'id',
-        message: `One of your ${KIND_LABELS[here.kind]}s already has this id.`,
-      });
+      const message = `One of your ${labelOf(here.kind, 2)} already has this id.`;
+      problems.add({ row, column: 'id', message });
     } else if (!here) {
-      counts.add[kind]++;
+      count('add', kind);
       records.push(record);
     } else if (here.deleted) {
-      counts.restore[kind]++;
-      records.push({ ...record, updatedAt: nextUpdatedAt(id, context) });
+      count('restore', kind);
+      records.push(stamped(record, context));
     } else {
       const updated = edited(here, record, file);
       const newerHere = hasUpdatedAt && here.updatedAt > record.updatedAt;
-      counts[!updated ? 'unchanged' : newerHere ? 'newerHere' : 'update'][kind]++;
+      count(!updated ? 'unchanged' : newerHere ? 'newerHere' : 'update', kind);
       if (updated && (replaceNewer || !newerHere)) {
-        const updatedAt =
-          record.updatedAt > here.updatedAt ? record.updatedAt : nextUpdatedAt(id, context);
-        records.push({ ...updated, updatedAt });
+        const { updatedAt } = record;
+        records.push(
+          updatedAt > here.updatedAt ? { ...updated, updatedAt } : stamped(updated, context),
+        );
       }
     }
   }
   problems.throwIfAny();
 
   const appliesSettings = context.garage.logs.length === 0 && Object.keys(file.settings).length > 0;
-  return {
-    counts,
-    appliesSettings,
-    change: { records, settings: appliesSettings ? file.settings : undefined },
-  };
+  if (!appliesSettings) return { counts, appliesSettings, change: { records } };
+  const { activeVehicleId, ...settings } = file.settings;
+  const build = allOf(
+    () => ({ records }),
+    changeSettings(settings),
+    changeLocal({ activeVehicleId }),
+  );
+  return { counts, appliesSettings, change: build(context) };
 }

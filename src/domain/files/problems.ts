@@ -46,8 +46,12 @@ export class ProblemList {
     if (this.total++ < MOST_LISTED) this.listed.push(problem);
   }
 
+  isEmpty(): boolean {
+    return this.total === 0;
+  }
+
   throwIfAny(): void {
-    if (this.total === 0) return;
+    if (this.isEmpty()) return;
     throw new BadFile(
       this.listed.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
       this.total,

@@ -29,7 +29,7 @@ const dates = (first, second) => CLEAN.replace('2026-03-05', first).replace('202
 
 test('reads a file with only the columns that it needs', async () => {
   expect(await read(CLEAN)).toMatchObject([
-    { kind: 'vehicle', name: 'Swift', tankCapacity: null },
+    { kind: 'vehicle', name: 'Swift' },
     {
       date: '2026-03-01T09:30:00+05:30',
       odometerKm: '12450.125',
@@ -38,7 +38,7 @@ test('reads a file with only the columns that it needs', async () => {
       fullTank: true,
       note: 'two\nlines',
     },
-    { date: '2026-03-05', amount: '1250.00', odometerKm: null },
+    { date: '2026-03-05', amount: '1250.00' },
     { categoryId: 'parking', amount: '50.50' },
   ]);
 });
@@ -152,8 +152,8 @@ test.each([
   ],
   [
     'a newer format',
-    'recordType,formatVersion,id\ntrip,2,a',
-    'Row 2, formatVersion: This file is in a newer format (2).',
+    'recordType,formatVersion,id\ntrip,3,a',
+    'Row 2, formatVersion: This file is in a newer format (3).',
   ],
   [
     'another app’s file',

@@ -4,17 +4,27 @@ import type { DateOrder } from '@/utils/readDate';
 import { readNumber } from '@/utils/readNumber';
 import { MS_PER_DAY } from '@/utils/timestamp';
 
-import { KIND_LABELS } from '../display/labels';
-import { type LiveRecord, RECORD_KINDS, type RecordKind } from '../records';
-import type { Settings } from '../records/settings';
-import { BadCell, CellReader, quoted, readChoice } from './cells';
+import {
+  faultIn,
+  type FieldValues,
+  kindNamed,
+  labelOf,
+  ownerOf,
+  type StoredRecord,
+  valuesOf,
+} from '../records';
+import { id as idField } from '../records/fields';
+import type { LocalSettings, Settings } from '../records/settings';
+import { BadCell, CellReader, quoted, readChoice, readExtra } from './cells';
 import {
   type Column,
   CSV_VERSION,
-  EXPORTED_SETTINGS,
+  EXTRA,
   FIELDS,
-  type FieldValues,
-  SETTING_CELLS,
+  MISSING_VEHICLE_ROW,
+  ROW_KINDS,
+  SETTING_FIELDS,
+  SETTING_ROW,
 } from './format';
 import { BadFile, type Problem, ProblemList, refusal } from './problems';
 import { cellOf, readTable, type Row, type Table } from './table';
@@ -22,14 +32,16 @@ import { cellOf, readTable, type Row, type Table } from './table';
 export interface FileRecord {
   row: number;
   /** Its `updatedAt` is the time of reading where the file gave none. */
-  record: LiveRecord;
+  record: StoredRecord;
   hasUpdatedAt: boolean;
 }
 
 /** A file that is valid in itself. */
 export interface ImportFile {
   records: FileRecord[];
-  settings: Partial<Settings>;
+  settings: Partial<Settings> & Pick<LocalSettings, 'activeVehicleId'>;
+  /** The vehicles that its entries may belong to, besides those in the garage. */
+  vehicleIds: ReadonlySet<string>;
   columns: ReadonlySet<Column>;
   zonelessDates: number;
 }
@@ -43,7 +55,7 @@ export interface ReadOptions {
   progress?: Progress;
 }
 
-const ROW_TYPES = [...RECORD_KINDS, 'setting'] as const;
+const ROW_TYPES = [...ROW_KINDS, SETTING_ROW, MISSING_VEHICLE_ROW];
 const ROWS_PER_BATCH = 500;
 
 export function decodeCsv(bytes: Uint8Array): string {
@@ -86,26 +98,27 @@ class FileReader {
       this.problems.add({ row: row.number, message });
       return;
     }
-    const type = this.value(row, 'recordType', (cell) => readChoice(cell, ROW_TYPES));
+    const type = this.value(row, 'recordType', (cell) => this.typeOf(row, cell));
     // Further down, a row of no known type is more likely a spreadsheet's row of totals.
     if (type || row === this.table.rows[0]) this.checkVersion(row);
-    if (type === 'setting') this.readSetting(row);
+    if (type === SETTING_ROW) this.readSetting(row);
+    else if (type === MISSING_VEHICLE_ROW) this.vehicleIds.add(this.id(row));
     else if (type) this.readRecord(row, type);
   }
 
   finish(): ImportFile {
     const { records, table, vehicleIds, options } = this;
     for (const { row, record } of records) {
-      if (record.kind === 'vehicle' || !record.vehicleId || vehicleIds.has(record.vehicleId))
-        continue;
-      if (!options.hasVehicle?.(record.vehicleId))
-        this.problems.add(unknownVehicle(row, record.vehicleId));
+      const owner = ownerOf(record);
+      if (owner && !vehicleIds.has(owner) && !options.hasVehicle?.(owner))
+        this.problems.add(unknownVehicle(row, owner));
     }
     this.problems.throwIfAny();
     if (this.unclearDate) throw new BadFile([this.unclearDate], 1, true);
     return {
       records,
       settings: this.settings,
+      vehicleIds,
       columns: new Set(Object.keys(table.positions) as Column[]),
       zonelessDates: this.cells.zonelessDates,
     };
@@ -122,44 +135,61 @@ class FileReader {
       const message = `This file is in a newer format (${version}). Update the app to import it.`;
       throw new BadFile([{ ...place, message }]);
     }
-    if (version !== CSV_VERSION)
+    if (!(Number.isInteger(version) && version >= 1))
       this.problems.add({ ...place, message: `${quoted(cell)} is not a format version.` });
   }
 
   private readSetting(row: Row): void {
-    const name = this.value(row, 'name', (cell) => readChoice(cell, EXPORTED_SETTINGS));
+    const name = this.value(row, 'name', (cell) => readChoice(cell, Object.keys(SETTING_FIELDS)));
     if (name)
       this.settings[name] = this.value(row, 'value', (cell) =>
-        this.cells.read(cell, SETTING_CELLS[name]),
+        this.cells.read(cell, SETTING_FIELDS[name]!),
       );
   }
 
-  private readRecord(row: Row, kind: RecordKind): void {
+  /** A newer app's kind is told from a slip by its `extra` cell. */
+  private typeOf(row: Row, cell: string): string | BadCell {
+    const type = readChoice(cell, ROW_TYPES);
+    const isNewer = type instanceof BadCell && !kindNamed(cell) && cellOf(this.table, row, EXTRA);
+    return isNewer ? cell : type;
+  }
+
+  private id(row: Row): string {
+    return this.value(row, 'id', (cell) => this.cells.read(cell, idField)) as string;
+  }
+
+  private readRecord(row: Row, kind: string): void {
     const { table, cells } = this;
     const stamp = cellOf(table, row, 'updatedAt');
     const updatedAt = stamp ? this.accept(row, 'updatedAt', cells.instant(stamp)) : undefined;
-    const values: FieldValues & Partial<LiveRecord> = {
-      kind,
-      deleted: false,
-      updatedAt: updatedAt ?? this.options.now,
-    };
-    for (const field of FIELDS[kind]) {
+    const values: FieldValues = { kind, deleted: false, updatedAt: updatedAt ?? this.options.now };
+    const fields = FIELDS.get(kind);
+    if (!fields) values.id = this.id(row);
+    for (const field of fields ?? []) {
       const { column } = field;
       if (!field.optionalColumn && !this.hasColumn(column, row)) continue;
-      (values as FieldValues)[column] = this.accept(
-        row,
-        column,
-        cells.read(cellOf(table, row, column), field),
-      );
+      const value = this.accept(row, column, cells.read(cellOf(table, row, column), field));
+      if (value !== undefined) values[column] = value;
     }
-    // A field is undefined only after a problem, and then the file is refused.
-    const record = values as LiveRecord;
+    // A needed field is missing only after a problem, and then the file is refused.
+    const record = this.withExtra(row, values as unknown as StoredRecord);
     this.checkId(row, record);
     this.checkDate(row, record);
     this.records.push({ row: row.number, record, hasUpdatedAt: stamp !== '' });
   }
 
-  private checkId(row: Row, { id, kind }: LiveRecord): void {
+  /** The app that wrote the cell did not know these fields. This one may, so they are checked. */
+  private withExtra(row: Row, record: StoredRecord): StoredRecord {
+    const cell = cellOf(this.table, row, EXTRA);
+    const extra = cell ? this.accept(row, EXTRA, readExtra(cell)) : undefined;
+    if (!extra) return record;
+    const whole = { ...extra, ...record, large: undefined };
+    const fault = this.problems.isEmpty() && faultIn(whole);
+    if (fault) this.problems.add({ row: row.number, column: EXTRA, message: fault });
+    return whole;
+  }
+
+  private checkId(row: Row, { id, kind }: StoredRecord): void {
     if (!id) return;
     if (kind === 'vehicle') this.vehicleIds.add(id);
     const first = this.rowOfId.get(id);
@@ -173,11 +203,11 @@ class FileReader {
   }
 
   /** A date that had come when its record was saved passes, so an export outlives a wrong clock. */
-  private checkDate(row: Row, record: LiveRecord): void {
-    if (record.kind === 'vehicle' || !record.date) return;
-    if (Date.parse(record.date) <= Math.max(this.options.now, record.updatedAt) + MS_PER_DAY)
-      return;
-    const message = `This ${KIND_LABELS[record.kind]} is dated in the future.`;
+  private checkDate(row: Row, record: StoredRecord): void {
+    const { date } = valuesOf(record);
+    if (kindNamed(record.kind)?.scope !== 'entry' || typeof date !== 'string') return;
+    if (Date.parse(date) <= Math.max(this.options.now, record.updatedAt) + MS_PER_DAY) return;
+    const message = `This ${labelOf(record.kind)} is dated in the future.`;
     this.problems.add({ row: row.number, column: 'date', message });
   }
 

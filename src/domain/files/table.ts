@@ -23,7 +23,7 @@ export interface Table {
 /** On Hermes, Papa Parse takes quadratic time over a long text unless it is given chunks. */
 const CHUNK_SIZE = 65_536;
 /** A row still open after this many chunks has lost its closing quote. */
-const MOST_CHUNKS_IN_A_ROW = 8;
+const MOST_CHUNKS_IN_A_ROW = 64;
 const DELIMITERS = [',', ';', '\t', '|'];
 const COLUMN_BY_NAME = new Map(COLUMNS.map((column) => [fold(column), column]));
 const TELLTALE_COLUMNS: Column[] = [

@@ -1,5 +1,14 @@
 import { anyRecords, anyUnits } from '@tests/support/arbitraries';
-import { contextOf, E, garageWith, NOW, vehicle, ZONES } from '@tests/support/records';
+import {
+  contextOf,
+  E,
+  F,
+  garageWith,
+  NOW,
+  settingsRecord,
+  vehicle,
+  ZONES,
+} from '@tests/support/records';
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
@@ -17,10 +26,11 @@ test('export and then import gives the same garage, in any time zones, and again
   await fc.assert(
     fc.asyncProperty(anyRecords, anyUnits, zone, zone, async (records, units, from, to) => {
       globalThis.setTimeZone(from);
-      const garage = garageWith(records, { ...units, activeVehicleId: records[0].id });
-      const [text] = await writeCsv(garage);
+      const local = { activeVehicleId: records[0].id };
+      const [text] = await writeCsv({ records: [...records, settingsRecord(units)], local });
       globalThis.setTimeZone(to);
-      expect(await imported(text)).toEqual(garage);
+      expect(await imported(text)).toMatchObject({ settings: units, local });
+      expect((await imported(text)).logs).toEqual(garageWith(records).logs);
       expect(planMerge(await read(text), contextOf(records), true).change).toEqual({ records: [] });
     }),
   );
@@ -29,7 +39,7 @@ test('export and then import gives the same garage, in any time zones, and again
 test('no cell starts a formula', async () => {
   await fc.assert(
     fc.asyncProperty(anyRecords, async (records) => {
-      const [text] = await writeCsv(garageWith(records));
+      const [text] = await writeCsv({ records });
       expect(
         Papa.parse(text, { delimiter: ',' })
           .data.flat()
@@ -44,13 +54,14 @@ test('quoted notes survive wherever the parser’s chunks end', async () => {
     E('tolls', 5, '2026-03-01', { note: '"a",\n""b"",\n"' }),
   );
   for (let shift = 1; shift <= 160; shift++) {
-    const garage = garageWith([
+    const records = [
       vehicle(),
       { ...E('tolls', 1, '2026-01-01'), note: 'x'.repeat(1_500 + shift) },
       ...expenses,
       ...expenses.map((each) => ({ ...each, id: `${each.id}b` })),
-    ]);
-    const [text] = await writeCsv(garage);
+    ];
+    const garage = garageWith(records);
+    const [text] = await writeCsv({ records });
     expect(text.length).toBeGreaterThan(65_536);
     expect(
       JSON.stringify((await imported(text)).logs[0].expenses.map(({ record }) => record.note)),
@@ -59,19 +70,60 @@ test('quoted notes survive wherever the parser’s chunks end', async () => {
 });
 
 test('an entry saved while the clock was ahead still imports', async () => {
-  const garage = garageWith([
+  const records = [
     vehicle(),
     E('tolls', 5, '2031-01-01', { updatedAt: Date.parse('2031-01-01T09:00Z') }),
-  ]);
-  expect(await imported((await writeCsv(garage))[0])).toEqual(garage);
+  ];
+  expect((await imported((await writeCsv({ records }))[0])).logs).toEqual(garageWith(records).logs);
 });
 
 test.each([
   { rows: 300, bytes: Infinity },
   { rows: Infinity, bytes: 40_000 },
 ])('a garage past %j is exported in parts that each import', async (limits) => {
-  const garage = garageWith([vehicle(), ...Array.from({ length: 700 }, () => E('tolls', 5))]);
-  const parts = await Promise.all((await writeCsv(garage, undefined, limits)).map(imported));
+  const records = [vehicle(), ...Array.from({ length: 700 }, () => E('tolls', 5))];
+  const garage = garageWith(records);
+  const parts = await Promise.all((await writeCsv({ records }, undefined, limits)).map(imported));
   expect(parts).toHaveLength(3);
   expect(parts.flatMap(({ logs }) => logs[0].expenses)).toEqual(garage.logs[0].expenses);
+});
+
+describe('what a newer app added', () => {
+  const common = { updatedAt: 1_700_000_000_000, deleted: false };
+  const records = [
+    vehicle(),
+    F(1000, 30, { weather: { tempC: '31.2', sky: '=rain; "heavy"' } }),
+    { kind: 'tyreSet', id: 'tyres', ...common, vehicleId: 'car', date: 'spring', sizes: [16, 17] },
+    { kind: 'badge', id: 'bare', ...common },
+  ];
+
+  test('is exported, and imports back whole', async () => {
+    const [text] = await writeCsv({ records });
+    const file = await read(text);
+    expect(file.records.map(({ record }) => record)).toEqual(records);
+    expect(planMerge(file, contextOf(records)).change.records).toEqual([]);
+  });
+
+  test('outlives an edit of its record in a sheet that has dropped the column', async () => {
+    const [text] = await writeCsv({
+      records: [vehicle(), { ...records[1], weather: undefined, note: 'x' }],
+    });
+    expect(planMerge(await read(text), contextOf(records)).change.records).toEqual([
+      { ...records[1], note: 'x', updatedAt: NOW },
+    ]);
+  });
+
+  test('is checked where this app knows the field', async () => {
+    const [text] = await writeCsv({ records: [vehicle({ later: '5' })] });
+    await expect(read(text.replace('later"":""5', 'tankCapacity"":""x'))).rejects.toThrow(
+      'Its tankCapacity is not valid.',
+    );
+    await expect(read(text.replace('{', ''))).rejects.toThrow('This cell is damaged.');
+  });
+});
+
+test('entries whose vehicle has not arrived are exported, and import back', async () => {
+  const records = [vehicle(), F(1000, 30, { vehicleId: 'van' })];
+  const [text] = await writeCsv({ records });
+  expect((await imported(text)).entries).toEqual(garageWith(records).entries);
 });

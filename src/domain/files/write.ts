@@ -1,62 +1,85 @@
 import Papa from 'papaparse';
 
-import { inBatches } from '@/utils/grouping';
+import { groupBy, inBatches } from '@/utils/grouping';
 import { noProgress, type Progress } from '@/utils/progress';
+import { compareText } from '@/utils/sorted';
 import { guardText } from '@/utils/spreadsheetText';
 import { utf8SizeBound } from '@/utils/text';
 
-import { entryRecordsOf, type Garage } from '../garage/garage';
-import type { LiveRecord } from '../records';
+import { isLive, isShared, ownerOf, type StoredRecord, valuesOf } from '../records';
+import { DEFAULT_SETTINGS, type LocalSettings } from '../records/settings';
 import {
-  type Column,
   COLUMNS,
   CSV_VERSION,
-  EXPORTED_SETTINGS,
+  EXTRA,
+  extrasOf,
   FIELDS,
-  type FieldValues,
   MAX_BYTES,
   MAX_ROWS,
+  MISSING_VEHICLE_ROW,
+  ROW_KINDS,
+  SETTING_FIELDS,
+  SETTING_ROW,
 } from './format';
 
 /** Without it, Excel reads UTF-8 as the system's old code page. */
 const BOM = '\ufeff';
 const ROWS_PER_BATCH = 250;
-const POSITION = Object.fromEntries(COLUMNS.map((column, index) => [column, index])) as Record<
-  Column,
-  number
->;
+const POSITION = new Map(COLUMNS.map((column, index) => [column, index]));
 
-function newRow(recordType: string): unknown[] {
-  const row = new Array<unknown>(COLUMNS.length).fill(null);
-  row[POSITION.recordType] = recordType;
-  row[POSITION.formatVersion] = CSV_VERSION;
+type Row = unknown[];
+
+function rowOf(recordType: string, cells: Record<string, unknown>): Row {
+  const row: Row = new Array<unknown>(COLUMNS.length).fill(null);
+  row[0] = recordType;
+  row[1] = CSV_VERSION;
+  for (const column in cells) row[POSITION.get(column)!] = cells[column];
   return row;
 }
 
-function recordRow(record: LiveRecord): unknown[] {
-  const row = newRow(record.kind);
-  for (const { column, type } of FIELDS[record.kind]) {
-    const value = (record as FieldValues)[column];
-    row[POSITION[column]] = type === 'text' ? guardText(value as string) : value;
-  }
-  row[POSITION.updatedAt] = new Date(record.updatedAt).toISOString();
-  return row;
-}
-
-function settingRows({ settings }: Garage): unknown[][] {
-  return EXPORTED_SETTINGS.map((name) => {
-    const row = newRow('setting');
-    row[POSITION.name] = name;
-    row[POSITION.value] = settings[name];
-    return row;
+function recordRow(record: StoredRecord): Row {
+  const extras = extrasOf(record);
+  const row = rowOf(record.kind, {
+    id: record.id,
+    updatedAt: new Date(record.updatedAt).toISOString(),
+    // An unknown kind is recognised on import by having this cell.
+    [EXTRA]: extras || !FIELDS.has(record.kind) ? JSON.stringify(extras ?? {}) : null,
   });
+  for (const { column, type } of FIELDS.get(record.kind) ?? []) {
+    const value = valuesOf(record)[column];
+    row[POSITION.get(column)!] = type === 'text' && value ? guardText(value as string) : value;
+  }
+  return row;
 }
 
-function lines(rows: unknown[][]): string {
+function settingRows({ records, local }: Exported): Row[] {
+  const settings = records.find((record) => isLive('settings', record)) ?? DEFAULT_SETTINGS;
+  const values: Record<string, unknown> = { ...settings, ...local };
+  return Object.keys(SETTING_FIELDS).map((name) =>
+    rowOf(SETTING_ROW, { name, value: values[name] }),
+  );
+}
+
+function lines(rows: Row[]): string {
   // Spreadsheets in some languages split on semicolons or tabs, which would expose what follows one.
   const quotes = (cell: unknown): boolean =>
     typeof cell === 'string' && (cell.includes(';') || cell.includes('\t'));
   return `${Papa.unparse(rows, { quotes })}\r\n`;
+}
+
+/** By kind and then by date, so that a sheet reads as the app's lists do. */
+function inOrder(records: readonly StoredRecord[]): StoredRecord[] {
+  const byKind = groupBy(records, ({ kind }) => kind);
+  const dateOf = (record: StoredRecord): string => String(valuesOf(record).date);
+  return [...new Set([...ROW_KINDS, ...byKind.keys()])].flatMap((kind) =>
+    (byKind.get(kind) ?? []).sort((a, b) => compareText(dateOf(a), dateOf(b))),
+  );
+}
+
+export interface Exported {
+  /** Everything stored, with its large fields loaded. */
+  records: readonly StoredRecord[];
+  local?: LocalSettings;
 }
 
 export interface FileLimits {
@@ -69,26 +92,36 @@ export interface FileLimits {
  * then it is several, each with all the vehicles, so that every export can be imported.
  */
 export async function writeCsv(
-  garage: Garage,
+  exported: Exported,
   progress: Progress = noProgress,
   limits: FileLimits = { rows: MAX_ROWS, bytes: MAX_BYTES },
 ): Promise<string[]> {
+  const live = exported.records.filter(
+    ({ kind, deleted }) => !deleted && isShared(kind) && kind !== 'settings',
+  );
+  const vehicles = live.filter(({ kind }) => kind === 'vehicle');
+  const rest = live.filter(({ kind }) => kind !== 'vehicle');
+  const missing = new Set(rest.map(ownerOf));
+  for (const id of [undefined, ...vehicles.map((vehicle) => vehicle.id)]) missing.delete(id);
+
   const head =
     BOM +
     lines([
       [...COLUMNS],
-      ...settingRows(garage),
-      ...garage.logs.map((log) => recordRow(log.vehicle)),
+      ...settingRows(exported),
+      ...vehicles.map(recordRow),
+      ...[...missing].map((id) => rowOf(MISSING_VEHICLE_ROW, { id })),
     ]);
   const newFile = (): FileLimits & { parts: string[] } => ({
     parts: [head],
-    rows: garage.logs.length,
+    rows: vehicles.length + missing.size,
     bytes: utf8SizeBound(head),
   });
 
   let file = newFile();
   const files = [file];
-  const batches = inBatches(entryRecordsOf(garage.logs), ROWS_PER_BATCH);
+  const ordered = [...groupBy(rest, ownerOf).values()].flatMap(inOrder);
+  const batches = inBatches(ordered, ROWS_PER_BATCH);
   for (const [index, batch] of batches.entries()) {
     const text = lines(batch.map(recordRow));
     const bytes = utf8SizeBound(text);

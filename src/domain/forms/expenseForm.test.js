@@ -14,7 +14,7 @@ function fill(typed) {
 test('an amount is read as in the fill-up form, and the odometer is optional', () => {
   expect(fill({ amount: '1,23,456.785' }).record).toMatchObject({
     amount: '123456.79',
-    odometerKm: null,
+    odometerKm: undefined,
     currency: 'INR',
   });
 });

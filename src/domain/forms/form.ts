@@ -36,7 +36,7 @@ export function collect<Values>(fields: { [Name in keyof Values]: Read<Values[Na
   const errors: FormErrors<Values> = {};
   for (const name of Object.keys(fields) as (keyof Values)[]) {
     const field = fields[name];
-    if (field.error === undefined) values[name] = field.value;
+    if (field.error === undefined) values[name] = field.value as Values[typeof name];
     else errors[name] = field.error;
   }
   return Object.keys(errors).length > 0 ? { errors } : { values };

@@ -22,7 +22,7 @@ export class NumberField {
   }
 
   /** The text that a stored value opens as. */
-  textOf(stored: string | null | undefined): string {
+  textOf(stored: string | undefined): string {
     return stored ? this.spell(this.inTypedUnit(stored)) : '';
   }
 
@@ -51,7 +51,7 @@ export class NumberField {
   }
 
   /** The value to store. Text that still shows `original` gives it back untouched. */
-  read(text: string, original?: string | null): Read<string> {
+  read(text: string, original?: string): Read<string> {
     if (original && text === this.textOf(original)) return { value: original };
     const typed = this.typed(text);
     if (typed.error !== undefined) return typed;
@@ -64,8 +64,8 @@ export class NumberField {
     return { error: fault === 'zero' ? this.tooSmall() : this.tooLarge() };
   }
 
-  readOptional(text: string, original?: string | null): Read<string | null> {
-    return text.trim() === '' ? { value: null } : this.read(text, original);
+  readOptional(text: string, original?: string): Read<string | undefined> {
+    return text.trim() === '' ? { value: undefined } : this.read(text, original);
   }
 
   private rounded(plain: string): Read<Decimal> {

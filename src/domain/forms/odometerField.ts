@@ -53,7 +53,7 @@ function questionsAbout(
  * Checks a reading against the vehicle's others, once it and its date have been read. An edit that
  * leaves both alone passes.
  */
-export function checkOdometer<Km extends string | null>(
+export function checkOdometer<Km extends string | undefined>(
   reading: Read<Km>,
   when: (Moment & { date: string }) | null,
   { id, original, display }: FormSubject<FillUp | Expense>,

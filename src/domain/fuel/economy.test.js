@@ -4,11 +4,10 @@ import * as fc from 'fast-check';
 
 import { figureText } from '../display/display';
 import { comparableSpans, totalConsumption, workOutEconomy } from './economy';
-import { classifyReadings } from '../distance/odometer';
 
 function economyOf(entries) {
   const log = logOf(entries);
-  return workOutEconomy(log.fillUps, classifyReadings(log).outOfOrder);
+  return workOutEconomy(log);
 }
 
 function shown(entries, economyFormat = 'km/l') {

@@ -1,6 +1,9 @@
 import { Decimal } from '@/utils/decimal';
 
-import type { Entry, FillUpEntry } from '../garage/entries';
+import { classifyReadings } from '../distance/odometer';
+import { fillUpsAfter } from '../garage/damage';
+import type { FillUpEntry } from '../garage/entries';
+import type { VehicleLog } from '../garage/garage';
 import { type EconomyFormat, economyUnit, type Measure, UNIT_SIZE } from '../records/units';
 
 /** A distance and the fuel that covered it, both in `MEASURE_SCALE`. */
@@ -19,7 +22,14 @@ export interface Span extends Consumption {
 }
 
 export type NoEconomyReason =
-  'first' | 'partial' | 'toppedOff' | 'missed' | 'outOfOrder' | 'nearOutOfOrder' | 'mixedFuel';
+  | 'first'
+  | 'partial'
+  | 'toppedOff'
+  | 'missed'
+  | 'damaged'
+  | 'outOfOrder'
+  | 'nearOutOfOrder'
+  | 'mixedFuel';
 
 export interface Economy {
   /** For each fill-up, in order: the span that it ends, or why it has no figure. */
@@ -36,10 +46,10 @@ function lastFullAtSameReading(fillUps: readonly FillUpEntry[], from: number): n
   return last;
 }
 
-export function workOutEconomy(
-  fillUps: readonly FillUpEntry[],
-  outOfOrder: ReadonlySet<Entry>,
-): Economy {
+export function workOutEconomy(log: VehicleLog): Economy {
+  const { fillUps } = log;
+  const { outOfOrder } = classifyReadings(log);
+  const afterGaps = new Set(fillUpsAfter(log.gaps, log));
   const spans: Span[] = [];
   let start: FillUpEntry | null = null;
   let voided: NoEconomyReason | null = null;
@@ -52,6 +62,7 @@ export function workOutEconomy(
     const { record, measure } = entry;
     const misplaced = outOfOrder.size > 0 && outOfOrder.has(entry);
     if (record.missedPrevious) voided = 'missed';
+    else if (afterGaps.size > 0 && afterGaps.has(entry)) voided ??= 'damaged';
     else if (misplaced) voided ??= 'nearOutOfOrder';
     else if (start && measure !== start.measure) voided ??= 'mixedFuel';
     currency = volume === 0 || currency === record.currency ? record.currency : null;

@@ -1,7 +1,9 @@
-import { contextOf, E, F, NOW, vehicle } from '@tests/support/records';
+import { anyRecords, withShuffle } from '@tests/support/arbitraries';
+import { contextOf, E, F, garageWith, NOW, vehicle } from '@tests/support/records';
+import * as fc from 'fast-check';
 
-import { changeCurrency, deleteRecord, saveRecord } from './changes';
-import { applyChange } from './garage';
+import { changeCurrency, deleteRecord, moveEntries, saveRecord, undoChange } from './changes';
+import { applyChange, straysOf } from './garage';
 
 test('updatedAt rises even when the clock has gone back', () => {
   const fillUp = F(1000, 30, { updatedAt: NOW + 5_000 });
@@ -47,10 +49,65 @@ test('deleting a vehicle leaves tombstones for its entries and spares the others
 test('relabelling touches only entries in the old currency, and converts nothing', () => {
   const context = contextOf([vehicle(), F(1000), E('tolls', 5, '2026-03-01', { currency: 'EUR' })]);
   expect(changeCurrency('USD', true)(context).records).toMatchObject([
+    { kind: 'settings', currency: 'USD' },
     { currency: 'USD', total: '3000.00' },
   ]);
-  expect(changeCurrency('USD', false)(context)).toEqual({
-    settings: { currency: 'USD' },
-    records: [],
-  });
+  expect(changeCurrency('USD', false)(context).records).toMatchObject([{ kind: 'settings' }]);
+});
+
+test('of two edits to the pump’s numbers, the later stands whole', () => {
+  const opened = F(1000, 30);
+  const first = { ...opened, volume: '40', total: '4000.00' };
+  const second = { ...opened, unitPrice: '110', total: '3300.00' };
+  expect(saveRecord(second, opened)(contextOf([vehicle(), first])).records).toMatchObject([
+    { volume: '30', unitPrice: '110', total: '3300.00' },
+  ]);
+});
+
+test('an edit keeps the fields that its form does not know, and clears those that it empties', () => {
+  const form = E('tolls', 5, '2026-03-01', { odometerKm: '100' });
+  const opened = { ...form, receipt: { pages: 2 } };
+  const edited = { ...form, odometerKm: undefined };
+  const expected = [{ ...edited, receipt: { pages: 2 }, updatedAt: NOW }];
+  expect(saveRecord(edited, opened)(contextOf([vehicle(), opened])).records).toEqual(expected);
+  const deleted = { kind: 'expense', id: form.id, updatedAt: 1, deleted: true };
+  expect(saveRecord(edited, opened)(contextOf([vehicle(), deleted])).records).toEqual(expected);
+});
+
+test('deleting a vehicle takes its records of kinds that this app does not know', () => {
+  const tyres = { kind: 'tyreSet', id: 'tyres', updatedAt: 1, deleted: false, vehicleId: 'car' };
+  expect(deleteRecord(vehicle())(contextOf([vehicle(), tyres])).records).toMatchObject([
+    { id: 'car', deleted: true },
+    { id: 'tyres', deleted: true },
+  ]);
+});
+
+test('records give the same garage in any order, a vehicle after its entries too', () => {
+  fc.assert(
+    fc.property(withShuffle(anyRecords), ([records, shuffled]) => {
+      const oneByOne = shuffled.reduce(
+        (garage, record) => applyChange(garage, { records: [record] }),
+        garageWith([]),
+      );
+      expect(oneByOne.logs).toEqual(garageWith(records).logs);
+      expect(straysOf(oneByOne)).toEqual([]);
+    }),
+  );
+});
+
+test('entries with no vehicle can be given to one', () => {
+  const context = contextOf([vehicle(), F(1000, 30, { vehicleId: 'van' })]);
+  expect(straysOf(context.garage)).toMatchObject([['van', { fillUps: [{ km: 1000e9 }] }]]);
+  const garage = applyChange(context.garage, moveEntries('van', 'car')(context));
+  expect([straysOf(garage), garage.logs[0].fillUps.length]).toEqual([[], 1]);
+});
+
+test('undoing a deletion spares a record that has been saved again since', () => {
+  const before = [vehicle(), F(1000), F(1450)];
+  const change = deleteRecord(vehicle())(contextOf(before));
+  const since = [...change.records.slice(0, 2), { ...before[2], note: 'new', updatedAt: NOW + 5 }];
+  expect(undoChange(change, before)(contextOf(since)).records).toEqual([
+    { ...before[0], updatedAt: NOW + 1 },
+    { ...before[1], updatedAt: NOW + 1 },
+  ]);
 });

@@ -1,82 +1,148 @@
-import {
-  type Change,
-  entryRecordsOf,
-  findLog,
-  type Garage,
-  logForEntry,
-  recordsOf,
-} from './garage';
-import type { Expense, FillUp, LiveRecord, StoredRecord, Tombstone } from '../records';
+import { sameJson } from '@/utils/json';
+
+import { type LiveRecord, movesWith, ownerOf, type StoredRecord, valuesOf } from '../records';
+import { type LocalSettings, type Settings, SETTINGS_ID } from '../records/settings';
+import { type Change, entryRecordsOf, type Garage, logForEntry } from './garage';
+import type { EntryRecord } from './lists';
 
 /** What a change is built against: the data as it stands at the moment of writing. */
 export interface ChangeContext {
   garage: Garage;
-  /** Finds tombstones too. */
+  /** These two find tombstones and unknown kinds too. */
   find: (id: string) => StoredRecord | undefined;
+  all: () => readonly StoredRecord[];
   now: number;
 }
 
 export type ChangeBuilder = (context: ChangeContext) => Change;
 
-/** Always above the record's last `updatedAt`, even when the clock has gone back. */
-export function nextUpdatedAt(id: string, { find, now }: ChangeContext): number {
-  return Math.max(now, (find(id)?.updatedAt ?? -1) + 1);
+/** The record with an `updatedAt` above its last one, even when the clock has gone back. */
+export function stamped<T extends StoredRecord>(record: T, { find, now }: ChangeContext): T {
+  return { ...record, updatedAt: Math.max(now, (find(record.id)?.updatedAt ?? -1) + 1) };
+}
+
+export function tombstoneOf({ kind, id }: StoredRecord, context: ChangeContext): StoredRecord {
+  return stamped({ kind, id, updatedAt: 0, deleted: true }, context);
+}
+
+/** Several changes, built against the same state, as one. */
+export function allOf(...builders: ChangeBuilder[]): ChangeBuilder {
+  return (context) => {
+    const changes = builders.map((build) => build(context));
+    const locals = changes.flatMap(({ local }) => local ?? []);
+    return {
+      records: changes.flatMap(({ records }) => records),
+      local: locals.length > 0 ? Object.assign({}, ...locals) : undefined,
+    };
+  };
+}
+
+/** `current`, with the edit that made `edited` of `original`. */
+function withEdit(
+  current: StoredRecord,
+  original: StoredRecord,
+  edited: StoredRecord,
+): StoredRecord {
+  const result = { ...current };
+  const before = valuesOf(original);
+  const after = { ...before, ...edited } as typeof before;
+  for (const field of Object.keys(edited)) {
+    if (sameJson(after[field], before[field])) continue;
+    for (const name of movesWith(edited.kind, field)) valuesOf(result)[name] = after[name];
+  }
+  return result;
 }
 
 /**
  * Saves a form. With the `original` that the form opened on, only the fields that it changed are
- * written, so that what another tab has saved to the other fields is kept.
+ * written. So fields that it does not know are kept, as is what was saved to the others meanwhile.
+ * A field is cleared by giving it as undefined.
  */
 export function saveRecord<T extends LiveRecord>(record: T, original?: T): ChangeBuilder {
   return (context) => {
-    if (record.kind !== 'vehicle') logForEntry(context.garage, record.vehicleId);
     const current = context.find(record.id);
-    const saved = { ...record };
-    if (original && current && !current.deleted) {
-      for (const field of Object.keys(record) as (keyof T)[]) {
-        if (record[field] === original[field]) saved[field] = (current as T)[field];
-      }
-    }
-    saved.updatedAt = nextUpdatedAt(record.id, context);
+    const saved =
+      original && current && !current.deleted
+        ? withEdit(current, original, record)
+        : { ...original, ...record, large: undefined };
+    const owner = ownerOf(saved);
+    if (owner) logForEntry(context.garage, owner);
     const isNewVehicle = record.kind === 'vehicle' && !original;
     return {
-      records: [saved],
-      settings: isNewVehicle ? { activeVehicleId: record.id } : undefined,
+      records: [stamped(saved, context)],
+      local: isNewVehicle ? { activeVehicleId: record.id } : undefined,
     };
   };
 }
 
-/** Deletes an entry, or a vehicle with all its entries. */
-export function deleteRecord(record: LiveRecord): ChangeBuilder {
-  return (context) => {
-    const log = findLog(context.garage, record.id);
-    return {
-      records: (log ? recordsOf([log]) : [record]).map(({ kind, id }): Tombstone => ({
-        kind,
-        id,
-        updatedAt: nextUpdatedAt(id, context),
-        deleted: true,
-      })),
-    };
-  };
+function ownedBy(vehicleId: string, { all }: ChangeContext): StoredRecord[] {
+  return all().filter((record) => ownerOf(record) === vehicleId);
 }
 
-/** The entries that a change of currency offers to relabel. */
-export function entriesInCurrentCurrency({ logs, settings }: Garage): (FillUp | Expense)[] {
-  return entryRecordsOf(logs).filter((record) => record.currency === settings.currency);
-}
-
-export function changeCurrency(currency: string, relabel: boolean): ChangeBuilder {
+/** Deletes a record, and with a vehicle all that belongs to it. */
+export function deleteRecord(record: StoredRecord): ChangeBuilder {
   return (context) => ({
-    settings: { currency },
-    records: (relabel ? entriesInCurrentCurrency(context.garage) : []).map((record) => ({
-      ...record,
-      currency,
-      updatedAt: nextUpdatedAt(record.id, context),
-    })),
+    records: [record, ...(record.kind === 'vehicle' ? ownedBy(record.id, context) : [])].map(
+      (each) => tombstoneOf(each, context),
+    ),
   });
 }
 
-export function changeSettings(settings: Change['settings']): ChangeBuilder {
-  return () => ({ records: [], settings });
+/** Gives one vehicle's entries to another, or with none deletes them. */
+export function moveEntries(fromVehicleId: string, vehicleId: string | null): ChangeBuilder {
+  return (context) => {
+    if (vehicleId) logForEntry(context.garage, vehicleId);
+    return {
+      records: ownedBy(fromVehicleId, context).map((record) =>
+        vehicleId ? stamped({ ...record, vehicleId }, context) : tombstoneOf(record, context),
+      ),
+    };
+  };
+}
+
+/** Takes from another copy of the garage the records that are missing or older here. */
+export function adoptRecords(records: readonly StoredRecord[]): ChangeBuilder {
+  return ({ find }) => ({
+    records: records.filter(({ id, updatedAt }) => updatedAt > (find(id)?.updatedAt ?? -1)),
+  });
+}
+
+/**
+ * Takes a change back. `before` holds its records as they were. One that has changed again since
+ * is left as it now is.
+ */
+export function undoChange(change: Change, before: readonly StoredRecord[]): ChangeBuilder {
+  const earlier = new Map(before.map((record) => [record.id, record]));
+  return (context) => ({
+    records: change.records
+      .filter(({ id, updatedAt }) => (context.find(id)?.updatedAt ?? updatedAt) === updatedAt)
+      .map((record) => {
+        const old = earlier.get(record.id);
+        return old ? stamped(old, context) : tombstoneOf(record, context);
+      }),
+  });
+}
+
+export function changeSettings(settings: Partial<Settings>): ChangeBuilder {
+  return (context) => {
+    const common = { kind: 'settings', id: SETTINGS_ID, updatedAt: 0, deleted: false };
+    return { records: [stamped({ ...context.garage.settings, ...settings, ...common }, context)] };
+  };
+}
+
+export function changeLocal(local: LocalSettings): ChangeBuilder {
+  return () => ({ records: [], local });
+}
+
+/** The entries that a change of currency offers to relabel. */
+export function entriesInCurrentCurrency(garage: Garage): EntryRecord[] {
+  return entryRecordsOf(garage).filter((record) => record.currency === garage.settings.currency);
+}
+
+export function changeCurrency(currency: string, relabel: boolean): ChangeBuilder {
+  return allOf(changeSettings({ currency }), (context) => ({
+    records: (relabel ? entriesInCurrentCurrency(context.garage) : []).map((record) =>
+      stamped({ ...record, currency }, context),
+    ),
+  }));
 }

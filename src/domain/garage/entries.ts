@@ -68,7 +68,7 @@ export function expenseEntry(record: Expense): ExpenseEntry {
     month: monthOf(record.date),
     cost: costOf(record),
     instant: null,
-    km: record.odometerKm === null ? null : scaled(record.odometerKm),
+    km: record.odometerKm === undefined ? null : scaled(record.odometerKm),
   };
 }
 

@@ -1,41 +1,63 @@
 import { groupBy } from '@/utils/grouping';
-import { compareText, insertSorted } from '@/utils/sorted';
+import { compareText } from '@/utils/sorted';
 
 import {
-  compareExpenses,
-  compareFillUps,
-  type Entry,
-  type ExpenseEntry,
-  expenseEntry,
-  type FillUpEntry,
-  fillUpEntry,
-} from './entries';
-import type { Expense, FillUp, LiveRecord, StoredRecord, Vehicle } from '../records';
-import { DEFAULT_SETTINGS, type Settings } from '../records/settings';
+  type Damaged,
+  kindNamed,
+  type KindIn,
+  RECORD_KINDS,
+  type RecordOf,
+  type StoredRecord,
+  type Vehicle,
+} from '../records';
+import { DEFAULT_SETTINGS, type LocalSettings, type Settings } from '../records/settings';
+import {
+  type EntryKind,
+  type EntryRecord,
+  entryRecordsIn,
+  type Lists,
+  NO_ENTRIES,
+  reviseLists,
+} from './lists';
 
 /** One vehicle with its live entries, oldest first. */
-export interface VehicleLog {
+export interface VehicleLog extends Lists {
   vehicle: Vehicle;
-  fillUps: readonly FillUpEntry[];
-  expenses: readonly ExpenseEntry[];
+  /** Damaged records that may have been its fill-ups. */
+  gaps: readonly Damaged[];
 }
 
-/** Everything live. */
+type LooseKind = KindIn<'garage' | 'device'>;
+
+/** Everything live, of the kinds that this app knows. */
 export interface Garage {
-  settings: Settings;
+  /** What belongs to no vehicle, by kind. */
+  records: { readonly [K in LooseKind]: readonly RecordOf<K>[] };
+  /** By vehicle id. An entry may be here before its vehicle is. */
+  entries: ReadonlyMap<string, Lists>;
   /** In order of name. */
   logs: readonly VehicleLog[];
+  settings: Settings;
+  local: LocalSettings;
 }
 
 /** What one atomic write stores. */
 export interface Change {
   records: readonly StoredRecord[];
-  settings?: Partial<Settings>;
+  local?: LocalSettings;
 }
 
-export const EMPTY_GARAGE: Garage = { settings: DEFAULT_SETTINGS, logs: [] };
+export const EMPTY_GARAGE: Garage = {
+  records: Object.fromEntries(
+    RECORD_KINDS.filter((kind) => kindNamed(kind)?.scope !== 'entry').map((kind) => [kind, []]),
+  ) as unknown as Garage['records'],
+  entries: new Map(),
+  logs: [],
+  settings: DEFAULT_SETTINGS,
+  local: {},
+};
 
-export function findLog(garage: Garage, vehicleId: string | null): VehicleLog | undefined {
+export function findLog(garage: Garage, vehicleId: string | undefined): VehicleLog | undefined {
   return garage.logs.find((log) => log.vehicle.id === vehicleId);
 }
 
@@ -47,90 +69,55 @@ export function logForEntry(garage: Garage, vehicleId: string): VehicleLog {
 }
 
 export function activeLog(garage: Garage): VehicleLog | undefined {
-  return findLog(garage, garage.settings.activeVehicleId) ?? garage.logs[0];
+  return findLog(garage, garage.local.activeVehicleId) ?? garage.logs[0];
 }
 
-export function entriesOf(log: VehicleLog): Entry[] {
-  return ([] as Entry[]).concat(log.fillUps, log.expenses);
+export function entryRecordsOf({ entries }: Garage): EntryRecord[] {
+  return [...entries.values()].flatMap(entryRecordsIn);
 }
 
-export function entryRecordsOf(logs: readonly VehicleLog[]): (FillUp | Expense)[] {
-  return logs.flatMap(entriesOf).map((entry) => entry.record);
-}
-
-export function recordsOf(logs: readonly VehicleLog[]): LiveRecord[] {
-  return [...logs.map((log) => log.vehicle), ...entryRecordsOf(logs)];
-}
-
-/** Returns the same list where nothing in it changed, so that what is derived from it is reused. */
-function revise<T extends Entry>(
-  entries: readonly T[],
-  changedIds: ReadonlySet<string>,
-  additions: readonly T[],
-  compare: (a: T, b: T) => number,
-): readonly T[] {
-  if (changedIds.size === 0 && additions.length === 0) return entries;
-  const kept = entries.filter((entry) => !changedIds.has(entry.record.id));
-  if (additions.length > 0) return insertSorted(kept, additions, compare);
-  return kept.length === entries.length ? entries : kept;
+/** The entries whose vehicle has not arrived, or is gone, by its id. */
+export function straysOf(garage: Garage): [vehicleId: string, entries: Lists][] {
+  return [...garage.entries].filter(([vehicleId]) => !findLog(garage, vehicleId));
 }
 
 function compareVehicles(a: Vehicle, b: Vehicle): number {
   return compareText(a.name.toLowerCase(), b.name.toLowerCase()) || compareText(a.id, b.id);
 }
 
-function reviseLogs(garage: Garage, records: readonly StoredRecord[]): VehicleLog[] {
-  const changed = {
-    vehicle: new Set<string>(),
-    fillUp: new Set<string>(),
-    expense: new Set<string>(),
-  };
-  const vehicles: Vehicle[] = [];
-  const fillUps: FillUpEntry[] = [];
-  const expenses: ExpenseEntry[] = [];
-  for (const record of records) {
-    // At start-up there is nothing to replace, and hashing every id would be wasted.
-    if (garage.logs.length > 0) changed[record.kind].add(record.id);
-    if (record.deleted) continue;
-    if (record.kind === 'vehicle') vehicles.push(record);
-    else if (record.kind === 'fillUp') fillUps.push(fillUpEntry(record));
-    else expenses.push(expenseEntry(record));
-  }
-  const newFillUps = groupBy(fillUps, (entry) => entry.record.vehicleId);
-  const newExpenses = groupBy(expenses, (entry) => entry.record.vehicleId);
-  const oldLogs = new Map(garage.logs.map((log) => [log.vehicle.id, log]));
-
-  return garage.logs
-    .map((log) => log.vehicle)
-    .filter((vehicle) => !changed.vehicle.has(vehicle.id))
-    .concat(vehicles)
-    .sort(compareVehicles)
-    .map((vehicle) => {
-      const old = oldLogs.get(vehicle.id);
-      const log = {
-        vehicle,
-        fillUps: revise(
-          old?.fillUps ?? [],
-          changed.fillUp,
-          newFillUps.get(vehicle.id) ?? [],
-          compareFillUps,
-        ),
-        expenses: revise(
-          old?.expenses ?? [],
-          changed.expense,
-          newExpenses.get(vehicle.id) ?? [],
-          compareExpenses,
-        ),
-      };
-      const same =
-        old?.vehicle === vehicle && old.fillUps === log.fillUps && old.expenses === log.expenses;
-      return same ? old : log;
-    });
+/** A log in which nothing changed stays the same object. */
+function logsOf(
+  { records, entries }: Pick<Garage, 'records' | 'entries'>,
+  old: Garage,
+): VehicleLog[] {
+  const isKnown = (id?: string): boolean => records.vehicle.some((vehicle) => vehicle.id === id);
+  return [...records.vehicle].sort(compareVehicles).map((vehicle) => {
+    const { id } = vehicle;
+    const log = findLog(old, id);
+    const same = entries.get(id) === old.entries.get(id) && records.damaged === old.records.damaged;
+    if (same && log?.vehicle === vehicle) return log;
+    const gaps = records.damaged.filter(
+      ({ fromDay, vehicleId }) => fromDay && (vehicleId === id || !isKnown(vehicleId)),
+    );
+    return { vehicle, gaps, ...(entries.get(id) ?? NO_ENTRIES) };
+  });
 }
 
-export function applyChange(garage: Garage, { records, settings }: Change): Garage {
-  return {
-    settings: settings ? { ...garage.settings, ...settings } : garage.settings,
-    logs: records.length > 0 ? reviseLogs(garage, records) : garage.logs,
-  };
+export function applyChange(garage: Garage, change: Change): Garage {
+  const local = change.local ? { ...garage.local, ...change.local } : garage.local;
+  if (change.records.length === 0) return { ...garage, local };
+
+  const loose: Record<string, readonly StoredRecord[]> = { ...garage.records };
+  const entries = new Map(garage.entries);
+  for (const [kind, changed] of groupBy(change.records, (record) => record.kind)) {
+    const scope = kindNamed(kind)?.scope;
+    const live = changed.filter((record) => !record.deleted);
+    // At start-up there is nothing to replace, and hashing every id would be wasted.
+    const ids = new Set(garage === EMPTY_GARAGE ? [] : changed.map(({ id }) => id));
+    if (scope === 'entry') reviseLists(entries, kind as EntryKind, ids, live as EntryRecord[]);
+    else if (scope) loose[kind] = loose[kind]!.filter(({ id }) => !ids.has(id)).concat(live);
+  }
+  const records = loose as Garage['records'];
+  const settings = records.settings[0] ?? DEFAULT_SETTINGS;
+  return { records, entries, logs: logsOf({ records, entries }, garage), settings, local };
 }

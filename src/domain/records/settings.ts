@@ -1,24 +1,41 @@
-import { isInteger, nullable, oneOf, shape, type TypeOf } from '@/utils/shape';
+import { arrayOf, isInteger, isText, maybe, shape, type TypeOf } from '@/utils/shape';
 
-import { isCurrency, isId } from './index';
+import { choice, currency, isId } from './fields';
+import { defineKind, type ValuesOf } from './kind';
 import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from './units';
 
-export const isSettings = shape({
-  currency: isCurrency,
-  distanceUnit: oneOf(DISTANCE_UNITS),
-  volumeUnit: oneOf(VOLUME_UNITS),
-  economyFormat: oneOf(ECONOMY_FORMATS),
-  activeVehicleId: nullable(isId),
-  lastExportAt: nullable(isInteger),
+/** What follows the driver from device to device: one record, saved once a default is changed. */
+export const settings = defineKind({
+  label: 'unit setting',
+  scope: 'garage',
+  fields: {
+    currency,
+    distanceUnit: choice(DISTANCE_UNITS),
+    volumeUnit: choice(VOLUME_UNITS),
+    economyFormat: choice(ECONOMY_FORMATS),
+  },
+  together: [],
 });
 
-export type Settings = TypeOf<typeof isSettings>;
+export const SETTINGS_ID = 'settings';
+
+export type Settings = ValuesOf<typeof settings>;
 
 export const DEFAULT_SETTINGS: Settings = {
   currency: 'INR',
   distanceUnit: 'km',
   volumeUnit: 'L',
   economyFormat: 'km/l',
-  activeVehicleId: null,
-  lastExportAt: null,
 };
+
+/** What is true of this device alone. */
+export const isLocalSettings = shape({
+  activeVehicleId: maybe(isId),
+  lastExportAt: maybe(isInteger),
+  /** The store whose backup this one was restored from. */
+  restoredFrom: maybe(isId),
+  /** Databases that would not open. Their records join this one's if they ever do. */
+  unreadDatabases: maybe(arrayOf(isText)),
+});
+
+export type LocalSettings = TypeOf<typeof isLocalSettings>;

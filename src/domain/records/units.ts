@@ -1,9 +1,9 @@
-import type { FuelType } from './index';
-
+export const FUEL_TYPES = ['petrol', 'diesel', 'cng', 'lpg', 'electric', 'other'] as const;
 export const DISTANCE_UNITS = ['km', 'mi'] as const;
 export const VOLUME_UNITS = ['L', 'US gal', 'imp gal'] as const;
 export const ECONOMY_FORMATS = ['km/l', 'L/100km', 'mpg (US)', 'mpg (UK)'] as const;
 
+export type FuelType = (typeof FUEL_TYPES)[number];
 export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 export type EconomyFormat = (typeof ECONOMY_FORMATS)[number];

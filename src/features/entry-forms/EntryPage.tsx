@@ -4,10 +4,9 @@ import { FormPage } from '@/components/form/FormPage';
 import type { Form } from '@/components/form/useForm';
 import { GonePage } from '@/components/sheets/GonePage';
 import { figureText } from '@/domain/display/display';
-import { KIND_LABELS } from '@/domain/display/labels';
 import { costOf } from '@/domain/garage/entries';
 import { activeLog, findLog, type Garage, type VehicleLog } from '@/domain/garage/garage';
-import type { Expense, FillUp } from '@/domain/records';
+import { type Expense, type FillUp, labelOf } from '@/domain/records';
 import { useGetState } from '@/store/hooks';
 import { selectGarage } from '@/store/selectors';
 import type { RecordEditor } from '@/store/useRecordEditor';
@@ -49,7 +48,7 @@ export function EntryRoute<Saved extends FillUp | Expense>({
     const found = id ? findEntry<Saved>(garage, kind, id) : undefined;
     return { original: found, log: found ? findLog(garage, found.vehicleId) : activeLog(garage) };
   });
-  if (id && !original) return <GonePage noun={KIND_LABELS[kind]} />;
+  if (id && !original) return <GonePage noun={labelOf(kind)} />;
   return log ? <Fields log={log} original={original} /> : <GonePage noun="vehicle" />;
 }
 
@@ -72,10 +71,10 @@ export function EntryPage<Draft, Saved extends FillUp | Expense>({
   const { display } = editor.subject;
   const deletion = original && {
     warning: `${figureText(display.money(costOf(original), original.currency))} on ${formatDay(original.date)}.`,
-    run: () => editor.remove(original),
+    run: () => editor.remove(original, async () => true).then(() => {}),
   };
   return (
-    <FormPage noun={KIND_LABELS[kind]} subtitle={log.vehicle.name} form={form} deletion={deletion}>
+    <FormPage noun={labelOf(kind)} subtitle={log.vehicle.name} form={form} deletion={deletion}>
       {children}
     </FormPage>
   );

@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/sheets/Page';
 import { useNavigate } from '@/components/useNavigate';
 import { useTask } from '@/components/useTask';
-import { changeSettings } from '@/domain/garage/changes';
+import { changeLocal } from '@/domain/garage/changes';
 import type { VehicleLog } from '@/domain/garage/garage';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { commit } from '@/store/persistence';
@@ -24,7 +24,7 @@ export function GaragePage(): ReactElement {
   const task = useTask();
 
   async function activate(log: VehicleLog): Promise<void> {
-    if (log !== active) await dispatch(commit(changeSettings({ activeVehicleId: log.vehicle.id })));
+    if (log !== active) await dispatch(commit(changeLocal({ activeVehicleId: log.vehicle.id })));
     navigate.close();
   }
 

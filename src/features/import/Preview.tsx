@@ -5,8 +5,7 @@ import { SwitchRow } from '@/components/fields/SwitchRow';
 import { Text } from '@/components/Text';
 import type { MergeAction } from '@/domain/files/merge';
 import type { Display } from '@/domain/display/display';
-import { KIND_LABELS } from '@/domain/display/labels';
-import { RECORD_KINDS } from '@/domain/records';
+import { labelOf } from '@/domain/records';
 import type { ImportPreview } from '@/store/transfer';
 import { listOf } from '@/utils/text';
 
@@ -28,9 +27,11 @@ interface Props {
 export function Preview({ preview, display, replaceNewer, onReplaceNewer }: Props): ReactElement {
   const { counts, appliesSettings, file, oddTotalRows, outOfOrder } = preview;
   const groups = (Object.keys(TITLES) as MergeAction[]).flatMap((action) => {
-    const kinds = RECORD_KINDS.filter((kind) => counts[action][kind] > 0);
     const text = listOf(
-      kinds.map((kind) => display.count(counts[action][kind], KIND_LABELS[kind])),
+      Array.from(
+        counts[action],
+        ([kind, count]) => `${display.number(count)} ${labelOf(kind, count)}`,
+      ),
       'and',
     );
     return text ? { action, text } : [];

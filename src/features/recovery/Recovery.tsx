@@ -9,13 +9,14 @@ import { Screen } from '@/components/Screen';
 import { ScrollPage } from '@/components/ScrollPage';
 import { useAsk } from '@/components/sheets/useAsk';
 import { useTask } from '@/components/useTask';
-import { changeSettings } from '@/domain/garage/changes';
-import { backups } from '@/services/backups';
+import { changeLocal } from '@/domain/garage/changes';
+import { backups } from '@/services/backups/backups';
 import { paced } from '@/services/pacing';
 import type { Status } from '@/store/garageSlice';
 import { useAppDispatch } from '@/store/hooks';
 import { commit, load } from '@/store/persistence';
-import { restoreBackup } from '@/store/transfer';
+import { tidy } from '@/store/upkeep';
+import { restoreBackup } from '@/store/restore';
 
 interface Props {
   status: Exclude<Status, { kind: 'loading' | 'ready' }>;
@@ -38,7 +39,7 @@ function wording(status: Props['status']): { title: string; message: string } {
     case 'unreadable':
       return {
         title: 'Your data could not be read',
-        message: `${status.reason}\n\nIt has been left untouched, and stays so if you restore or import a copy.`,
+        message: `${status.reason}\n\nIt has been left untouched. If you go on without it, its entries join the new ones as soon as it can be read.`,
       };
   }
 }
@@ -49,7 +50,7 @@ export function Recovery({ status, onImport }: Props): ReactElement {
   const ask = useAsk();
   const task = useTask();
   const [done, setDone] = useState<number | null>(null);
-  const [hasBackup] = useState(() => (backups?.latest().length ?? 0) > 0);
+  const [hasBackup] = useState(() => Boolean(backups?.latest()));
   const canRestore = hasBackup && status.kind !== 'newer';
 
   async function startEmpty(): Promise<void> {
@@ -58,7 +59,7 @@ export function Recovery({ status, onImport }: Props): ReactElement {
       message: 'Your earlier entries stay on this device, but the app will no longer show them.',
       answers: [{ label: 'Start empty', value: true, kind: 'danger' }],
     });
-    if (confirmed) await dispatch(commit(changeSettings({})));
+    if (confirmed) await dispatch(commit(changeLocal({})));
   }
 
   function restore(): void {
@@ -80,7 +81,7 @@ export function Recovery({ status, onImport }: Props): ReactElement {
           <Button
             label="Try again"
             kind={canRestore ? 'secondary' : 'primary'}
-            onPress={() => dispatch(load())}
+            onPress={() => dispatch(load()).then(() => dispatch(tidy()))}
           />
         )}
         {status.kind === 'unreadable' && (

@@ -12,7 +12,7 @@ import { ValueRow } from '@/components/ValueRow';
 import { pickFile } from '@/services/files';
 import { paced } from '@/services/pacing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectBackupError, selectLogs, selectSettings } from '@/store/selectors';
+import { selectBackupError, selectLocal, selectLogs } from '@/store/selectors';
 import { exportGarage } from '@/store/transfer';
 import { layout, size, themedStyles } from '@/styles';
 import { formatDay } from '@/utils/calendar';
@@ -21,7 +21,7 @@ import { localDay } from '@/utils/timestamp';
 export function DataCard(): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { lastExportAt } = useAppSelector(selectSettings);
+  const { lastExportAt } = useAppSelector(selectLocal);
   const isEmpty = useAppSelector(selectLogs).length === 0;
   const backupError = useAppSelector(selectBackupError);
   const startImport = useImport(pickFile);
@@ -42,7 +42,7 @@ export function DataCard(): ReactElement {
       </Text>
       <ValueRow
         label="Last export"
-        value={lastExportAt === null ? 'Never' : formatDay(localDay(lastExportAt))}
+        value={lastExportAt === undefined ? 'Never' : formatDay(localDay(lastExportAt))}
         testID="last-export"
       />
       <View style={layout.columns}>

@@ -25,7 +25,7 @@ function deleteWarning({ vehicle, fillUps, expenses }: VehicleLog, display: Disp
 /** Edits the vehicle with this id, or else makes a new one. */
 export function VehicleForm({ id }: { id?: string }): ReactElement {
   const getState = useGetState();
-  const [log] = useState(() => findLog(selectGarage(getState()), id ?? null));
+  const [log] = useState(() => findLog(selectGarage(getState()), id));
   return id && !log ? <GonePage noun="vehicle" /> : <VehicleFields log={log} />;
 }
 
@@ -55,7 +55,7 @@ function VehicleFields({ log }: { log?: VehicleLog }): ReactElement {
       deletion={
         log && {
           warning: deleteWarning(log, display),
-          run: () => editor.remove(log.vehicle),
+          run: () => editor.remove(log.vehicle, async () => true).then(() => {}),
         }
       }
     >

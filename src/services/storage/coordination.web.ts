@@ -1,20 +1,18 @@
-import type { Coordination } from './coordination';
+import type * as Phone from './coordination';
 
 const NAME = 'fuel-ledger';
+const channel = new BroadcastChannel(NAME);
 
-export function createCoordination(): Coordination {
-  const channel = new BroadcastChannel(NAME);
-  return {
-    exclusively: async (job) => {
-      if (!navigator.locks) {
-        throw new Error('This browser stores entries safely only over HTTPS or on localhost.');
-      }
-      return navigator.locks.request(NAME, job);
-    },
-    announceWrite: () => channel.postMessage(null),
-    onWriteElsewhere: (listener) => {
-      channel.addEventListener('message', listener);
-      return () => channel.removeEventListener('message', listener);
-    },
-  };
-}
+export const exclusively: typeof Phone.exclusively = async (job) => {
+  if (!navigator.locks) {
+    throw new Error('This browser stores entries safely only over HTTPS or on localhost.');
+  }
+  return navigator.locks.request(NAME, job);
+};
+
+export const announceWrite: typeof Phone.announceWrite = () => channel.postMessage(null);
+
+export const onWriteElsewhere: typeof Phone.onWriteElsewhere = (listener) => {
+  channel.addEventListener('message', listener);
+  return () => channel.removeEventListener('message', listener);
+};

@@ -1,30 +1,18 @@
 import { type AsyncStorage, createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Change } from '@/domain/garage/garage';
-import { isStoredRecord, type StoredRecord } from '@/domain/records';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
+import { faultIn, isShared, type StoredRecord } from '@/domain/records';
 import { inBatches } from '@/utils/grouping';
 import { noProgress, type Progress } from '@/utils/progress';
 
 import { newId } from '../ids';
-import {
-  FIRST_DATABASE,
-  type Index,
-  INDEX_KEY,
-  isIndex,
-  PAGE_SIZE,
-  pageKey,
-  parseIndex,
-  parsePage,
-  POINTER_DATABASE,
-  POINTER_KEY,
-  type Slot,
-  STORE_VERSION,
-} from './format';
-
-/** AsyncStorage puts a call's keys into one SQL `IN` list, which takes fewer than 999. */
-const PAGES_PER_READ = 500;
-const PAGES_PER_WRITE = 25;
+import { INDEX_KEY, isPageKey, isValueKey, KEYS_PER_CALL, type Source } from './keys';
+import { valueKeysOf, withLargeApart, withLargeLoaded } from './largeValues';
+import type { Page } from './pages';
+import { type Contents, readStore, type Spare } from './read';
+import { RevisionWriter } from './revisionWriter';
+import { writeFailure } from './storageFull';
+import { type Index, STORE_VERSION, writeIndex } from './storeIndex';
 
 /** Identifies one state of one store. */
 export interface Version {
@@ -32,150 +20,199 @@ export interface Version {
   revision: number;
 }
 
-function emptyIndex(): Index {
-  return {
+function emptyContents(): Contents {
+  const index: Index = {
     formatVersion: STORE_VERSION,
     storeId: newId(),
     revision: 0,
-    slots: [],
-    settings: DEFAULT_SETTINGS,
+    pages: [],
+    local: {},
   };
+  return { index, pages: [] };
 }
 
-function otherSlot(slot: Slot | undefined): Slot {
-  return slot === 'a' ? 'b' : 'a';
+function keysOf(pages: readonly Page[]): string[] {
+  return pages.flatMap(({ entry, records }) => [
+    ...(entry ? [entry.key] : []),
+    ...records.flatMap(valueKeysOf),
+  ]);
 }
 
-/** The stored records as last read or written. Callers take turns through `Coordination`. */
+/** The stored records as last read or written. Callers take turns through `withStorage`. */
 export class Database {
-  private readonly pageOfId = new Map<string, number>();
+  private readonly storage: AsyncStorage;
+  private index: Index;
+  private pages: readonly Page[];
+  /** Built at first need, which is after start-up. */
+  private pageOfId?: Map<string, Page>;
 
   private constructor(
-    private readonly storage: AsyncStorage,
-    private index: Index,
-    private pages: StoredRecord[][],
+    readonly name: string,
+    /** As it is stored, to tell whether anyone else has written. */
+    private indexText: string | null,
+    contents: Contents,
   ) {
-    pages.forEach((records, page) => records.forEach(({ id }) => this.pageOfId.set(id, page)));
+    this.storage = createAsyncStorage(name);
+    ({ index: this.index, pages: this.pages } = contents);
   }
 
-  /** Reads the store, or returns `known` if that is still current. Throws if it is unreadable. */
-  static async open(known: Database | null): Promise<Database> {
-    const pointer = await createAsyncStorage(POINTER_DATABASE).getItem(POINTER_KEY);
-    const storage = createAsyncStorage(pointer ?? FIRST_DATABASE);
+  /** Reads a store, or returns `known` if that is still current. Throws if it is unreadable. */
+  static async open(name: string, known?: Database, spare?: Spare): Promise<Database> {
+    const storage = createAsyncStorage(name);
     const text = await storage.getItem(INDEX_KEY);
-    if (text === null && pointer === null && (await storage.getAllKeys()).length === 0) {
-      return known?.index.revision === 0 ? known : new Database(storage, emptyIndex(), []);
-    }
-
-    const index = parseIndex(text);
-    if (known?.index.storeId === index.storeId && known.index.revision === index.revision)
-      return known;
-    const pages: StoredRecord[][] = [];
-    for (const keys of inBatches(
-      index.slots.map((slot, page) => pageKey(page, slot)),
-      PAGES_PER_READ,
-    )) {
-      const texts = await storage.getMany(keys);
-      for (const key of keys) pages.push(parsePage(texts[key]));
-    }
-    return new Database(storage, index, pages);
+    if (known?.name === name && known.indexText === text) return known;
+    return new Database(name, text, (await readStore(text, storage, spare)) ?? emptyContents());
   }
 
-  /** Starts a new store beside an unreadable one, which is left as it is. */
-  static async createBeside(change: Change, progress?: Progress): Promise<Database> {
-    const index = emptyIndex();
-    const name = `${FIRST_DATABASE}-${index.storeId}`;
-    const database = new Database(createAsyncStorage(name), index, []);
-    await database.write(change, progress);
-    await createAsyncStorage(POINTER_DATABASE).setItem(POINTER_KEY, name);
-    return database;
+  static empty(name: string): Database {
+    return new Database(name, null, emptyContents());
   }
 
   get version(): Version {
     return { storeId: this.index.storeId, revision: this.index.revision };
   }
 
-  get contents(): { records: StoredRecord[]; settings: Settings } {
-    return { records: this.pages.flat(), settings: this.index.settings };
+  get contents(): Required<Change> {
+    const records = ([] as StoredRecord[]).concat(...this.pages.map((page) => page.records));
+    return { records, local: this.index.local };
+  }
+
+  /** What a copy of the store must hold, or null while part of it is still to be written. */
+  get stored(): { indexText: string; keys: string[]; source: Source } | null {
+    if (!this.indexText || this.pages.some(({ entry }) => !entry)) return null;
+    return { indexText: this.indexText, keys: keysOf(this.pages), source: this.storage };
+  }
+
+  get stalePages(): Page[] {
+    return this.pages.filter(({ stale }) => stale);
   }
 
   find(id: string): StoredRecord | undefined {
-    const page = this.pageOfId.get(id);
-    return page === undefined ? undefined : this.pages[page]?.find((record) => record.id === id);
+    return this.pageOf(id)?.records.find((record) => record.id === id);
+  }
+
+  /** The records with their large fields loaded. */
+  async whole<T extends StoredRecord>(records: readonly T[]): Promise<T[]> {
+    const loaded = records.slice();
+    for (const [at, record] of records.entries())
+      if (record.large) loaded[at] = await withLargeLoaded(record, this.storage);
+    return loaded;
   }
 
   /**
-   * All or nothing. Changed pages go to their idle slots, where nothing reads them until the one
-   * write of the index that names them, so a change of any size can stop at any point.
+   * All or nothing. Changed pages, and any in `rewrite`, go to new keys, where nothing reads them
+   * until the one write of the index that names them. Returns the change as it was stored.
    */
-  async write(change: Change, progress: Progress = noProgress): Promise<void> {
+  async write(
+    change: Change,
+    progress: Progress = noProgress,
+    rewrite: readonly Page[] = [],
+  ): Promise<Change> {
     const { storage, index: old } = this;
-    const { pages, touched, added } = this.place(change.records);
-    const slots = old.slots.slice();
-    for (const page of touched) slots[page] = otherSlot(old.slots[page]);
-    const index = {
-      ...old,
-      revision: old.revision + 1,
-      slots,
-      settings: { ...old.settings, ...change.settings },
-    };
-    if (!isIndex(index)) throw new Error('The settings are not valid.');
-
-    // Pages with no index would look like a damaged store.
-    if (old.revision === 0) await storage.setItem(INDEX_KEY, JSON.stringify(old));
-    const batches = inBatches(touched, PAGES_PER_WRITE);
-    for (const [done, batch] of batches.entries()) {
-      await progress(done / batches.length);
-      for (const page of batch) this.checkChanged(page, pages[page]!);
-      await storage.setMany(
-        Object.fromEntries(
-          batch.map((page) => [pageKey(page, slots[page]!), JSON.stringify(pages[page])]),
-        ),
-      );
+    const writer = new RevisionWriter(storage, old.revision + 1);
+    const records = change.records.map((record) => {
+      const fault = faultIn(record);
+      if (fault) throw new Error(`An entry is not valid. ${fault}`);
+      return withLargeApart(record, (text) => writer.put('value', text));
+    });
+    const before = this.pages;
+    try {
+      // Pages with no index would look like a damaged store.
+      if (this.indexText === null && old.revision === 0) await this.commit(old, before);
+      const pages = await this.writePages(this.place(records, rewrite), writer, progress);
+      await writer.flush();
+      const local = { ...old.local, ...change.local };
+      const entries = pages.map(({ entry }) => entry!);
+      await this.commit({ ...old, revision: old.revision + 1, pages: entries, local }, pages);
+    } catch (error) {
+      await this.sweep().catch(() => {});
+      throw writeFailure(error);
     }
-    await storage.setItem(INDEX_KEY, JSON.stringify(index));
 
+    const [earlier, later] = [new Set(before), new Set(this.pages)];
+    const dropped = before.filter((page) => !later.has(page));
+    const added = this.pages.filter((page) => !earlier.has(page));
+    for (const page of dropped) for (const { id } of page.records) this.pageOfId?.delete(id);
+    for (const page of added) for (const { id } of page.records) this.pageOfId?.set(id, page);
+    const kept = new Set(keysOf(added));
+    // The change is saved, and the next sweep takes whatever this leaves.
+    await this.remove(keysOf(dropped).filter((key) => !kept.has(key))).catch(() => {});
+    return { ...change, records };
+  }
+
+  /** Removes the keys that the index does not name, such as those of a write that failed. */
+  async sweep(): Promise<void> {
+    // A write that reported a failure may have been committed all the same.
+    if ((await this.storage.getItem(INDEX_KEY)) !== this.indexText) return;
+    // A store with no readable index has only its pages to go by.
+    if (this.pages.length > 0 && this.index.pages.length === 0) return;
+    const used = new Set(keysOf(this.pages));
+    const keys = await this.storage.getAllKeys();
+    await this.remove(keys.filter((key) => (isPageKey(key) || isValueKey(key)) && !used.has(key)));
+  }
+
+  private async commit(index: Index, pages: readonly Page[]): Promise<void> {
+    const text = writeIndex(index);
+    await this.storage.setItem(INDEX_KEY, text);
     this.index = index;
+    this.indexText = text;
     this.pages = pages;
-    added.forEach((page, id) => this.pageOfId.set(id, page));
-    await this.discard(
-      touched.flatMap((page) => (old.slots[page] ? pageKey(page, old.slots[page]) : [])),
-    );
   }
 
-  /** Whatever is written must pass the check that reading applies. */
-  private checkChanged(page: number, records: readonly StoredRecord[]): void {
-    const changed = records.filter((record, at) => record !== this.pages[page]?.[at]);
-    if (!changed.every(isStoredRecord)) throw new Error('An entry is not valid.');
-  }
-
-  /** A known record keeps its place, and a new one joins the last page. */
-  private place(records: readonly StoredRecord[]): {
-    pages: StoredRecord[][];
-    touched: number[];
-    added: Map<string, number>;
-  } {
-    const pages = this.pages.slice();
-    const touched = new Set<number>();
-    const added = new Map<string, number>();
-    for (const record of records) {
-      const known = this.pageOfId.get(record.id);
-      const last = pages.length - 1;
-      const page = known ?? (last >= 0 && pages[last]!.length < PAGE_SIZE ? last : last + 1);
-      if (!touched.has(page)) pages[page] = pages[page]?.slice() ?? [];
-      touched.add(page);
-      const contents = pages[page]!;
-      if (known === undefined) {
-        contents.push(record);
-        added.set(record.id, page);
-      } else contents[contents.findIndex(({ id }) => id === record.id)] = record;
+  private pageOf(id: string): Page | undefined {
+    if (!this.pageOfId) {
+      this.pageOfId = new Map();
+      for (const page of this.pages)
+        for (const each of page.records) this.pageOfId.set(each.id, page);
     }
-    return { pages, touched: [...touched], added };
+    return this.pageOfId.get(id);
   }
 
-  /** The change is already saved, and a slot left behind is overwritten by the page's next write. */
-  private async discard(keys: string[]): Promise<void> {
-    for (const batch of inBatches(keys, PAGES_PER_READ))
-      await this.storage.removeMany(batch).catch(() => {});
+  /**
+   * The pages to keep, and between them the runs of records to write. A known record keeps its
+   * place, and a new one joins the last page.
+   */
+  private place(
+    records: readonly StoredRecord[],
+    rewrite: readonly Page[],
+  ): (Page | StoredRecord[])[] {
+    const changed = new Map(records.map((record) => [record.id, record]));
+    const added = [...changed.values()].filter(({ id }) => !this.pageOf(id));
+    const touched = new Set([...rewrite, ...records.map(({ id }) => this.pageOf(id))]);
+    if (added.length > 0) touched.add(this.pages.at(-1));
+
+    const parts: (Page | StoredRecord[])[] = [];
+    const append = (record: StoredRecord): void => {
+      if (record.deleted && !isShared(record.kind)) return;
+      const run = parts.at(-1);
+      if (Array.isArray(run)) run.push(record);
+      else parts.push([record]);
+    };
+    for (const page of this.pages) {
+      if (page.entry && !touched.has(page)) parts.push(page);
+      else for (const record of page.records) append(changed.get(record.id) ?? record);
+    }
+    added.forEach(append);
+    return parts;
+  }
+
+  private async writePages(
+    parts: (Page | StoredRecord[])[],
+    writer: RevisionWriter,
+    progress: Progress,
+  ): Promise<Page[]> {
+    const total = parts.reduce((sum, part) => sum + (Array.isArray(part) ? part.length : 0), 0);
+    let done = 0;
+    const pages: Page[] = [];
+    for (const part of parts) {
+      if (!Array.isArray(part)) pages.push(part);
+      else
+        pages.push(...(await writer.pagesOf(part, (count) => progress((done += count) / total))));
+    }
+    return pages;
+  }
+
+  private async remove(keys: string[]): Promise<void> {
+    for (const batch of inBatches(keys, KEYS_PER_CALL)) await this.storage.removeMany(batch);
   }
 }

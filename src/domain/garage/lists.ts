@@ -1,0 +1,65 @@
+import { groupBy } from '@/utils/grouping';
+import { insertSorted } from '@/utils/sorted';
+
+import type { KindIn, RecordOf } from '../records';
+import { compareExpenses, compareFillUps, expenseEntry, fillUpEntry } from './entries';
+
+export type EntryKind = KindIn<'entry'>;
+
+interface Listing<R, E> {
+  parse: (record: R) => E;
+  compare(a: E, b: E): number;
+}
+
+/** How each kind of entry is listed under its vehicle. */
+const LISTINGS = {
+  fillUp: { parse: fillUpEntry, compare: compareFillUps },
+  expense: { parse: expenseEntry, compare: compareExpenses },
+} satisfies { [K in EntryKind]: Listing<RecordOf<K>, { record: RecordOf<K> }> };
+
+/** One vehicle's live entries, oldest first. */
+export type Lists = {
+  readonly [K in EntryKind as `${K}s`]: readonly ReturnType<(typeof LISTINGS)[K]['parse']>[];
+};
+
+export type EntryRecord = RecordOf<EntryKind>;
+type Listed = Lists[keyof Lists][number];
+
+export const ENTRY_KINDS = Object.keys(LISTINGS) as EntryKind[];
+
+export const NO_ENTRIES = Object.fromEntries(
+  ENTRY_KINDS.map((kind) => [`${kind}s`, []]),
+) as unknown as Lists;
+
+export function listOf(lists: Lists, kind: EntryKind): readonly Listed[] {
+  return lists[`${kind}s`];
+}
+
+export function entryRecordsIn(lists: Lists): EntryRecord[] {
+  return ENTRY_KINDS.flatMap((kind) => listOf(lists, kind).map(({ record }) => record));
+}
+
+/**
+ * Takes the changed entries of one kind out of every vehicle's list, and puts the live ones back.
+ * A list in which nothing changed stays the same object, so that what is derived from it is reused.
+ */
+export function reviseLists(
+  byVehicle: Map<string, Lists>,
+  kind: EntryKind,
+  changedIds: ReadonlySet<string>,
+  live: readonly EntryRecord[],
+): void {
+  const { parse, compare } = LISTINGS[kind] as Listing<EntryRecord, Listed>;
+  const additions = groupBy(live.map(parse), ({ record }) => record.vehicleId);
+  for (const vehicleId of new Set([...byVehicle.keys(), ...additions.keys()])) {
+    const lists = byVehicle.get(vehicleId) ?? NO_ENTRIES;
+    const old = listOf(lists, kind);
+    const kept = old.filter(({ record }) => !changedIds.has(record.id));
+    const added = additions.get(vehicleId);
+    if (!added && kept.length === old.length) continue;
+    const revised = { ...lists, [`${kind}s`]: added ? insertSorted(kept, added, compare) : kept };
+    if (ENTRY_KINDS.some((each) => listOf(revised, each).length > 0))
+      byVehicle.set(vehicleId, revised);
+    else byVehicle.delete(vehicleId);
+  }
+}

@@ -1,0 +1,44 @@
+import { type Guard, isBoolean, isObject, textWhere } from '@/utils/shape';
+
+import { isId } from './fields';
+import { KINDS, type StoredRecord } from './kinds';
+import { SETTINGS_ID } from './settings';
+
+type Checks = readonly { name: string; is: Guard<unknown> }[];
+
+/** The last instant that a date can hold. */
+const LATEST = 8.64e15;
+
+const COMMON: Checks = [
+  { name: 'kind', is: textWhere((kind) => /^[a-z][A-Za-z0-9]{0,39}$/.test(kind)) },
+  { name: 'id', is: isId },
+  {
+    name: 'updatedAt',
+    is: (value): value is number => Number.isInteger(value) && Math.abs(value as number) <= LATEST,
+  },
+  { name: 'deleted', is: isBoolean },
+];
+
+export const COMMON_FIELDS = COMMON.map(({ name }) => name);
+
+const BY_KIND = new Map<unknown, Checks>(
+  Object.entries(KINDS).map(([kind, { fields }]) => [
+    kind,
+    [...COMMON.slice(1), ...Object.entries(fields).map(([name, { is }]) => ({ name, is }))],
+  ]),
+);
+
+/** Why a value is not a valid record, or null if it is one. Unknown kinds and fields pass. */
+export function faultIn(value: unknown): string | null {
+  if (!isObject(value)) return 'It is not a record.';
+  const checks = (value.deleted === false && BY_KIND.get(value.kind)) || COMMON;
+  for (let index = 0; index < checks.length; index++) {
+    const { name, is } = checks[index]!;
+    if (!is(value[name])) return `Its ${name} is not valid.`;
+  }
+  return (value.kind === 'settings') === (value.id === SETTINGS_ID) ? null : 'Its id is not valid.';
+}
+
+export function isStoredRecord(value: unknown): value is StoredRecord {
+  return faultIn(value) === null;
+}

@@ -1,0 +1,65 @@
+import { isDay } from '@/utils/calendar';
+import { type Guard, isBoolean, maybe, oneOf, textWhere } from '@/utils/shape';
+import { isTimestamp } from '@/utils/timestamp';
+
+import { type Quantity, rangeFault } from './quantities';
+
+export const MAX_NAME_LENGTH = 100;
+export const MAX_NOTE_LENGTH = 2_000;
+
+/** The app makes UUIDs; a file typed by hand may use shorter ids. */
+export const ID = /^[A-Za-z0-9][\w.:-]{0,63}$/;
+export const CURRENCY_CODE = /^[A-Z]{3}$/;
+const DECIMAL = /^\d+(?:\.\d+)?$/;
+
+export const isId = textWhere((value) => ID.test(value));
+
+/** One field of a record: how it is checked, and how it is read from a file's cell. */
+export type Field<T = unknown> = (
+  | { type: 'id' | 'currency' | 'flag' | 'timestamp' | 'day' }
+  | { type: 'text'; longest: number }
+  | { type: 'choice'; options: readonly string[] }
+  | { type: 'number'; quantity: Quantity }
+) & {
+  is: Guard<T>;
+  /** What an empty cell means. Without this, the cell must be filled. */
+  empty?: { value: T };
+  /** Whether a file may lack the column although it has a row of this kind. */
+  optionalColumn?: true;
+};
+
+export const id: Field<string> = { type: 'id', is: isId };
+export const currency: Field<string> = {
+  type: 'currency',
+  is: textWhere((value) => CURRENCY_CODE.test(value)),
+};
+export const flag: Field<boolean> = { type: 'flag', is: isBoolean };
+export const timestamp: Field<string> = { type: 'timestamp', is: textWhere(isTimestamp) };
+export const day: Field<string> = { type: 'day', is: textWhere(isDay) };
+
+export function text(longest: number): Field<string> {
+  const is = textWhere((value) => value !== '' && value.length <= longest);
+  return { type: 'text', longest, is };
+}
+
+export const note: Field<string> = {
+  ...text(MAX_NOTE_LENGTH),
+  is: textWhere((value) => value.length <= MAX_NOTE_LENGTH),
+  empty: { value: '' },
+  optionalColumn: true,
+};
+
+export function choice<const T extends string>(options: readonly T[]): Field<T> {
+  return { type: 'choice', options, is: oneOf(options) };
+}
+
+/** A decimal string, in stored units. */
+export function number(quantity: Quantity): Field<string> {
+  const is = textWhere((value) => DECIMAL.test(value) && !rangeFault(value, quantity));
+  return { type: 'number', quantity, is };
+}
+
+/** A record leaves out a field that has no value, so adding one needs no migration. */
+export function optional<T>(field: Field<T>): Field<T | undefined> {
+  return { ...field, is: maybe(field.is), empty: { value: undefined }, optionalColumn: true };
+}

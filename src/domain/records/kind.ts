@@ -1,0 +1,33 @@
+import type { Sparse } from '@/utils/shape';
+
+import type { Field } from './fields';
+
+type Fields = Record<string, Field>;
+
+/**
+ * `entry`: belongs to one vehicle, and goes when that is deleted.
+ * `garage`: belongs to the driver.
+ * `device`: never synced or exported, and leaves no tombstone.
+ */
+export type Scope = 'entry' | 'garage' | 'device';
+
+/** All that checking, storage, deletion, export and sync know of one kind of record. */
+export interface Kind<S extends Scope = Scope, F extends Fields = Fields> {
+  /** As it reads in "1 fill-up". */
+  label: string;
+  scope: S;
+  fields: F;
+  /** Fields that only make sense with each other. An edit to one carries them all. */
+  together: readonly (readonly string[])[];
+}
+
+export function defineKind<
+  S extends Scope,
+  F extends Fields & (S extends 'entry' ? { vehicleId: Field<string> } : unknown),
+>(kind: Kind<S, F> & { together: readonly (readonly NoInfer<keyof F>[])[] }): Kind<S, F> {
+  return kind;
+}
+
+export type ValuesOf<K extends Kind> = Sparse<{
+  [Name in keyof K['fields']]: K['fields'][Name] extends Field<infer T> ? T : never;
+}>;

@@ -1,0 +1,82 @@
+import { damaged } from './damaged';
+import { expense } from './expense';
+import { fillUp } from './fillUp';
+import type { Kind, Scope, ValuesOf } from './kind';
+import { settings } from './settings';
+import { vehicle } from './vehicle';
+
+/** Every kind of record, in the order in which they are exported. */
+export const KINDS = { settings, vehicle, fillUp, expense, damaged };
+
+export type RecordKind = keyof typeof KINDS;
+export const RECORD_KINDS = Object.keys(KINDS) as RecordKind[];
+
+export type KindIn<S extends Scope> = {
+  [K in RecordKind]: (typeof KINDS)[K]['scope'] extends S ? K : never;
+}[RecordKind];
+
+/** What every stored record has, also one of a kind that only a newer app knows. */
+export interface StoredRecord {
+  kind: string;
+  id: string;
+  /** Milliseconds since 1970. It rises with every change, even when the clock goes back. */
+  updatedAt: number;
+  /** A deleted record is a tombstone of these first four fields. */
+  deleted: boolean;
+  /** The fields that are too long to load at start-up, each with the keys that hold it. */
+  large?: Record<string, string[]>;
+}
+
+export type RecordOf<K extends RecordKind> = K extends unknown
+  ? StoredRecord & { kind: K; deleted: false } & ValuesOf<(typeof KINDS)[K]>
+  : never;
+
+export type LiveRecord = RecordOf<RecordKind>;
+export type Vehicle = RecordOf<'vehicle'>;
+export type FillUp = RecordOf<'fillUp'>;
+export type Expense = RecordOf<'expense'>;
+export type Damaged = RecordOf<'damaged'>;
+
+/** A record seen as its fields, known or not. */
+export type FieldValues = Record<string, unknown>;
+
+export function valuesOf(record: StoredRecord): FieldValues {
+  return record as unknown as FieldValues;
+}
+
+const BY_NAME = new Map<string, Kind>(Object.entries(KINDS));
+
+/** Undefined for a kind that only a newer app knows. */
+export function kindNamed(name: string): Kind | undefined {
+  return BY_NAME.get(name);
+}
+
+export function isLive<K extends RecordKind>(
+  kind: K,
+  record: StoredRecord | undefined,
+): record is RecordOf<K> {
+  return record?.kind === kind && !record.deleted;
+}
+
+/** Whether records of this kind sync and export. */
+export function isShared(kind: string): boolean {
+  return kindNamed(kind)?.scope !== 'device';
+}
+
+/** The fields that merge as one with this one, itself included. */
+export function movesWith(kind: string, field: string): readonly string[] {
+  return kindNamed(kind)?.together.find((group) => group.includes(field)) ?? [field];
+}
+
+/** The vehicle that a record of any kind belongs to, if it belongs to one. */
+export function ownerOf(record: StoredRecord): string | undefined {
+  const { vehicleId } = valuesOf(record);
+  return typeof vehicleId === 'string' ? vehicleId : undefined;
+}
+
+/** A kind's name, as it reads after `count`. */
+export function labelOf(kind: string, count = 1): string {
+  const ending = count === 1 ? '' : 's';
+  const label = kindNamed(kind)?.label;
+  return label ? label + ending : `record${ending} from a newer app`;
+}

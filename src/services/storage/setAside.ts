@@ -1,0 +1,70 @@
+import { type Damaged, type Field, kindNamed, KINDS, labelOf } from '@/domain/records';
+import { dayOf, formatDay, isDay } from '@/utils/calendar';
+import { checksum } from '@/utils/checksum';
+import { capitalised, truncate } from '@/utils/text';
+
+import type { PageEntry } from './storeIndex';
+
+/** Any day, for a loss that cannot be placed. */
+const ALL_DAYS = ['1900-01-01', '2999-12-31'];
+
+/** The id follows from the damage, so that finding it again adds nothing. */
+function damaged(
+  source: string,
+  fields: Omit<Damaged, 'kind' | 'id' | 'updatedAt' | 'deleted'>,
+): Damaged {
+  return {
+    kind: 'damaged',
+    id: `damaged-${checksum(source)}`,
+    updatedAt: 0,
+    deleted: false,
+    ...fields,
+  };
+}
+
+function daysOf(page: PageEntry): Pick<Damaged, 'fromDay' | 'toDay'> {
+  const [fromDay, toDay] = page.days ?? (page.count === undefined ? ALL_DAYS : []);
+  return { fromDay, toDay };
+}
+
+/** Keeps the text of a record that failed its check, named by what can be made out of it. */
+export function setAsideRecord(storedText: string, page: PageEntry): Damaged {
+  const clue = (name: string): string | undefined =>
+    new RegExp(`"${name}":"([^"]*)"`).exec(storedText)?.[1];
+  const valid = (name: string, field: Field): string | undefined =>
+    field.is(clue(name)) ? clue(name) : undefined;
+  const { fields } = KINDS.damaged;
+
+  const kind = clue('kind') ?? '';
+  const day = [dayOf(clue('date') ?? '')].find(isDay);
+  const what = kindNamed(kind) ? capitalised(labelOf(kind)) : 'Record';
+  const title = clue('name');
+  const mayBeFillUp =
+    !storedText.includes('"deleted":true') && (kind === 'fillUp' || !kindNamed(kind));
+  return damaged(page.key + storedText, {
+    name: day ? `${what} of ${formatDay(day)}` : title ? `${what} “${truncate(title, 40)}”` : what,
+    storedText: storedText || undefined,
+    recordId: valid('id', fields.recordId),
+    vehicleId: valid('vehicleId', fields.vehicleId),
+    odometerKm: valid('odometerKm', fields.odometerKm),
+    ...(mayBeFillUp && (day ? { fromDay: day, toDay: day } : daysOf(page))),
+  });
+}
+
+/** Stands for records of which nothing is left. Format 1 did not count them. */
+export function setAsideLoss(count: number | undefined, page: PageEntry): Damaged {
+  const [from, to] = (page.days ?? []).map(formatDay);
+  const what = count === 1 ? '1 record' : `${count ?? 'Up to 150'} records`;
+  return damaged(page.key, {
+    name: from ? `${what} from ${from === to ? from : `${from} to ${to}`}` : what,
+    ...daysOf(page),
+  });
+}
+
+export function setAsideSettings(storedText: string | null): Damaged {
+  return damaged('settings', {
+    name: 'Units and currency',
+    storedText: storedText || undefined,
+    recordId: 'settings',
+  });
+}

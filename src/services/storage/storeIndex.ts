@@ -1,0 +1,55 @@
+import { isId } from '@/domain/records';
+import { isLocalSettings } from '@/domain/records/settings';
+import { checksum } from '@/utils/checksum';
+import { parseJson } from '@/utils/json';
+import {
+  arrayOf,
+  isInteger,
+  isObject,
+  isText,
+  maybe,
+  oneOf,
+  shape,
+  type TypeOf,
+} from '@/utils/shape';
+
+export const STORE_VERSION = 2;
+
+/** Enough to say what is missing if the page itself is lost. */
+const isPageEntry = shape({
+  key: isText,
+  count: maybe(isInteger),
+  /** The first and last day of its fill-ups. */
+  days: maybe(arrayOf(isText)),
+});
+
+const isIndex = shape({
+  formatVersion: oneOf([STORE_VERSION]),
+  storeId: isId,
+  /** Rises with each write. At 0, nothing has been saved yet. */
+  revision: isInteger,
+  pages: arrayOf(isPageEntry),
+  local: isLocalSettings,
+});
+
+export type PageEntry = TypeOf<typeof isPageEntry>;
+export type Index = TypeOf<typeof isIndex>;
+
+export class NewerStore extends Error {}
+
+export function writeIndex(index: Index): string {
+  if (!isIndex(index)) throw new Error('The settings are not valid.');
+  const text = JSON.stringify(index);
+  return `${text.slice(0, -1)},"checksum":${checksum(text)}}`;
+}
+
+/** Null if the text is damaged, or in an earlier format. */
+export function readIndex(text: string | null): Index | null {
+  const parsed = parseJson(text);
+  if (!isObject(parsed)) return null;
+  if (Number(parsed.formatVersion) > STORE_VERSION) {
+    throw new NewerStore('The saved data is from a newer version of the app.');
+  }
+  const { checksum: _, ...index } = parsed;
+  return isIndex(index) && writeIndex(index) === text ? index : null;
+}

@@ -1,0 +1,20 @@
+import { commit, inspect, load } from '@/store/persistence';
+import { selectGarage, selectStatus } from '@/store/selectors';
+import { createStore } from '@/store/store';
+import { tidy } from '@/store/upkeep';
+
+/** Starts the app's store, with no screens, on what is in storage. */
+export async function start() {
+  const { dispatch, getState } = createStore();
+  await dispatch(load());
+  return {
+    dispatch,
+    state: getState,
+    write: (build) => dispatch(commit(build)),
+    tidy: () => dispatch(tidy()),
+    status: () => selectStatus(getState()).kind,
+    garage: () => selectGarage(getState()),
+    records: ({ whole } = {}) =>
+      dispatch(inspect(({ all }, database) => (whole ? database.whole(all()) : all()))),
+  };
+}
