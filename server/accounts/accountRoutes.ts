@@ -1,0 +1,42 @@
+import type { FastifyInstance } from 'fastify';
+
+import { PATHS } from '@/domain/sync/protocol';
+
+import type { Context } from '../context';
+import { errors, NEEDS_TOKEN, TOKEN_ERRORS } from '../http/schemas';
+import { deleteAccount } from './accounts';
+import { type Caller, endSessions } from './sessions';
+
+export function accountRoutes(app: FastifyInstance, { db }: Context): void {
+  function route(
+    method: 'POST' | 'DELETE',
+    url: string,
+    summary: string,
+    act: (caller: Caller) => Promise<void>,
+  ): void {
+    const response = { 204: { description: 'Done', type: 'null' }, ...errors(...TOKEN_ERRORS) };
+    app.route({
+      method,
+      url,
+      schema: { summary, security: NEEDS_TOKEN, response },
+      handler: async (request, reply) => {
+        await act(request.caller);
+        return reply.code(204).send();
+      },
+    });
+  }
+
+  // These take no body, and HTTP clients label an empty one in many ways.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) => done(null));
+
+  route('POST', PATHS.signOut, 'End this token', ({ account, tokenHash }) =>
+    endSessions(db, account.user_id, tokenHash),
+  );
+  route('POST', PATHS.signOutEverywhere, 'End every token of the account', ({ account }) =>
+    endSessions(db, account.user_id),
+  );
+  route('DELETE', PATHS.account, 'Delete the account, its records and its tokens', ({ account }) =>
+    deleteAccount(db, account.user_id),
+  );
+}

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Database } from '../database/tables';
+import { hashOf } from '../secrets';
+import { newCommitTag } from '../sync/cursor';
+import type { GoogleUser } from './google';
+
+async function ownerOf(db: Database, name: string): Promise<string | undefined> {
+  const found = db.selectFrom('identities').select('user_id').where('name', '=', name);
+  return (await found.executeTakeFirst())?.user_id;
+}
+
+/** Gives the identity's owner, who is another user if one got there first. */
+async function claim(db: Database, name: string, userId: string): Promise<string> {
+  const { user_id } = await db
+    .insertInto('identities')
+    .values({ name, user_id: userId })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ name }))
+    .returning('user_id')
+    .executeTakeFirstOrThrow();
+  return user_id;
+}
+
+function create(db: Database, name: string, email: string): Promise<string> {
+  return db.transaction().execute(async (tx) => {
+    const userId = randomUUID();
+    const empty = { seq: 0, commit_number: 0, commit_tag: newCommitTag(), records: 0, bytes: 0 };
+    await tx
+      .insertInto('accounts')
+      .values({ user_id: userId, email, ...empty })
+      .execute();
+    const owner = await claim(tx, name, userId);
+    if (owner !== userId) await tx.deleteFrom('accounts').where('user_id', '=', userId).execute();
+    return owner;
+  });
+}
+
+export async function userForEmail(db: Database, email: string): Promise<string> {
+  const name = `email:${email}`;
+  return (await ownerOf(db, name)) ?? create(db, name, email);
+}
+
+export async function userForGoogle(db: Database, user: GoogleUser): Promise<string> {
+  const name = `google:${user.sub}`;
+  const known = await ownerOf(db, name);
+  if (known) return known;
+  if (!user.ownsEmail) return create(db, name, user.email);
+  return claim(db, name, await userForEmail(db, user.email));
+}
+
+export function deleteAccount(db: Database, userId: string): Promise<void> {
+  return db.transaction().execute(async (tx) => {
+    const { numDeletedRows } = await tx
+      .deleteFrom('accounts')
+      .where('user_id', '=', userId)
+      .executeTakeFirst();
+    if (!numDeletedRows) return;
+    await tx.deleteFrom('limits').where('subject_hash', '=', hashOf(userId)).execute();
+    await tx
+      .insertInto('deleted_accounts')
+      .values({ user_id_hash: hashOf(userId) })
+      .execute();
+  });
+}

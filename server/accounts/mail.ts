@@ -1,0 +1,37 @@
+import { createTransport } from 'nodemailer';
+
+import { CODE_MINUTES } from '@/domain/sync/protocol';
+
+import { Refusal } from '../http/refusal';
+import { logFault } from '../log';
+import type { Settings } from '../settings';
+
+export type SendCode = (email: string, code: string) => Promise<void>;
+
+/** A driver is waiting, and the library's own timeouts are minutes long. */
+const TIMEOUTS = { connectionTimeout: 8_000, greetingTimeout: 8_000, socketTimeout: 12_000 };
+
+function refusalFor(error: unknown): Refusal {
+  logFault('Sending a code', error);
+  return new Refusal('unavailable', 'The code could not be sent. Check the address, or try later.');
+}
+
+export function codeSender({ smtp }: Settings): SendCode {
+  if (!smtp) return async (email, code) => console.log(`Sign-in code for ${email}: ${code}`);
+
+  const transport = createTransport({ url: smtp.url, ...TIMEOUTS });
+  return async (email, code) => {
+    const message = {
+      from: smtp.from,
+      to: { name: '', address: email },
+      subject: `${code} is your Fuel Ledger code`,
+      text:
+        `Your Fuel Ledger code is ${code}.\n\n` +
+        `It works once, for ${CODE_MINUTES} minutes.\n` +
+        'If you did not ask for it, you can ignore this message.\n',
+    };
+    await transport.sendMail(message).catch((error: unknown) => {
+      throw refusalFor(error);
+    });
+  };
+}

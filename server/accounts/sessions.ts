@@ -1,0 +1,92 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import type { Session } from '@/domain/sync/protocol';
+import { MS_PER_DAY } from '@/utils/timestamp';
+
+import type { Account, Database } from '../database/tables';
+import { Refusal } from '../http/refusal';
+import { hashOf, randomText } from '../secrets';
+
+export const SESSION_IDLE_MS = 180 * MS_PER_DAY;
+
+/** A token starts with its user's id, which leads to the one shard that holds it. */
+const BEARER = /^Bearer (([0-9a-f-]{36})\.[\w-]{43})$/i;
+
+export interface Caller {
+  /** As it stood when the request arrived. */
+  account: Account;
+  tokenHash: string;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on the routes behind `requireToken`. */
+    caller: Caller;
+  }
+}
+
+export async function startSession(db: Database, userId: string, email: string): Promise<Session> {
+  const token = `${userId}.${randomText(32)}`;
+  await db
+    .insertInto('sessions')
+    .values({ user_id: userId, token_hash: hashOf(token), used_at: Date.now() })
+    .execute();
+  return { token, userId, email };
+}
+
+/** Ends one session, or with no hash all the user's. */
+export async function endSessions(db: Database, userId: string, tokenHash?: string): Promise<void> {
+  const all = db.deleteFrom('sessions').where('user_id', '=', userId);
+  await (tokenHash ? all.where('token_hash', '=', tokenHash) : all).execute();
+}
+
+const signedOut = (): Refusal => new Refusal('signedOut', 'You are signed out. Sign in again.');
+
+export async function refusalOfMissing(db: Database, userId: string): Promise<Refusal> {
+  const deleted = await db
+    .selectFrom('deleted_accounts')
+    .select('user_id_hash')
+    .where('user_id_hash', '=', hashOf(userId))
+    .executeTakeFirst();
+  return deleted
+    ? new Refusal('accountDeleted', 'This account has been deleted.')
+    : new Refusal('unknownAccount', 'This server does not know your account. Sign in again.');
+}
+
+/** One read by primary key, and one write a day. */
+async function identify(db: Database, request: FastifyRequest): Promise<Caller> {
+  const [, token, userId] = BEARER.exec(request.headers.authorization ?? '') ?? [];
+  if (!token || !userId) throw signedOut();
+  const tokenHash = hashOf(token);
+  const found = await db
+    .selectFrom('accounts')
+    .leftJoin('sessions', (join) =>
+      join.onRef('sessions.user_id', '=', 'accounts.user_id').on('token_hash', '=', tokenHash),
+    )
+    .selectAll('accounts')
+    .select('used_at')
+    .where('accounts.user_id', '=', userId)
+    .executeTakeFirst();
+  if (!found) throw await refusalOfMissing(db, userId);
+
+  const { used_at, ...account } = found;
+  const now = Date.now();
+  if (used_at === null || now - used_at > SESSION_IDLE_MS) throw signedOut();
+  if (now - used_at > MS_PER_DAY) {
+    await db
+      .updateTable('sessions')
+      .set({ used_at: now })
+      .where('user_id', '=', userId)
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return { account, tokenHash };
+}
+
+/** Guards every route of a scope, before any body is read. */
+export function requireToken(scope: FastifyInstance, db: Database): void {
+  scope.decorateRequest('caller');
+  scope.addHook('onRequest', async (request) => {
+    request.caller = await identify(db, request);
+  });
+}

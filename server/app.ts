@@ -1,0 +1,67 @@
+import swagger from '@fastify/swagger';
+import fastify, { type FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+
+import { version } from '../package.json';
+import { accountRoutes } from './accounts/accountRoutes';
+import { requireToken } from './accounts/sessions';
+import { signInRoutes } from './accounts/signInRoutes';
+import type { Context } from './context';
+import { allowOrigins } from './http/origins';
+import { answerError, Refusal } from './http/refusal';
+import { boolean, errors, object } from './http/schemas';
+import { serveWebApp } from './http/web';
+import { syncRoutes } from './sync/syncRoutes';
+
+const HEALTH = {
+  summary: 'Say whether the database answers',
+  response: { 200: object({ ok: boolean }), ...errors('unavailable') },
+};
+
+function serviceRoutes(app: FastifyInstance, { db }: Context): void {
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  app.get('/health', { schema: HEALTH }, async () => {
+    await sql`select 1 from accounts limit 1`.execute(db).catch(() => {
+      throw new Refusal('unavailable', 'The database does not answer.');
+    });
+    return { ok: true };
+  });
+}
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const { db, settings } = context;
+  const app = fastify({
+    bodyLimit: 16_000,
+    requestTimeout: 300_000,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    ajv: { customOptions: { coerceTypes: false } },
+    // A record with such a field is rejected alone, and must not fail its whole push.
+    onProtoPoisoning: 'ignore',
+    onConstructorPoisoning: 'ignore',
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+  });
+  app.removeContentTypeParser('text/plain');
+  app.setErrorHandler(answerError);
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+  });
+  await allowOrigins(app, settings.allowedOrigins);
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Fuel Ledger', version },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+
+  serviceRoutes(app, context);
+  signInRoutes(app, context);
+  for (const routes of [accountRoutes, syncRoutes]) {
+    await app.register(async (scope) => {
+      requireToken(scope, db);
+      routes(scope, context);
+    });
+  }
+  serveWebApp(app, settings.webDir);
+  return app;
+}

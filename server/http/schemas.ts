@@ -1,0 +1,40 @@
+// JSON Schemas, which check requests and make the OpenAPI description.
+import { ERROR_STATUS, type ErrorCode } from '@/domain/sync/protocol';
+import { groupBy } from '@/utils/grouping';
+
+type Schema = Record<string, unknown>;
+
+export const string = { type: 'string' };
+export const integer = { type: 'integer' };
+export const boolean = { type: 'boolean' };
+export const oneOf = (values: readonly string[]): Schema => ({ ...string, enum: values });
+export const listOf = (items: Schema): Schema => ({ type: 'array', items });
+
+export function object(
+  required: Record<string, Schema>,
+  optional?: Record<string, Schema>,
+): Schema {
+  return {
+    type: 'object',
+    required: Object.keys(required),
+    properties: { ...required, ...optional },
+  };
+}
+
+/** The `response` entries of a route that can fail in these ways. */
+export function errors(...codes: ErrorCode[]): Record<number, Schema> {
+  const byStatus = groupBy(codes, (code) => ERROR_STATUS[code]);
+  return Object.fromEntries(
+    [...byStatus].map(([status, group]) => [
+      status,
+      {
+        description: group.join(', '),
+        ...object({ code: oneOf(group), message: string }, { limit: integer, retryAfter: integer }),
+      },
+    ]),
+  );
+}
+
+export const BODY_ERRORS: ErrorCode[] = ['malformed', 'tooLarge', 'notJson'];
+export const TOKEN_ERRORS: ErrorCode[] = ['signedOut', 'accountDeleted', 'unknownAccount'];
+export const NEEDS_TOKEN = [{ token: [] }];

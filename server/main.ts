@@ -1,0 +1,43 @@
+// npm run server. docs/server.md has the settings.
+import type { FastifyInstance } from 'fastify';
+
+import { buildApp } from './app';
+import { runCommand } from './command';
+import { openDatabase } from './database/open';
+import { isBuilt, NOT_BUILT } from './http/web';
+import { logFault } from './log';
+import { sweep } from './sweep';
+
+const SWEEP_MS = 3_600_000;
+const GRACE_MS = 8_000;
+
+/** Lets the requests under way finish, and closes each connection as it falls idle. */
+async function drain(app: FastifyInstance): Promise<void> {
+  setInterval(() => app.server.closeIdleConnections(), 50);
+  setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+}
+
+const stopped = new Promise((resolve) => {
+  // `disconnect` is the end of a parent that forked the server, such as `npm start`.
+  for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, resolve);
+});
+
+void runCommand('The server could not start', async (settings) => {
+  const db = await openDatabase(settings);
+  const app = await buildApp({ db, settings });
+  const sweepNow = (): Promise<void> => sweep(db).catch((error) => logFault('Sweeping', error));
+  await sweepNow();
+  setInterval(sweepNow, SWEEP_MS);
+
+  const url = await app.listen({ host: settings.host, port: settings.port });
+  console.log(`The Fuel Ledger server is at ${url}`);
+  console.log(`Its data is in ${settings.databaseUrl ? 'PostgreSQL' : settings.databaseFile}`);
+  if (!settings.smtp) console.log('With no SMTP_URL, sign-in codes are printed here.');
+  if (!isBuilt(settings.webDir)) console.log(NOT_BUILT);
+
+  await stopped;
+  await drain(app);
+  await db.destroy();
+  process.exit(0);
+});

@@ -1,0 +1,96 @@
+import { sql } from 'kysely';
+
+import type { PushReply } from '@/domain/sync/protocol';
+
+import { refusalOfMissing } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { Account, Database } from '../database/tables';
+import { figure } from '../http/refusal';
+import type { Settings } from '../settings';
+import { commit, cursorAt, positionOf } from './cursor';
+import { Draft, type Reserve } from './draft';
+import type { Objection } from './judge';
+import { readChange, type SentChange } from './readChange';
+import { readRecords, writeRecords } from './records';
+
+/** A push stops once it has gone through this much of stored records. Its rest is sent again. */
+const WORK_BYTES = 24_000_000;
+
+/** One account's pushes queue here, in any process, so its `seq` rises in the order of commit. */
+async function lockAccount(tx: Database, userId: string): Promise<Account> {
+  const account = await tx
+    .updateTable('accounts')
+    .set({ seq: sql`seq` })
+    .where('user_id', '=', userId)
+    .returningAll()
+    .executeTakeFirst();
+  if (!account) throw await refusalOfMissing(tx, userId);
+  return account;
+}
+
+/** Keeps `totals` up to date. A change that frees room is never refused. */
+function quotaOf(totals: Account, { accountRecords, accountBytes }: Settings): Reserve {
+  const full = (limit: string): Objection => ({
+    code: 'accountFull',
+    reason: `An account may hold at most ${limit}.`,
+  });
+  return (records, bytes) => {
+    if (records > 0 && totals.records + records > accountRecords) {
+      return full(`${figure(accountRecords)} records, deleted ones included`);
+    }
+    if (bytes > 0 && totals.bytes + bytes > accountBytes) {
+      return full(`${figure(accountBytes / 1e6)} MB`);
+    }
+    totals.records += records;
+    totals.bytes += bytes;
+    return null;
+  };
+}
+
+export function push(
+  { db, settings }: Context,
+  userId: string,
+  sent: readonly SentChange[],
+  since: string | undefined,
+): Promise<PushReply> {
+  return db.transaction().execute(async (tx) => {
+    const account = await lockAccount(tx, userId);
+    const position = await positionOf(tx, account, since);
+    const now = Date.now();
+    const changes = sent.map((change) => readChange(change, now));
+    const ids = changes.flatMap((change) => (typeof change === 'string' ? [] : change.recordId));
+    const find = await readRecords(tx, userId, ids);
+
+    const totals = { ...account };
+    const reserve = quotaOf(totals, settings);
+    const drafts = new Map<string, Draft>();
+    const reply: Omit<PushReply, 'cursor'> = { accepted: [], rejected: [] };
+    let work = 0;
+    for (const [index, change] of changes.entries()) {
+      if (work > WORK_BYTES) break;
+      if (typeof change === 'string') {
+        reply.rejected.push({ id: sent[index]!.id, code: 'invalid', reason: change });
+        continue;
+      }
+      const draft = drafts.get(change.recordId) ?? new Draft(await find(change.recordId));
+      drafts.set(change.recordId, draft);
+      work += draft.stored?.bytes ?? 0;
+      const objection = draft.apply(change, now, reserve);
+      if (objection) reply.rejected.push({ id: change.id, ...objection });
+      else reply.accepted.push(change.id);
+    }
+
+    // A device passes over a row while it has a change queued for it, so it is owed that row again.
+    const isOwed = ({ accepted, overruled, stored }: Draft): boolean =>
+      since === undefined ? overruled : accepted && stored!.seq <= position;
+    const written = [...drafts].filter(([, draft]) => draft.changed || isOwed(draft));
+    if (written.length === 0) return { ...reply, cursor: cursorAt(position, account) };
+
+    await writeRecords(
+      tx,
+      written.map(([id, { stored }]) => ({ ...stored!, user_id: userId, id, seq: ++totals.seq })),
+    );
+    const hasAll = position === account.seq && written.every(([, draft]) => draft.senderHasIt);
+    return { ...reply, cursor: cursorAt(hasAll ? totals.seq : position, await commit(tx, totals)) };
+  });
+}

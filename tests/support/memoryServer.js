@@ -1,0 +1,48 @@
+import { Kysely, sql } from 'kysely';
+
+import { userForEmail } from '../../server/accounts/accounts';
+import { migrate } from '../../server/database/migrations';
+import { sqliteDialect } from '../../server/database/sqlite';
+import { readSettings } from '../../server/settings';
+import { positionOf } from '../../server/sync/cursor';
+import { pull } from '../../server/sync/pull';
+import { push } from '../../server/sync/push';
+
+const overTheWire = (value) => JSON.parse(JSON.stringify(value));
+
+/**
+ * The server's own sync code on SQLite in memory, for simulations: it is quick, and reads the
+ * test's `Date.now`. A refusal is thrown, with the `ErrorReply` as its `reply`.
+ */
+export async function memoryServer() {
+  const db = new Kysely({ dialect: sqliteDialect(':memory:') });
+  await migrate(db);
+  const context = { db, settings: readSettings({}) };
+  let accounts = 0;
+
+  async function newAccount() {
+    const userId = await userForEmail(db, `${++accounts}@example.com`);
+    const rowsOf = (table) =>
+      db.selectFrom(table).selectAll().where('user_id', '=', userId).execute();
+    return {
+      userId,
+      push: (changes, since) => push(context, userId, overTheWire(changes), since),
+      async pull(since) {
+        const [account] = await rowsOf('accounts');
+        return JSON.parse(await pull(db, account, await positionOf(db, account, since)));
+      },
+      /** Gives the function that puts the account back as it is now. */
+      async backUp() {
+        const tables = ['accounts', 'commits', 'records'];
+        const copies = await Promise.all(tables.map(rowsOf));
+        return async () => {
+          await sql`delete from accounts where user_id = ${userId}`.execute(db);
+          for (const [index, rows] of copies.entries()) {
+            if (rows.length > 0) await db.insertInto(tables[index]).values(rows).execute();
+          }
+        };
+      },
+    };
+  }
+  return { newAccount, stop: () => db.destroy() };
+}
