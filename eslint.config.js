@@ -43,7 +43,7 @@ const importDirections = Object.entries(MAY_IMPORT).map(([folder, allowed]) => (
       {
         patterns: [
           {
-            regex: `^(@/|(\\.\\./)+)(${FOLDERS.filter((name) => !allowed.includes(name)).join('|')})(/|$)`,
+            regex: `^(@/|(\\.\\./)+)(${FOLDERS.filter((name) => !allowed.includes(name) && (name !== folder || name === 'features')).join('|')})(/|$)`,
             message: `src/${folder} may import: ${allowed.join(', ') || 'nothing in src'}.`,
           },
           { regex: '^(\\.\\./)+server/', message: 'The app never imports the server.' },

@@ -4,9 +4,7 @@ import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { TapShield } from '@/components/TapShield';
-import { CrashScreen } from '@/features/crash/Crash';
 import { type AppStore, appStore } from '@/store/store';
 import { themedStyles } from '@/styles';
 
@@ -23,9 +21,7 @@ export function App({ store = appStore() }: { store?: AppStore }): ReactElement 
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
           <TapShield>
-            <ErrorBoundary Fallback={CrashScreen}>
-              <Root />
-            </ErrorBoundary>
+            <Root />
           </TapShield>
         </SafeAreaProvider>
       </View>

@@ -23,11 +23,13 @@ import { Layer } from '@/components/sheets/Layer';
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { ToastHost } from '@/components/toast/ToastHost';
 import { CrashPage, CrashScreen } from '@/features/crash/Crash';
+import type { Drafts } from '@/store/drafts/drafts';
+import { ScreenDraft, ScreenDraftContext } from '@/store/drafts/screenDraft';
 import { layout, useTheme } from '@/styles';
 
-import { AddressKeeper } from './AddressKeeper';
-import { HOME, type Place, stackOf } from './links';
+import { HOME, linkTo, type Place, stackOf } from './links';
 import { type RouteName, ROUTES } from './routes';
+import { StackKeeper } from './StackKeeper';
 
 const Stack = createNativeStackNavigator();
 
@@ -37,34 +39,56 @@ const OPTIONS: NativeStackNavigationOptions = {
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
 };
 
-const Content = memo(function Content({ route }: { route: Place }): ReactElement {
-  return createElement(ROUTES[route.name as RouteName].screen() as ComponentType, route.params);
+interface SceneProps {
+  route: Place;
+  drafts: Drafts;
+}
+
+const Content = memo(function Content({ route, drafts }: SceneProps): ReactElement {
+  const [draft] = useState(() => new ScreenDraft(drafts, linkTo(route)));
+  const screen = ROUTES[route.name as RouteName].screen() as ComponentType;
+  return (
+    <ScreenDraftContext value={draft}>{createElement(screen, route.params)}</ScreenDraftContext>
+  );
 });
 
-function Scene({ route }: { route: Place }): ReactElement {
+function Scene({ route, drafts }: SceneProps): ReactElement {
   return (
     <Layer inFront={useIsFocused()} style={layout.fill}>
       <ErrorBoundary Fallback={route.name === HOME.name ? CrashScreen : CrashPage}>
-        <Content route={route} />
+        <Content route={route} drafts={drafts} />
       </ErrorBoundary>
     </Layer>
   );
 }
 
-const Screens = memo(function Screens(): ReactElement {
+const Screens = memo(function Screens({ drafts }: { drafts: Drafts }): ReactElement {
   return (
     <Stack.Navigator screenOptions={OPTIONS}>
       {Object.keys(ROUTES).map((name) => (
-        <Stack.Screen key={name} name={name} component={Scene} />
+        <Stack.Screen key={name} name={name}>
+          {({ route }) => <Scene route={route} drafts={drafts} />}
+        </Stack.Screen>
       ))}
     </Stack.Navigator>
   );
 });
 
-/** The stack of screens, which starts on `links`, with the toast and the sheets over it. */
-export function Navigator({ links }: { links: readonly string[] }): ReactElement {
+interface Props {
+  drafts: Drafts;
+  /** What to start on. */
+  links: readonly string[];
+  /** Whether the store opened. If not, only Home has anything to show, and the drafts wait. */
+  ready: boolean;
+}
+
+/** The stack of screens, with the toast and the sheets over it. */
+export function Navigator({ drafts, links, ready }: Props): ReactElement {
   const { scheme, colors } = useTheme();
-  const [initialState] = useState(() => ({ routes: stackOf(links) }));
+  const [initialState] = useState(() => {
+    const unsaved = drafts.all().map(({ link }) => link);
+    return { routes: ready ? stackOf(links, unsaved) : [HOME] };
+  });
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.background } };
@@ -78,9 +102,9 @@ export function Navigator({ links }: { links: readonly string[] }): ReactElement
     >
       <SheetHost>
         <ToastHost>
-          <Screens />
+          <Screens drafts={drafts} />
         </ToastHost>
-        <AddressKeeper />
+        <StackKeeper drafts={drafts} />
       </SheetHost>
     </NavigationContainer>
   );

@@ -1,17 +1,39 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { CrashScreen } from '@/features/crash/Crash';
 import { startingLinks } from '@/services/address';
-import { useAppSelector } from '@/store/hooks';
+import { Drafts } from '@/store/drafts/drafts';
+import { dropSavedDrafts } from '@/store/drafts/subject';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectStatus } from '@/store/selectors';
+import type { Thunk } from '@/store/store';
 
 import { Navigator } from './Navigator';
 
-/** Waits for the store, and for what the app was opened to show. */
-export function Root(): ReactElement | null {
-  const status = useAppSelector((state) => selectStatus(state).kind);
-  const [links, setLinks] = useState<string[]>();
-  useEffect(() => void startingLinks().then(setLinks), []);
+interface Opening {
+  drafts: Drafts;
+  /** What the app was opened to show, the last in front. */
+  links: string[];
+}
 
-  if (status === 'loading' || !links) return null;
-  return <Navigator links={status === 'ready' ? links : []} />;
+const opening = (): Thunk<Promise<Opening>> => async (dispatch) => {
+  const [drafts, links] = await Promise.all([Drafts.open(), startingLinks()]);
+  const saved = await dispatch(dropSavedDrafts(drafts));
+  return { drafts, links: links.filter((link) => !saved.includes(link)) };
+};
+
+/** Waits for the store, the drafts and the first link. */
+export function Root(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector((state) => selectStatus(state).kind);
+  const [start, setStart] = useState<Opening>();
+  useEffect(() => void dispatch(opening()).then(setStart), [dispatch]);
+
+  if (status === 'loading' || !start) return null;
+  return (
+    <ErrorBoundary Fallback={CrashScreen}>
+      <Navigator {...start} ready={status === 'ready'} />
+    </ErrorBoundary>
+  );
 }

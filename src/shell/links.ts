@@ -32,9 +32,11 @@ export function placeOf(link: string): Place | null {
   }
 }
 
-/** The stack that shows these links, the last in front. Home is always under them. */
-export function stackOf(links: readonly string[]): Place[] {
-  const places = links.flatMap((link) => placeOf(link) ?? []);
+/** The stack that shows these links, the last in front. Under them are unsaved forms, and Home. */
+export function stackOf(links: readonly string[], unsaved: readonly string[]): Place[] {
+  const places = [...unsaved.filter((link) => !links.includes(link)), ...links].flatMap(
+    (link) => placeOf(link) ?? [],
+  );
   const pages = places.filter(({ name }) => name !== HOME.name);
   return [
     places.findLast(({ name }) => name === HOME.name) ?? HOME,

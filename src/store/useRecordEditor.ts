@@ -4,15 +4,18 @@ import { deleteRecord, saveRecord } from '@/domain/garage/changes';
 import type { EntryContext, FormSubject } from '@/domain/forms/form';
 import { logForEntry } from '@/domain/garage/garage';
 import type { LiveRecord } from '@/domain/records';
-import { newId } from '@/services/ids';
 
 import { commitConfirmed, type Confirm, type Undo } from './confirmed';
+import { type ScreenDraft, useScreenDraft } from './drafts/screenDraft';
+import { fixSubject } from './drafts/subject';
 import { useAppDispatch, useGetState } from './hooks';
 import { commit } from './persistence';
 import { selectDisplay, selectGarage } from './selectors';
 
 export interface RecordEditor<Saved> {
   subject: FormSubject<Saved>;
+  /** For `useForm`. */
+  keeper: ScreenDraft;
   /** The vehicle's entries and the time, as they are when this is called. */
   entryContext: (vehicleId: string) => EntryContext;
   save: (record: Saved) => Promise<void>;
@@ -21,26 +24,25 @@ export interface RecordEditor<Saved> {
 }
 
 /**
- * Connects a form to the store. The id and the units are fixed when it opens, so a second try
- * cannot store a second record, and a change of units in another tab cannot reinterpret its text.
+ * Connects a form to the store. The id and the units are fixed when it opens, also over a
+ * restart, so a second try cannot store a second record, and a change of units cannot reinterpret
+ * its text.
  */
 export function useRecordEditor<Saved extends LiveRecord>(
   original: Saved | undefined,
 ): RecordEditor<Saved> {
   const dispatch = useAppDispatch();
   const getState = useGetState();
-  const [subject] = useState(() => ({
-    id: original?.id ?? newId(),
-    original,
-    display: selectDisplay(getState()),
-  }));
+  const keeper = useScreenDraft();
+  const [subject] = useState(() => fixSubject(keeper, original, selectDisplay(getState())));
   return {
     subject,
+    keeper,
     entryContext: (vehicleId) => ({
       log: logForEntry(selectGarage(getState()), vehicleId),
       now: Date.now(),
     }),
-    save: (record) => dispatch(commit(saveRecord(record, original))),
+    save: (record) => dispatch(commit(saveRecord(record, subject.original))),
     remove: (record, confirm) => dispatch(commitConfirmed(deleteRecord(record), confirm)),
   };
 }

@@ -48,3 +48,13 @@ export function shape<T>(fields: { [Name in keyof T]: Guard<T[Name]> }): Guard<S
     return true;
   };
 }
+
+/** Whether a value has the JSON type of an example, field by field. Lists are not looked into. */
+export function sameShape(value: unknown, example: unknown): boolean {
+  if (example === null || example === undefined) return true;
+  if (Array.isArray(example)) return Array.isArray(value);
+  if (!isObject(example)) return typeof value === typeof example;
+  return (
+    isObject(value) && Object.keys(example).every((name) => sameShape(value[name], example[name]))
+  );
+}

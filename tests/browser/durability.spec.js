@@ -30,6 +30,25 @@ function abortWrite(page, skipped) {
   }, skipped);
 }
 
+function holdStore(page) {
+  return page.evaluate(
+    () =>
+      new Promise((held) =>
+        navigator.locks.request('fuel-ledger', () => {
+          held();
+          return new Promise((release) => (window.releaseStore = release));
+        }),
+      ),
+  );
+}
+
+/** How many tabs are waiting for the store. */
+function waitingForStore(page) {
+  return page.evaluate(
+    async () => new Set((await navigator.locks.query()).pending.map((lock) => lock.clientId)).size,
+  );
+}
+
 test('two tabs saving at once lose nothing, and each shows the other’s entries', async ({
   app,
   context,
@@ -47,7 +66,12 @@ test('two tabs saving at once lose nothing, and each shows the other’s entries
       await tab.tap('Expense');
       await tab.type({ Amount: amount });
     }
-    await Promise.all([app.save(), other.save()]);
+    // Both saves wait for the store's lock, and so start from the same state at the same moment.
+    await holdStore(app.page);
+    await Promise.all([app.tap('Save'), other.tap('Save')]);
+    await expect.poll(() => waitingForStore(app.page)).toBe(2);
+    await app.page.evaluate(() => window.releaseStore());
+    await Promise.all([app.sees(), other.sees()]);
   }
   await expect(other.figure('total-cost')).toHaveText('₹505.00');
   await app.page.reload();

@@ -3,7 +3,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createElement } from 'react';
-import { BackHandler, Platform, Share } from 'react-native';
+import { AppState, BackHandler, Linking, Platform, Share } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { App } from '@/shell/App';
 import { createStore } from '@/store/store';
@@ -14,13 +15,14 @@ let running = false;
 export const wait = (ms = 250) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Starts the app, or restarts it on the same storage. */
-export async function launch() {
+export async function launch({ url = null } = {}) {
   if (running) screen.unmount();
   running = true;
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
     backHandlers = [handler, ...backHandlers];
     return { remove: () => (backHandlers = backHandlers.filter((each) => each !== handler)) };
   });
+  Linking.getInitialURL.mockResolvedValue(url);
   render(createElement(App, { store: createStore() }));
   await wait();
 }
@@ -37,6 +39,26 @@ export async function back() {
   });
   await wait();
   return handled;
+}
+
+async function emit(source, type, event) {
+  const { calls, results } = source.addEventListener.mock;
+  const listening = calls.filter(
+    ([name], index) => name === type && results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => listening.forEach(([, listener]) => listener(event)));
+  await wait();
+}
+
+export const openLink = (url) => emit(Linking, 'url', { url });
+export const returnToApp = () => emit(AppState, 'change', 'active');
+
+/** iOS's swipe from the edge, as react-native-screens reports it. */
+export async function swipeBack() {
+  const { props } = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  const report = props.preventNativeDismiss ? props.onNativeDismissCancelled : props.onDismissed;
+  await act(async () => report({ nativeEvent: { dismissCount: 1 } }));
+  await wait();
 }
 
 export const button = (name) => screen.queryByRole('button', { name });

@@ -1,5 +1,5 @@
 import { Paths } from 'expo-file-system';
-import { Share } from 'react-native';
+import { Share, TextInput } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -11,6 +11,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+// React Native's own mock lacks it.
+TextInput.prototype.setSelection = jest.fn();
 
 const { warn } = console;
 

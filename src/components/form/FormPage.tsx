@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { space, themedStyles } from '@/styles';
+import { capitalised } from '@/utils/text';
 
 import { ActionBar } from '../ActionBar';
 import { Button } from '../Button';
@@ -8,15 +9,20 @@ import { Notice } from '../Notice';
 import { ScrollPage } from '../ScrollPage';
 import { Page, type PageProps } from '../sheets/Page';
 import { useAsk } from '../sheets/useAsk';
-import { useToast } from '../toast/useToast';
+import { type Toast, useToast } from '../toast/useToast';
 import type { Form } from './useForm';
+
+/** Deletes once `confirm`, given what will go, agrees. Resolves with how to undo that, or else null. */
+export type Deletion = (
+  confirm: (warning: string) => Promise<boolean>,
+) => Promise<Toast['undo'] | null>;
 
 interface Props<Draft> extends Omit<PageProps, 'title'> {
   /** What the form holds, such as `fill-up`. */
   noun: string;
   form: Form<Draft>;
   /** Present when a saved record is being edited. */
-  deletion?: { warning: string; run: () => Promise<void> };
+  deletion?: Deletion;
 }
 
 export function FormPage<Draft>({
@@ -31,22 +37,14 @@ export function FormPage<Draft>({
   const toast = useToast();
   const { task } = form;
 
-  async function confirmAndDelete({
-    warning,
-    run,
-  }: NonNullable<Props<Draft>['deletion']>): Promise<void> {
+  async function confirmAndDelete(remove: Deletion): Promise<void> {
     const answers = [{ label: `Delete ${noun}`, value: true, kind: 'danger' as const }];
-    if (
-      await ask({
-        title: `Delete this ${noun}?`,
-        message: `${warning} This cannot be undone.`,
-        answers,
-      })
-    ) {
-      await run();
-      form.finish();
-      toast({ message: `${noun[0]!.toUpperCase()}${noun.slice(1)} deleted` });
-    }
+    const undo = await remove(
+      async (message) => (await ask({ title: `Delete this ${noun}?`, message, answers })) ?? false,
+    );
+    if (!undo) return;
+    form.finish();
+    toast({ message: `${capitalised(noun)} deleted`, undo });
   }
 
   return (

@@ -1,9 +1,12 @@
 import { type Ref, useEffect, useRef, useState } from 'react';
 
+import { sameJson } from '@/utils/json';
+
 import type { FieldHandle } from '../fields/Field';
 import { useAsk } from '../sheets/useAsk';
 import { useNavigate } from '../useNavigate';
 import { type Task, useTask } from '../useTask';
+import { type Checks, type Keeper, revive } from './revive';
 import { useLeaving } from './useLeaving';
 
 type Errors<Draft> = Partial<Record<keyof Draft, string>>;
@@ -12,7 +15,12 @@ type TextName<Draft> = {
 }[keyof Draft];
 
 interface Options<Draft, Saved> {
+  /** Plain JSON, as it is kept over a restart. */
   initial: () => Draft;
+  keeper: Keeper;
+  checks?: Checks<Draft>;
+  /** Fields that the driver does not see, so that a change to them alone is no change. */
+  bookkeeping?: (keyof Draft)[];
   /** Errors come in the order in which their fields are shown. */
   read: (
     draft: Draft,
@@ -53,20 +61,23 @@ function namesOf<T extends object>(values: T): (keyof T)[] {
 /** A draft, its messages, and the steps of saving it: check, ask about what is unusual, write. */
 export function useForm<Draft extends object, Saved>({
   initial,
+  keeper,
+  checks,
+  bookkeeping = [],
   read,
   save,
   leave,
 }: Options<Draft, Saved>): Form<Draft> {
-  const [start] = useState(initial);
-  const [{ draft, errors }, setState] = useState({ draft: start, errors: {} as Errors<Draft> });
+  const [{ start, draft: first }] = useState(() => revive(initial(), keeper.recall(), checks));
+  const [{ draft, errors }, setState] = useState({ draft: first, errors: {} as Errors<Draft> });
   const inputs = useRef(new Map<keyof Draft, FieldHandle | null>());
   const task = useTask();
   const ask = useAsk();
   const { close } = useNavigate();
-  // Lists in a draft are bookkeeping, not anything that was typed.
-  const changed = namesOf(draft).some(
-    (name) => !Array.isArray(draft[name]) && draft[name] !== start[name],
+  const changed = namesOf({ ...start, ...draft }).some(
+    (name) => !bookkeeping.includes(name) && !sameJson(draft[name], start[name]),
   );
+  useEffect(() => keeper.keep(changed ? { start, draft } : null), [keeper, changed, start, draft]);
   const release = useLeaving(changed, task.busy);
 
   function finish(): void {

@@ -1,12 +1,13 @@
 import { type ComponentType, type ReactElement, type ReactNode, useState } from 'react';
 
-import { FormPage } from '@/components/form/FormPage';
+import { type Deletion, FormPage } from '@/components/form/FormPage';
 import type { Form } from '@/components/form/useForm';
 import { GonePage } from '@/components/sheets/GonePage';
 import { figureText } from '@/domain/display/display';
 import { costOf } from '@/domain/garage/entries';
 import { activeLog, findLog, type Garage, type VehicleLog } from '@/domain/garage/garage';
-import { type Expense, type FillUp, labelOf } from '@/domain/records';
+import { type Expense, type FillUp, type FuelType, labelOf } from '@/domain/records';
+import { useScreenDraft } from '@/store/drafts/screenDraft';
 import { useGetState } from '@/store/hooks';
 import { selectGarage } from '@/store/selectors';
 import type { RecordEditor } from '@/store/useRecordEditor';
@@ -29,6 +30,10 @@ function findEntry<Saved extends FillUp | Expense>(
   }
 }
 
+export function withFuelType(log: VehicleLog, fuelType: FuelType): VehicleLog {
+  return { ...log, vehicle: { ...log.vehicle, fuelType } };
+}
+
 interface RouteProps<Saved extends FillUp | Expense> {
   kind: Saved['kind'];
   /** The entry to edit. A new one goes to the active vehicle. */
@@ -43,10 +48,17 @@ export function EntryRoute<Saved extends FillUp | Expense>({
   Fields,
 }: RouteProps<Saved>): ReactElement {
   const getState = useGetState();
+  const draft = useScreenDraft();
   const [{ log, original }] = useState(() => {
     const garage = selectGarage(getState());
     const found = id ? findEntry<Saved>(garage, kind, id) : undefined;
-    return { original: found, log: found ? findLog(garage, found.vehicleId) : activeLog(garage) };
+    const chosen = found ? findLog(garage, found.vehicleId) : activeLog(garage);
+    if (!chosen) return { original: found };
+    // A draft stays with its vehicle, and in the measure of the fuel that it was typed for.
+    const { id: vehicleId, fuelType } = chosen.vehicle;
+    const fixed = draft.fix('vehicle', { vehicleId, fuelType });
+    const own = findLog(garage, fixed.vehicleId);
+    return { original: found, log: own && withFuelType(own, fixed.fuelType) };
   });
   if (id && !original) return <GonePage noun={labelOf(kind)} />;
   return log ? <Fields log={log} original={original} /> : <GonePage noun="vehicle" />;
@@ -69,10 +81,14 @@ export function EntryPage<Draft, Saved extends FillUp | Expense>({
   children,
 }: Props<Draft, Saved>): ReactElement {
   const { display } = editor.subject;
-  const deletion = original && {
-    warning: `${figureText(display.money(costOf(original), original.currency))} on ${formatDay(original.date)}.`,
-    run: () => editor.remove(original, async () => true).then(() => {}),
-  };
+  const describe = (entry: Saved): string =>
+    `${figureText(display.money(costOf(entry), entry.currency))} on ${formatDay(entry.date)}.`;
+  const deletion: Deletion | undefined =
+    original &&
+    ((confirm) =>
+      editor.remove(original, (garage) =>
+        confirm(describe(findEntry<Saved>(garage, kind, original.id) ?? original)),
+      ));
   return (
     <FormPage noun={labelOf(kind)} subtitle={log.vehicle.name} form={form} deletion={deletion}>
       {children}

@@ -12,6 +12,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import { useRecordEditor } from '@/store/useRecordEditor';
 import { currencySymbol } from '@/utils/currencySymbol';
+import { oneOf } from '@/utils/shape';
 
 import { lastReadingHint, NoteInput, OdometerInput } from './entryFields';
 import { type EntryFormProps, EntryPage, EntryRoute } from './EntryPage';
@@ -21,16 +22,18 @@ export function ExpenseForm({ id }: { id?: string }): ReactElement {
 }
 
 function ExpenseFields(props: EntryFormProps<Expense>): ReactElement {
-  const { log, original } = props;
+  const { log } = props;
   const toast = useToast();
   const today = useAppSelector(selectToday);
-  const editor = useRecordEditor(original);
+  const editor = useRecordEditor(props.original);
   const { subject } = editor;
-  const { display } = subject;
+  const { display, original } = subject;
   const [lastReading] = useState(() => (original ? undefined : lastReadingHint(log, display)));
 
   const form = useForm({
     initial: () => expenseDraft(subject),
+    keeper: editor.keeper,
+    checks: { categoryId: oneOf(CATEGORY_IDS) },
     read: (draft) => readExpense(draft, subject, editor.entryContext(log.vehicle.id)),
     save: (record: Expense) => editor.save(record).then(() => toast({ message: 'Expense saved' })),
   });

@@ -19,7 +19,7 @@ import { currencySymbol } from '@/utils/currencySymbol';
 import { localTimestamp, wallTimeOf } from '@/utils/timestamp';
 
 import { lastReadingHint, NoteInput, OdometerInput } from './entryFields';
-import { type EntryFormProps, EntryPage, EntryRoute } from './EntryPage';
+import { type EntryFormProps, EntryPage, EntryRoute, withFuelType } from './EntryPage';
 
 function confirmation(state: RootState, id: string): string {
   const history = selectHistory(state);
@@ -34,13 +34,13 @@ export function FillUpForm({ id }: { id?: string }): ReactElement {
 }
 
 function FillUpFields(props: EntryFormProps<FillUp>): ReactElement {
-  const { log, original } = props;
+  const { log } = props;
   const toast = useToast();
   const getState = useGetState();
   const { fontScale } = useWindowDimensions();
-  const editor = useRecordEditor(original);
+  const editor = useRecordEditor(props.original);
   const { subject } = editor;
-  const { display } = subject;
+  const { display, original } = subject;
   const [opened] = useState(() => ({
     date: wallTimeOf(original?.date ?? localTimestamp(Date.now())),
     fields: fillUpPumpFields(subject, log),
@@ -49,7 +49,12 @@ function FillUpFields(props: EntryFormProps<FillUp>): ReactElement {
 
   const form = useForm({
     initial: () => fillUpDraft(subject, log),
-    read: (draft) => readFillUp(draft, subject, editor.entryContext(log.vehicle.id)),
+    keeper: editor.keeper,
+    bookkeeping: ['edited', 'computed'],
+    read: (draft) => {
+      const { log: current, now } = editor.entryContext(log.vehicle.id);
+      return readFillUp(draft, subject, { log: withFuelType(current, log.vehicle.fuelType), now });
+    },
     save: async (record: FillUp) => {
       await editor.save(record);
       toast({ message: confirmation(getState(), record.id) });

@@ -14,6 +14,7 @@ import { FUEL_TYPES, type Vehicle, VEHICLE_TYPES } from '@/domain/records';
 import { useGetState } from '@/store/hooks';
 import { selectGarage, selectLogs } from '@/store/selectors';
 import { useRecordEditor } from '@/store/useRecordEditor';
+import { oneOf } from '@/utils/shape';
 
 function deleteWarning({ vehicle, fillUps, expenses }: VehicleLog, display: Display): string {
   const total = fillUps.length + expenses.length;
@@ -37,6 +38,8 @@ function VehicleFields({ log }: { log?: VehicleLog }): ReactElement {
   const { display } = subject;
   const form = useForm({
     initial: () => vehicleDraft(subject),
+    keeper: editor.keeper,
+    checks: { type: oneOf(VEHICLE_TYPES), fuelType: oneOf(FUEL_TYPES) },
     read: (draft) => readVehicle(draft, subject, Date.now()),
     save: (record: Vehicle) => editor.save(record),
     leave: () => {
@@ -53,10 +56,11 @@ function VehicleFields({ log }: { log?: VehicleLog }): ReactElement {
       noun="vehicle"
       form={form}
       deletion={
-        log && {
-          warning: deleteWarning(log, display),
-          run: () => editor.remove(log.vehicle, async () => true).then(() => {}),
-        }
+        log &&
+        ((confirm) =>
+          editor.remove(log.vehicle, (garage) =>
+            confirm(deleteWarning(findLog(garage, subject.id) ?? log, display)),
+          ))
       }
     >
       <TextField

@@ -1,3 +1,5 @@
+import { SEAT } from '../drafts/seat.web';
+
 /** Longer than any message with an Undo stays. */
 const QUIET_MS = 30_000;
 const POLL_MS = 5_000;
@@ -15,9 +17,10 @@ export function reloadAtRest(): void {
   document.addEventListener('visibilitychange', () => document.hidden || noteUse());
 
   const timer = setInterval(async () => {
-    // Every write to the store holds a lock.
+    // Every write to the store holds a lock. The one on a tab's drafts is held for good.
     const { held = [] } = await navigator.locks.query();
-    if (held.length > 0 || document.querySelector(UNFINISHED)) noteUse();
+    const writing = held.some(({ name }) => !name?.startsWith(SEAT));
+    if (writing || document.querySelector(UNFINISHED)) noteUse();
     if (Date.now() - usedAt < QUIET_MS) return;
     clearInterval(timer);
     location.reload();

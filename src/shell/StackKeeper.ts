@@ -4,6 +4,7 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
+  useMemo,
   useRef,
   useSyncExternalStore,
 } from 'react';
@@ -12,6 +13,7 @@ import { useSheetOpen } from '@/components/sheets/SheetHost';
 import { goBack } from '@/components/sheets/useBack';
 import { useNavigate } from '@/components/useNavigate';
 import { type Address, followAddress } from '@/services/address';
+import type { Drafts } from '@/store/drafts/drafts';
 
 import { linkTo, type Place, placeOf } from './links';
 
@@ -22,8 +24,7 @@ function useStack(): readonly Place[] | undefined {
 }
 
 /** Opens the links that arrive, and keeps a browser's address and history in step with the stack. */
-export function AddressKeeper(): null {
-  const stack = useStack();
+function useAddress(links: string[] | undefined): void {
   const navigate = useNavigate();
   const sheetOpen = useSheetOpen();
   const address = useRef<Address>(null);
@@ -39,12 +40,28 @@ export function AddressKeeper(): null {
   }, []);
 
   useEffect(() => {
-    if (!stack) return;
-    const links = stack.map(linkTo);
+    if (!links) return;
     // Back leads from any other tab to the Dashboard.
     const steps = links.filter((link) => link !== '/').length;
     address.current?.show(links, Math.max(steps, Number(sheetOpen)));
-  }, [stack, sheetOpen]);
+  }, [links, sheetOpen]);
+}
 
+/** A draft goes when its screen does: that took saving, deleting or Discard. */
+function useDraftsDropped(links: string[] | undefined, drafts: Drafts): void {
+  const before = useRef<string[]>([]);
+  useEffect(() => {
+    if (!links) return;
+    for (const link of before.current) if (!links.includes(link)) drafts.drop(link);
+    before.current = links;
+  }, [links, drafts]);
+}
+
+/** Keeps what is outside the navigator in step with its stack. */
+export function StackKeeper({ drafts }: { drafts: Drafts }): null {
+  const stack = useStack();
+  const links = useMemo(() => stack?.map(linkTo), [stack]);
+  useAddress(links);
+  useDraftsDropped(links, drafts);
   return null;
 }

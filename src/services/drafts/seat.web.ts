@@ -1,0 +1,44 @@
+// A tab holds its seat with a lock, which the browser releases when the tab goes. So a reloaded tab
+// gets its own drafts back, and a new tab those of a closed one, but never those of an open one.
+
+import { newId } from '../ids';
+import type * as Phone from './seat';
+
+export const SEAT = 'fuel-ledger/draft-seat';
+const UNWRITTEN = 'fuel-ledger/draft-unwritten';
+/** For the page that is being reloaded to let go. A duplicated tab waits this long in vain. */
+const HANDOVER_MS = 1_000;
+
+function hold(key: string, options: LockOptions): Promise<boolean> {
+  return new Promise((resolve) => {
+    navigator.locks
+      .request(`${SEAT}/${key}`, options, (lock) => {
+        resolve(lock !== null);
+        return lock && new Promise(() => {});
+      })
+      .catch(() => resolve(false));
+  });
+}
+
+async function freeKey(keysInUse: string[]): Promise<string> {
+  for (const key of [...keysInUse, newId()]) if (await hold(key, { ifAvailable: true })) return key;
+  throw new Error('This browser grants no lock.');
+}
+
+export const takeSeat: typeof Phone.takeSeat = async (keysInUse) => {
+  const own = sessionStorage.getItem(SEAT);
+  const unwritten = sessionStorage.getItem(UNWRITTEN);
+  sessionStorage.removeItem(UNWRITTEN);
+  const regained = own !== null && (await hold(own, { signal: AbortSignal.timeout(HANDOVER_MS) }));
+  const key = regained ? own : await freeKey(await keysInUse());
+  sessionStorage.setItem(SEAT, key);
+  return {
+    key,
+    unwritten: regained ? unwritten : null,
+    onLeave: (pending) =>
+      addEventListener('pagehide', () => {
+        const text = pending();
+        if (text !== null) sessionStorage.setItem(UNWRITTEN, text);
+      }),
+  };
+};

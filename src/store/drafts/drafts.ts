@@ -1,0 +1,61 @@
+import { type DraftFile, openDraftFile } from '@/services/drafts/draftFile';
+import { checksum } from '@/utils/checksum';
+import { parseJson } from '@/utils/json';
+import { isObject, isText, shape, type TypeOf } from '@/utils/shape';
+
+const isDraft = shape({ link: isText, fixed: isObject, typed: isObject });
+
+/** A form's link, what was fixed as it opened, and what has been typed into it. */
+export type Draft = TypeOf<typeof isDraft>;
+
+/** A line for each draft, after its checksum, so that damage costs only that draft. */
+function lineOf(draft: Draft): string {
+  const json = JSON.stringify(draft);
+  return `${checksum(json)} ${json}`;
+}
+
+function draftsIn(text: string): Draft[] {
+  return text.split('\n').flatMap((line) => {
+    const draft = parseJson(line.slice(line.indexOf(' ')));
+    return isDraft(draft) && lineOf(draft) === line ? [draft] : [];
+  });
+}
+
+/** The changed forms that are open, or were when the app last ran, oldest first. */
+export class Drafts {
+  private readonly byLink: Map<string, Draft>;
+
+  private constructor(private readonly file: DraftFile) {
+    this.byLink = new Map(draftsIn(file.text).map((draft) => [draft.link, draft]));
+    if (this.text() !== file.text) this.store();
+  }
+
+  static async open(): Promise<Drafts> {
+    return new Drafts(await openDraftFile());
+  }
+
+  all(): Draft[] {
+    return [...this.byLink.values()];
+  }
+
+  find(link: string): Draft | undefined {
+    return this.byLink.get(link);
+  }
+
+  keep(draft: Draft): void {
+    this.byLink.set(draft.link, draft);
+    this.store();
+  }
+
+  drop(link: string): void {
+    if (this.byLink.delete(link)) this.store();
+  }
+
+  private text(): string {
+    return this.all().map(lineOf).join('\n');
+  }
+
+  private store(): void {
+    this.file.write(this.text());
+  }
+}

@@ -1,0 +1,40 @@
+import { Display } from '@/domain/display/display';
+import type { FormSubject } from '@/domain/forms/form';
+import { isId, isStoredRecord, type LiveRecord } from '@/domain/records';
+import { newId } from '@/services/ids';
+
+import { inspect } from '../persistence';
+import type { Thunk } from '../store';
+import type { Drafts } from './drafts';
+import type { ScreenDraft } from './screenDraft';
+
+/** A form's id, units and original record: those that its draft was typed against, if it has one. */
+export function fixSubject<Saved extends LiveRecord>(
+  draft: ScreenDraft,
+  current: Saved | undefined,
+  display: Display,
+): FormSubject<Saved> {
+  const original =
+    current &&
+    draft.fix('original', current, (kept) => isStoredRecord(kept) && kept.id === current.id);
+  const id = original?.id ?? draft.fix('newId', newId(), isId);
+  const { settings, style } = draft.fix('units', {
+    settings: display.settings,
+    style: display.style,
+  });
+  return { id, original, display: new Display(settings, style) };
+}
+
+/** Drops the drafts whose new record was stored just before the app stopped, and returns their links. */
+export const dropSavedDrafts =
+  (drafts: Drafts): Thunk<Promise<string[]>> =>
+  async (dispatch) => {
+    if (drafts.all().length === 0) return [];
+    const saved = await dispatch(
+      inspect(({ find }) =>
+        drafts.all().filter(({ fixed }) => isId(fixed.newId) && find(fixed.newId)),
+      ),
+    ).catch(() => []);
+    for (const { link } of saved) drafts.drop(link);
+    return saved.map(({ link }) => link);
+  };
