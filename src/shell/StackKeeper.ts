@@ -47,7 +47,7 @@ function useAddress(links: string[] | undefined): void {
   }, [links, sheetOpen]);
 }
 
-/** A draft goes when its screen does: that took saving, deleting or Discard. */
+/** A draft goes when its screen does, which a changed form has asked about. */
 function useDraftsDropped(links: string[] | undefined, drafts: Drafts): void {
   const before = useRef<string[]>([]);
   useEffect(() => {

@@ -81,6 +81,7 @@ export function useForm<Draft extends object, Saved>({
   const release = useLeaving(changed, task.busy);
 
   function finish(): void {
+    keeper.keep(null);
     release();
     (leave ?? close)();
   }
