@@ -21,6 +21,11 @@ async function drain(app: FastifyInstance): Promise<void> {
 const stopped = new Promise((resolve) => {
   // `disconnect` is the end of a parent that forked the server, such as `npm start`.
   for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, resolve);
+  // npm signals the shell that it ran us in, and that shell may end without passing the signal on.
+  const { ppid } = process;
+  if (process.env.npm_lifecycle_event === 'server') {
+    setInterval(() => process.ppid !== ppid && resolve(0), 250);
+  }
 });
 
 void runCommand('The server could not start', async (settings) => {
