@@ -35,11 +35,11 @@ export function useScrolling(): [Revealer, Scrolling] {
       const { scroller } = now.current;
       // React Native's types leave this method out.
       const content = (scroller as { getInnerViewRef?: () => View } | null)?.getInnerViewRef?.();
-      if (!content) return;
+      if (!content || now.current.height === 0) return;
       field?.measureLayout(content, (_x, top, _width, fieldHeight) => {
         const { offset, height } = now.current;
         const y = Math.max(Math.min(offset, top), top + fieldHeight + space.sm - height);
-        if (height > 0 && y !== offset) scroller?.scrollTo({ y, animated: false });
+        if (y !== offset) scroller?.scrollTo({ y, animated: false });
       });
     }
 

@@ -16,12 +16,15 @@ export const HOME: Place = { name: 'Home' satisfies RouteName };
 
 /** Such as `/fill-up/3f2a`. */
 export function linkTo({ name, params = {} }: Place): string {
+  // An ordinary start is spared building the library's patterns.
+  if (name === HOME.name && Object.keys(params).length === 0) return '/';
   const given = Object.entries(params).filter(([, value]) => value !== undefined);
   return getPathFromState({ routes: [{ name, params: Object.fromEntries(given) }] }, CONFIG);
 }
 
 /** Null for a link that leads nowhere. */
 export function placeOf(link: string): Place | null {
+  if (link === '/') return HOME;
   try {
     const route = getStateFromPath(link, CONFIG)?.routes[0];
     if (!route) return null;

@@ -28,10 +28,10 @@ async function freeKey(keysInUse: string[]): Promise<string> {
 export const takeSeat: typeof Phone.takeSeat = async (keysInUse) => {
   const own = sessionStorage.getItem(SEAT);
   const unwritten = sessionStorage.getItem(UNWRITTEN);
-  sessionStorage.removeItem(UNWRITTEN);
+  if (unwritten !== null) sessionStorage.removeItem(UNWRITTEN);
   const regained = own !== null && (await hold(own, { signal: AbortSignal.timeout(HANDOVER_MS) }));
   const key = regained ? own : await freeKey(await keysInUse());
-  sessionStorage.setItem(SEAT, key);
+  if (!regained) sessionStorage.setItem(SEAT, key);
   return {
     key,
     unwritten: regained ? unwritten : null,
