@@ -57,9 +57,12 @@ export function TapShield({ children }: { children: ReactNode }): ReactElement {
 
   function onTouch({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent): boolean {
     last.current = { x, y, time: Date.now() };
-    // A phone aims a touch at what it has drawn, which may not include the shield yet.
     const cover = raised.current;
-    return cover !== null && Math.max(Math.abs(x - cover.x), Math.abs(y - cover.y)) < REACH;
+    if (!cover || Math.max(Math.abs(x - cover.x), Math.abs(y - cover.y)) >= REACH) return false;
+    // A browser aims its click when the finger lifts, so the shield has to outlast this touch.
+    setShield({ ...cover });
+    // A phone aims a touch at what it has drawn, which may not include the shield yet.
+    return true;
   }
 
   return (

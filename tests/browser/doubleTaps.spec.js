@@ -2,6 +2,9 @@ import { expect, test } from './driver';
 
 test.use({ hasTouch: true });
 
+// Before any tap, so that every timer is on this clock.
+test.beforeEach(({ page }) => page.clock.install());
+
 const GAP_MS = 150;
 
 /** Raw input, which is sent on time whether or not the page is ready for it. */
@@ -29,16 +32,19 @@ for (const [device, rate] of [
     const devtools = await page.context().newCDPSession(page);
     await devtools.send('Emulation.setCPUThrottlingRate', { rate });
 
-    async function tapTwice(control, shiftY = 0) {
+    async function tapTwice(control) {
       await control.click({ trial: true });
       const { x, y, width, height } = await control.boundingBox();
       const tap = (count) =>
-        EVENTS[device](x + width / 2 + 3 * count, y + height / 2 + shiftY, count).map((event) =>
+        EVENTS[device](x + width / 2 + 3 * count, y + height / 2, count).map((event) =>
           devtools.send(...event),
         );
+      // The page's timers stand still, so that a busy machine cannot stretch the gap.
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
       const first = tap(1);
       await new Promise((resolve) => setTimeout(resolve, GAP_MS));
       await Promise.all([...first, ...tap(2)]);
+      await page.clock.resume();
       await expect(app.figure('tap-shield')).toHaveCount(0);
     }
 
@@ -83,7 +89,6 @@ test('a quick tap elsewhere, and typing, go through', async ({ app, page }) => {
   const volume = await app.field('Volume').boundingBox();
   await app.tap('Close');
   // With the clock stopped, the shield stays up for as long as the test needs.
-  await page.clock.install();
   await app.button('Add fill-up').click({ trial: true });
   await page.clock.pauseAt(Date.now() + 60_000);
   await app.tap('Add fill-up');
