@@ -14,17 +14,26 @@ const UNUSED_PERMISSIONS = [
   'VIBRATE',
 ];
 
-/** Only a development build needs the network, to reach Metro. */
-const NETWORK_PERMISSIONS = ['INTERNET', 'CHANGE_WIFI_MULTICAST_STATE'];
+/** Only a development build needs this, to find Metro. */
+const DEVELOPMENT_PERMISSIONS = ['CHANGE_WIFI_MULTICAST_STATE'];
+
+/** On iOS, Google's sheet returns to the app through its client id, reversed. */
+function googlePlugins(): NonNullable<ExpoConfig['plugins']> {
+  const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+  return iosUrlScheme ? [['react-native-nitro-google-signin', { iosUrlScheme }]] : [];
+}
 
 export default function appConfig({ config }: ConfigContext): ExpoConfig {
   const release = process.env.APP_VARIANT === 'release';
-  const blocked = [...UNUSED_PERMISSIONS, ...(release ? NETWORK_PERMISSIONS : [])];
+  const blocked = [...UNUSED_PERMISSIONS, ...(release ? DEVELOPMENT_PERMISSIONS : [])];
   return withBackupRules({
     ...(config as ExpoConfig),
     experiments: { ...config.experiments, baseUrl: process.env.WEB_BASE_URL },
     plugins: [
       ...(config.plugins ?? []),
+      ...googlePlugins(),
+      // Its own backup rules would replace ours, which already leave its store out.
+      ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
       [
         'expo-splash-screen',
         {

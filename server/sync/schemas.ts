@@ -60,7 +60,12 @@ export const PULL = {
   ...common,
   summary: 'Give the next page of rows, in the order of commit',
   response: {
-    200: object({ rows: listOf({ ...row, ...andFields }), cursor: string, more: boolean }),
+    200: object({
+      rows: listOf({ ...row, ...andFields }),
+      cursor: string,
+      more: boolean,
+      left: { type: 'integer' },
+    }),
     ...errors('malformed', ...TOKEN_ERRORS, 'restored', 'tooFrequent'),
   },
 };

@@ -16,7 +16,8 @@ import { Icon, type IconName } from './Icon';
 import { useTapShield } from './TapShield';
 import { Text } from './Text';
 
-export type ButtonKind = 'primary' | 'secondary' | 'danger' | 'plain' | 'plainDanger' | 'inverse';
+export type ButtonKind =
+  'primary' | 'secondary' | 'danger' | 'plain' | 'quiet' | 'plainDanger' | 'inverse';
 
 const KINDS: Record<ButtonKind, { ink: ColorName; fill?: ColorName; pressed: ColorName }> = {
   primary: { ink: 'onAccent', fill: 'accent', pressed: 'accentPressed' },
@@ -24,6 +25,7 @@ const KINDS: Record<ButtonKind, { ink: ColorName; fill?: ColorName; pressed: Col
   danger: { ink: 'bad', fill: 'badSoft', pressed: 'badSoftPressed' },
   plainDanger: { ink: 'bad', pressed: 'badSoft' },
   inverse: { ink: 'inverseAccent', pressed: 'inversePressed' },
+  quiet: { ink: 'muted', pressed: 'pressed' },
   plain: { ink: 'text', pressed: 'pressed' },
 };
 
@@ -71,7 +73,12 @@ export function Button({
     >
       {icon && <Icon name={icon} color={ink} />}
       {!iconOnly && (
-        <Text preset="strong" color={ink} align="center" style={layout.shrink}>
+        <Text
+          preset={kind === 'quiet' ? 'detail' : 'strong'}
+          color={ink}
+          align="center"
+          style={layout.shrink}
+        >
           {label}
         </Text>
       )}

@@ -4,7 +4,11 @@ import { Screen } from '@/components/Screen';
 import { useImport } from '@/components/useImport';
 import { EmptyGarage } from '@/features/garage/EmptyGarage';
 import { Recovery } from '@/features/recovery/Recovery';
+import { Welcome } from '@/features/sign-in/Welcome';
+import { FirstSync } from '@/features/sync-status/FirstSync';
+import { SyncBanner } from '@/features/sync-status/SyncBanner';
 import { pickFile } from '@/services/files';
+import { selectAccount, selectFetchingFirst, selectOpensOnSignIn } from '@/store/account/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveLog, selectStatus } from '@/store/selectors';
 
@@ -16,14 +20,19 @@ import { VehicleHeader } from './VehicleHeader';
 export function Home({ tab = 'dashboard' }: { tab?: TabKey }): ReactElement | null {
   const status = useAppSelector(selectStatus);
   const log = useAppSelector(selectActiveLog);
+  const opensOnSignIn = useAppSelector(selectOpensOnSignIn);
+  const fetchingFirst = useAppSelector(selectFetchingFirst);
+  const banner = useAppSelector(selectAccount) && <SyncBanner />;
   const startImport = useImport(pickFile);
 
   if (status.kind === 'loading') return null;
   if (status.kind !== 'ready') return <Recovery status={status} onImport={startImport} />;
-  if (!log) return <EmptyGarage />;
+  if (opensOnSignIn) return <Welcome />;
+  if (!log) return fetchingFirst ? <FirstSync /> : <EmptyGarage>{banner}</EmptyGarage>;
   return (
     <Screen toBottomEdge>
       <VehicleHeader log={log} />
+      {banner}
       {/* Keyed, so that another vehicle starts at the top and unfiltered. */}
       <Tabs key={log.vehicle.id} tab={tab} />
     </Screen>

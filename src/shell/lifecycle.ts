@@ -5,6 +5,7 @@ import { keepBackup } from '@/store/backupKeeper';
 import { dayChecked } from '@/store/deviceSlice';
 import { followOtherTabs, load } from '@/store/persistence';
 import type { AppStore } from '@/store/store';
+import { syncWhileSignedIn } from '@/store/sync/whileSignedIn';
 import { tidy } from '@/store/upkeep';
 import { localDay } from '@/utils/timestamp';
 
@@ -23,6 +24,7 @@ export function startStore(store: AppStore): () => void {
   });
   const stopFollowing = store.dispatch(followOtherTabs());
   const backup = keepBackup(store);
+  const stopSyncing = syncWhileSignedIn(store);
 
   function checkDay(): void {
     followDeviceZone();
@@ -39,6 +41,7 @@ export function startStore(store: AppStore): () => void {
     clearTimeout(tidying);
     stopFollowing();
     backup.stop();
+    stopSyncing();
     clearInterval(timer);
     appState.remove();
   };

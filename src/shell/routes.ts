@@ -4,8 +4,11 @@ import { ExpenseForm } from '@/features/entry-forms/ExpenseForm';
 import { FillUpForm } from '@/features/entry-forms/FillUpForm';
 import { GaragePage } from '@/features/garage/GaragePage';
 import { ImportPage } from '@/features/import/ImportPage';
+import { MergePage } from '@/features/merge/MergePage';
 import { CurrencyPage } from '@/features/settings/CurrencyPage';
 import { SettingsPage } from '@/features/settings/SettingsPage';
+import { ServerPage } from '@/features/sign-in/ServerPage';
+import { SignInPage } from '@/features/sign-in/SignInPage';
 import { VehicleForm } from '@/features/vehicle-form/VehicleForm';
 
 import { Home } from './Home';
@@ -20,6 +23,9 @@ export const ROUTES = {
   Vehicle: { path: 'vehicle/:id?', screen: () => VehicleForm },
   Settings: { path: 'settings', screen: () => SettingsPage },
   Currency: { path: 'settings/currency', screen: () => CurrencyPage },
+  Merge: { path: 'garage/merge', screen: () => MergePage },
+  SignIn: { path: 'sign-in', screen: () => SignInPage },
+  Server: { path: 'settings/server', screen: () => ServerPage },
   Import: { path: 'import', screen: () => ImportPage },
 } satisfies Record<string, { path: string; screen: () => ComponentType<never> }>;
 

@@ -1,7 +1,9 @@
 import type { ChangeBuilder, ChangeContext } from '@/domain/garage/changes';
 import { withRepairs } from '@/domain/garage/damage';
 import { type Change, EMPTY_GARAGE } from '@/domain/garage/garage';
+import { withQueue } from '@/domain/sync/queue';
 import { backups } from '@/services/backups/backups';
+import { newId } from '@/services/ids';
 import { announceWrite, onWriteElsewhere } from '@/services/storage/coordination';
 import { withStorage } from '@/services/storage/current';
 import type { Database } from '@/services/storage/database';
@@ -80,8 +82,21 @@ export const write =
     database: Database,
     progress?: Progress,
   ): Thunk<Promise<void>> =>
-  async (dispatch) =>
-    dispatch(showWritten(await database.write(withRepairs(change, context), progress), database));
+  async (dispatch) => {
+    const complete = withQueue(withRepairs(change, context), context, newId);
+    dispatch(showWritten(await database.write(complete, progress), database));
+  };
+
+/** Leaves nothing of the garage but this change, for a job that `inspect` is running. */
+export const erase =
+  ({ records, local }: Change, database: Database): Thunk<Promise<void>> =>
+  async (dispatch) => {
+    // The second lets the phone's backup of the garage go too.
+    const { server, restoredFrom } = database.contents.local;
+    await database.replace({ records, local: { server, restoredFrom, ...local } });
+    dispatch(show(database));
+    announceWrite();
+  };
 
 /** What a change is built against when no store will open. */
 export function emptyContext(): ChangeContext {

@@ -8,10 +8,12 @@ import {
 
 import { deviceReducer } from './deviceSlice';
 import { garageReducer, type GarageState } from './garageSlice';
+import { syncReducer, type SyncState } from './syncSlice';
 
 export interface RootState {
   data: GarageState;
   device: ReturnType<typeof deviceReducer>;
+  sync: SyncState;
 }
 
 export type Thunk<Result> = ThunkAction<Result, RootState, undefined, UnknownAction>;
@@ -20,7 +22,7 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 
 export function createStore(): AppStore {
   return configureStore({
-    reducer: { data: garageReducer, device: deviceReducer },
+    reducer: { data: garageReducer, device: deviceReducer, sync: syncReducer },
     // These development checks walk the whole history on every action.
     middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
     devTools: false,

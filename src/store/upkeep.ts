@@ -1,4 +1,6 @@
 import { adoptRecords, allOf, changeLocal } from '@/domain/garage/changes';
+import { applyChange, EMPTY_GARAGE } from '@/domain/garage/garage';
+import { accountOf } from '@/domain/sync/account';
 import { Database } from '@/services/storage/database';
 
 import { inspect, showWritten, write } from './persistence';
@@ -26,6 +28,10 @@ const adoptUnread =
       inspect(async (context, database) => {
         const other = await Database.open(name);
         const { records, local } = other.contents;
+        const owner = accountOf(applyChange(EMPTY_GARAGE, { records, local }));
+        const { userId } = accountOf(context.garage) ?? {};
+        // One account's records never join another's.
+        if (owner && userId && owner.userId !== userId) return;
         const unreadDatabases = (context.garage.local.unreadDatabases ?? [])
           .filter((each) => each !== name)
           .concat(local.unreadDatabases ?? []);

@@ -11,3 +11,10 @@ export function parseJson(text: string | null | undefined): unknown {
 export function sameJson(a: unknown, b: unknown): boolean {
   return a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 }
+
+/** Whether two objects have the same fields, in any order, but for those named. */
+export function sameFields(a: object, b: object, except: readonly string[] = []): boolean {
+  return Object.keys({ ...a, ...b }).every(
+    (name) => except.includes(name) || sameJson(a[name as never], b[name as never]),
+  );
+}

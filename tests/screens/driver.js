@@ -12,10 +12,12 @@ import { createStore } from '@/store/store';
 let backHandlers = [];
 let running = false;
 
+const SKIP_SIGN_IN = 'Continue without an account';
+
 export const wait = (ms = 250) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Starts the app, or restarts it on the same storage. */
-export async function launch({ url = null } = {}) {
+export async function launch({ url = null, toSignIn = false } = {}) {
   if (running) screen.unmount();
   running = true;
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
@@ -25,6 +27,7 @@ export async function launch({ url = null } = {}) {
   Linking.getInitialURL.mockResolvedValue(url);
   render(createElement(App, { store: createStore() }));
   await wait();
+  if (!toSignIn && button(SKIP_SIGN_IN)) await tap(SKIP_SIGN_IN);
 }
 
 afterEach(() => {

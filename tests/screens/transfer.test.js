@@ -45,9 +45,10 @@ test.each([
   ['a file past the size limit', 'x', 50_000_001, /The limit is 50 MB/],
 ])('%s is refused and changes nothing', async (_, text, size, message) => {
   await launch();
+  const before = disk.snapshot();
   await tap('Settings');
   await pickFile(text, size);
   expect(screen.getByText(message)).toBeVisible();
   expect(button('Import records')).toBeNull();
-  expect(disk.data).toEqual({});
+  expect(disk.data).toEqual(before);
 });

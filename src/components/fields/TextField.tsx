@@ -6,6 +6,15 @@ import { size, space, textPresets, themedStyles, useTheme } from '@/styles';
 import { Text } from '../Text';
 import { Field, type FieldProps, useInputBox } from './Field';
 
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+/** The keyboard and the autofill for each kind of content. */
+const CONTENTS = {
+  email: { ...VERBATIM, keyboardType: 'email-address', autoComplete: 'email' },
+  code: { ...VERBATIM, keyboardType: 'number-pad', autoComplete: 'one-time-code' },
+  url: { ...VERBATIM, keyboardType: 'url' },
+} satisfies Record<string, TextInputProps>;
+
 export interface TextFieldProps
   extends
     FieldProps,
@@ -21,6 +30,7 @@ export interface TextFieldProps
     > {
   /** Makes the keyboard's key Next, in place of Done. */
   onNext?: () => void;
+  holds?: keyof typeof CONTENTS;
   /** Brings up the decimal keypad. */
   numeric?: boolean;
   /** For a value that the app filled in, so that typing replaces it. */
@@ -35,6 +45,7 @@ export function TextField({
   hint,
   error,
   style,
+  holds,
   numeric,
   selectOnFocus,
   unit,
@@ -72,6 +83,7 @@ export function TextField({
           keyboardType={numeric ? 'decimal-pad' : 'default'}
           keyboardAppearance={scheme}
           autoComplete="off"
+          {...(holds && CONTENTS[holds])}
           selectTextOnFocus={selectOnFocus && Platform.OS === 'android'}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}

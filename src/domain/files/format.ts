@@ -57,7 +57,7 @@ export const COLUMNS: readonly Column[] = [
   ]),
 ];
 
-const RESERVED = [...COMMON_FIELDS, 'large'];
+const RESERVED = [...COMMON_FIELDS, 'large', 'stamps'];
 const NAMES = new Map(
   [...FIELDS].map(([kind, fields]) => [
     kind,

@@ -1,7 +1,16 @@
-import { sameJson } from '@/utils/json';
+import { sameFields, sameJson } from '@/utils/json';
 
-import { type LiveRecord, movesWith, ownerOf, type StoredRecord, valuesOf } from '../records';
+import {
+  isShared,
+  type LiveRecord,
+  movesWith,
+  ownerOf,
+  type StoredRecord,
+  valuesOf,
+} from '../records';
 import { type LocalSettings, type Settings, SETTINGS_ID } from '../records/settings';
+import { accountOf } from '../sync/account';
+import { revived } from '../sync/merge';
 import { type Change, entryRecordsOf, type Garage, logForEntry } from './garage';
 import type { EntryRecord } from './lists';
 
@@ -64,7 +73,7 @@ export function saveRecord<T extends LiveRecord>(record: T, original?: T): Chang
     const saved =
       original && current && !current.deleted
         ? withEdit(current, original, record)
-        : { ...original, ...record, large: undefined };
+        : { ...original, ...record, large: undefined, stamps: undefined };
     const owner = ownerOf(saved);
     if (owner) logForEntry(context.garage, owner);
     const isNewVehicle = record.kind === 'vehicle' && !original;
@@ -107,6 +116,12 @@ export function adoptRecords(records: readonly StoredRecord[]): ChangeBuilder {
   });
 }
 
+/** The server lowers the stamps of a fast clock, which is no change. Sign-out erases records. */
+function isAsWritten(written: StoredRecord, now: StoredRecord | undefined): boolean {
+  if (!now) return !isShared(written.kind);
+  return now.updatedAt === written.updatedAt || sameFields(now, written, ['updatedAt', 'stamps']);
+}
+
 /**
  * Takes a change back. `before` holds its records as they were. One that has changed again since
  * is left as it now is.
@@ -115,10 +130,13 @@ export function undoChange(change: Change, before: readonly StoredRecord[]): Cha
   const earlier = new Map(before.map((record) => [record.id, record]));
   return (context) => ({
     records: change.records
-      .filter(({ id, updatedAt }) => (context.find(id)?.updatedAt ?? updatedAt) === updatedAt)
+      .filter((record) => isAsWritten(record, context.find(record.id)))
       .map((record) => {
         const old = earlier.get(record.id);
-        return old ? stamped(old, context) : tombstoneOf(record, context);
+        if (!old) return tombstoneOf(record, context);
+        const back = stamped(old, context);
+        const keepsAges = record.deleted && !old.deleted && accountOf(context.garage);
+        return keepsAges && isShared(old.kind) ? revived(old, back.updatedAt) : back;
       }),
   });
 }

@@ -45,6 +45,8 @@ export interface Garage {
 export interface Change {
   records: readonly StoredRecord[];
   local?: LocalSettings;
+  /** It comes from the server, and so is not queued for it. */
+  pulled?: true;
 }
 
 export const EMPTY_GARAGE: Garage = {

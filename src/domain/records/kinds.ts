@@ -3,10 +3,11 @@ import { expense } from './expense';
 import { fillUp } from './fillUp';
 import type { Kind, Scope, ValuesOf } from './kind';
 import { settings } from './settings';
+import { account, held, pending } from './syncing';
 import { vehicle } from './vehicle';
 
 /** Every kind of record, in the order in which they are exported. */
-export const KINDS = { settings, vehicle, fillUp, expense, damaged };
+export const KINDS = { settings, vehicle, fillUp, expense, damaged, account, pending, held };
 
 export type RecordKind = keyof typeof KINDS;
 export const RECORD_KINDS = Object.keys(KINDS) as RecordKind[];
@@ -25,6 +26,8 @@ export interface StoredRecord {
   deleted: boolean;
   /** The fields that are too long to load at start-up, each with the keys that hold it. */
   large?: Record<string, string[]>;
+  /** When each field was last written, once a synced record's fields differ in age. */
+  stamps?: Readonly<Record<string, number>>;
 }
 
 export type RecordOf<K extends RecordKind> = K extends unknown
@@ -36,6 +39,8 @@ export type Vehicle = RecordOf<'vehicle'>;
 export type FillUp = RecordOf<'fillUp'>;
 export type Expense = RecordOf<'expense'>;
 export type Damaged = RecordOf<'damaged'>;
+export type Pending = RecordOf<'pending'>;
+export type Held = RecordOf<'held'>;
 
 /** A record seen as its fields, known or not. */
 export type FieldValues = Record<string, unknown>;

@@ -1,7 +1,8 @@
-import { arrayOf, isInteger, isText, maybe, shape, type TypeOf } from '@/utils/shape';
+import { arrayOf, isBoolean, isInteger, isText, maybe, shape, type TypeOf } from '@/utils/shape';
 
 import { choice, currency, isId } from './fields';
 import { defineKind, type ValuesOf } from './kind';
+import { isAccount, isPosition } from './syncing';
 import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from './units';
 
 /** What follows the driver from device to device: one record, saved once a default is changed. */
@@ -36,6 +37,16 @@ export const isLocalSettings = shape({
   restoredFrom: maybe(isId),
   /** Databases that would not open. Their records join this one's if they ever do. */
   unreadDatabases: maybe(arrayOf(isText)),
+  /** Whether an empty garage opens on Sign-in. Unset, only a store that was never written does. */
+  signInFirst: maybe(isBoolean),
+  /** The driver's own server, in place of the build's. */
+  server: maybe(isText),
+  account: maybe(isAccount),
+  position: maybe(isPosition),
+  /** The driver knows that the account has been deleted. */
+  deletionSeen: maybe(isBoolean),
+  /** The like-named vehicles that the driver chose not to merge, each pair as its two ids. */
+  keptApart: maybe(arrayOf(isText)),
 });
 
 export type LocalSettings = TypeOf<typeof isLocalSettings>;

@@ -1,5 +1,5 @@
 import { movesWith } from '../records';
-import type { Payload, PendingChange, Row } from './protocol';
+import type { Payload, PendingChange, Row, Stamps } from './protocol';
 
 type Version = Row | Payload;
 
@@ -128,15 +128,17 @@ export function revived<T extends Row>(row: T, updatedAt: number): T {
   return { ...row, updatedAt, stamps: { ...row.stamps, [REST]: restStamp(row) } };
 }
 
+export function clampedStamps(stamps: Stamps, latest: number): Stamps {
+  return Object.fromEntries(
+    Object.entries(stamps).map(([field, stamp]) => [field, Math.min(stamp, latest)]),
+  );
+}
+
 /** The change with no stamp later than `latest`; the same object if it had none. */
 export function clamped(change: PendingChange, latest: number): PendingChange {
   const { updatedAt, stamps } = change.payload;
   if (updatedAt <= latest) return change;
   const payload = { ...change.payload, updatedAt: latest };
-  if (stamps) {
-    payload.stamps = Object.fromEntries(
-      Object.entries(stamps).map(([field, stamp]) => [field, Math.min(stamp, latest)]),
-    );
-  }
+  if (stamps) payload.stamps = clampedStamps(stamps, latest);
   return { ...change, payload };
 }

@@ -93,6 +93,8 @@ export interface PullReply {
   rows: Row[];
   cursor: string;
   more: boolean;
+  /** At most this many rows follow. It is only for showing progress. */
+  left?: number;
 }
 
 /** The cursor of a device that has pulled nothing. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
@@ -8,7 +8,8 @@ import { Screen } from '@/components/Screen';
 import { ScrollPage } from '@/components/ScrollPage';
 import { useNavigate } from '@/components/useNavigate';
 
-export function EmptyGarage(): ReactElement {
+/** `children` go under the header. */
+export function EmptyGarage({ children }: { children?: ReactNode }): ReactElement {
   const navigate = useNavigate();
   return (
     <Screen>
@@ -21,6 +22,7 @@ export function EmptyGarage(): ReactElement {
           onPress={() => navigate.open('Settings')}
         />
       </Header>
+      {children}
       <ScrollPage>
         <EmptyState
           icon="garage"

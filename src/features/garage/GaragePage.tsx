@@ -34,6 +34,15 @@ export function GaragePage(): ReactElement {
         data={logs}
         keyExtractor={(log) => log.vehicle.id}
         contentContainerStyle={[layout.content, layout.stack]}
+        ListFooterComponent={
+          logs.length > 1 ? (
+            <Button
+              label="Merge two vehicles"
+              kind="quiet"
+              onPress={() => navigate.open('Merge')}
+            />
+          ) : null
+        }
         renderItem={({ item }) => (
           <VehicleRow
             log={item}

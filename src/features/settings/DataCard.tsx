@@ -37,8 +37,8 @@ export function DataCard(): ReactElement {
   return (
     <Card title="Your data" style={layout.stack}>
       <Text preset="detail" color="muted">
-        Entries are stored on this device. An export is one CSV file of everything: keep it
-        somewhere safe, and import it to bring them back.
+        An export is one CSV file of everything: keep it somewhere safe, and import it to bring them
+        back.
       </Text>
       <ValueRow
         label="Last export"

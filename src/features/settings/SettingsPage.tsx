@@ -19,6 +19,7 @@ import { selectSettings } from '@/store/selectors';
 import { layout } from '@/styles';
 import { messageOf } from '@/utils/errors';
 
+import { AccountCard } from './account/AccountCard';
 import { currencyName } from './currencies';
 import { DataCard } from './DataCard';
 
@@ -71,6 +72,7 @@ export function SettingsPage(): ReactElement {
           />
         </Card>
         <DataCard />
+        <AccountCard />
       </ScrollPage>
     </Page>
   );

@@ -72,7 +72,7 @@ export class Database {
     return { storeId: this.index.storeId, revision: this.index.revision };
   }
 
-  get contents(): Required<Change> {
+  get contents(): Required<Pick<Change, 'records' | 'local'>> {
     const records = ([] as StoredRecord[]).concat(...this.pages.map((page) => page.records));
     return { records, local: this.index.local };
   }
@@ -138,6 +138,18 @@ export class Database {
     // The change is saved, and the next sweep takes whatever this leaves.
     await this.remove(keysOf(dropped).filter((key) => !kept.has(key))).catch(() => {});
     return { ...change, records };
+  }
+
+  /** Replaces all that is stored with a change, leaving no tombstones. All or nothing. */
+  async replace({ records, local = {} }: Change): Promise<void> {
+    const revision = this.index.revision + 1;
+    const writer = new RevisionWriter(this.storage, revision);
+    const pages = await writer.pagesOf(records, () => {});
+    await writer.flush();
+    const entries = pages.map(({ entry }) => entry!);
+    await this.commit({ ...this.index, revision, pages: entries, local }, pages);
+    this.pageOfId = undefined;
+    await this.sweep().catch(() => {});
   }
 
   /** Removes the keys that the index does not name, such as those of a write that failed. */

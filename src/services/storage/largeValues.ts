@@ -17,7 +17,7 @@ export function withLargeApart(record: StoredRecord, put: (text: string) => stri
   const values = valuesOf(record);
   let result = record;
   for (const name in values) {
-    const large = name !== 'large' && isLarge(values[name]);
+    const large = name !== 'large' && name !== 'stamps' && isLarge(values[name]);
     // A field that is given again, even as undefined, replaces the large value that it had.
     if (!large && !record.large?.[name]) continue;
     const { [name]: _, ...others } = result.large ?? {};

@@ -1,0 +1,37 @@
+import { type ChangeContext, tombstoneOf } from '../garage/changes';
+import type { Change, Garage } from '../garage/garage';
+import { isShared, type StoredRecord } from '../records';
+import type { Position } from '../records/syncing';
+import { START } from './protocol';
+
+export function sharedRecords({ all }: ChangeContext): StoredRecord[] {
+  return all().filter(({ kind }) => isShared(kind));
+}
+
+/** Damage may have taken records or places in the queue. Starting again brings back what it can. */
+export function mustStartAgain({ local: { position }, records }: Garage): boolean {
+  return !position || records.damaged.some(({ id }) => !position.damage.includes(id));
+}
+
+/** Has every record sent, and every row pulled. Stamps keep that from undoing anything. */
+export function startAgain(context: ChangeContext, run: string): Change {
+  const { damaged, pending } = context.garage.records;
+  const position: Position = {
+    run,
+    toUpload: sharedRecords(context).length,
+    uploaded: 0,
+    cursor: START,
+    damage: damaged.map(({ id }) => id),
+  };
+  const orphans = pending.filter(({ recordId }) => !context.find(recordId));
+  return { records: orphans.map((place) => tombstoneOf(place, context)), local: { position } };
+}
+
+/** False once another tab, or a sign-out, has moved on, which makes a reply out of date. */
+export function isStillAt({ local: { position } }: Garage, asked: Position): boolean {
+  return (
+    position?.run === asked.run &&
+    position.cursor === asked.cursor &&
+    position.uploaded === asked.uploaded
+  );
+}

@@ -1,0 +1,89 @@
+import { sameFields } from '@/utils/json';
+
+import { type ChangeContext, tombstoneOf } from '../garage/changes';
+import {
+  type Held,
+  isId,
+  isShared,
+  isStoredRecord,
+  type Pending,
+  type StoredRecord,
+} from '../records';
+import { mergeChange, wholeChange } from './merge';
+import type { Row } from './protocol';
+import { queueByRecord } from './queue';
+import { rowOf } from './rows';
+
+/** Finds, with its large fields loaded, a record that a row must be merged with. */
+type FindWhole = (id: string) => StoredRecord | undefined;
+
+/** `large` names keys of this device's own storage, so it is never taken from outside. */
+function withoutLarge(row: Row): Row {
+  if (!('large' in row)) return row;
+  const { large: _, ...rest } = row;
+  return rest;
+}
+
+function fits(row: Row, here: StoredRecord | undefined): boolean {
+  return isStoredRecord(row) && (!here || here.kind === row.kind);
+}
+
+function merged(here: StoredRecord | undefined, row: Row): Row {
+  return mergeChange(here && rowOf(here), wholeChange('', row))!;
+}
+
+/** A rejected edit stays on the device, until the server's row has replaced all of it. */
+function besideRejected(
+  row: Row,
+  here: StoredRecord,
+  places: readonly Pending[],
+  context: ChangeContext,
+): StoredRecord[] {
+  const result = merged(here, row);
+  if (isStoredRecord(result) && !sameFields(result, row, ['stamps'])) return [result];
+  return [row, ...places.map((place) => tombstoneOf(place, context))];
+}
+
+/** What to write for a page of pulled rows. */
+export function recordsFor(
+  rows: readonly Row[],
+  context: ChangeContext,
+  findWhole: FindWhole,
+  newId: () => string,
+): StoredRecord[] {
+  const queue = queueByRecord(context.garage);
+  const heldBefore = new Map(context.garage.records.held.map((each) => [each.recordId, each]));
+  const records: StoredRecord[] = [];
+  for (const row of rows.map(withoutLarge)) {
+    if (!isId(row.id) || !isShared(row.kind)) continue;
+    const here = context.find(row.id);
+    const places = here && queue.get(row.id);
+    const outdated = heldBefore.get(row.id);
+    if (outdated) records.push(tombstoneOf(outdated, context));
+
+    if (!fits(row, here)) {
+      const common = { kind: 'held', id: newId(), updatedAt: context.now, deleted: false } as const;
+      const held: Held = { ...common, recordId: row.id, json: JSON.stringify(row) };
+      records.push(held);
+    } else if (!places) {
+      if (!here || !sameFields(here, row)) records.push(row);
+    } else if (places.some(({ rejection }) => rejection)) {
+      records.push(...besideRejected(row, findWhole(row.id)!, places, context));
+    }
+    // With a change still to send, the server sends the row again once it has that.
+  }
+  return records;
+}
+
+/** What to write for the held rows that this version can read. */
+export function releaseHeld(
+  held: readonly Held[],
+  context: ChangeContext,
+  findWhole: FindWhole,
+): StoredRecord[] {
+  return held.flatMap((each) => {
+    const row: Row | null = JSON.parse(each.json ?? 'null');
+    const here = findWhole(each.recordId);
+    return row && fits(row, here) ? [tombstoneOf(each, context), merged(here, row)] : [];
+  });
+}

@@ -1,0 +1,29 @@
+import { type StoredRecord, valuesOf } from '../records';
+import { DEFAULT_SETTINGS } from '../records/settings';
+import type { Row } from './protocol';
+
+/** Older than the settings of 0.1.0, which date from 0. */
+const NEVER = -1;
+
+/**
+ * A setting that still has its default was never chosen, so it gives way to any that was. Else a
+ * new phone on which miles were picked would also reset the account's currency.
+ */
+function withChoicesDated(settings: Row): Row {
+  const stamps: Record<string, number> = { '*': NEVER };
+  for (const [name, preset] of Object.entries(DEFAULT_SETTINGS))
+    if (valuesOf(settings)[name] !== preset) stamps[name] = settings.updatedAt;
+  return { ...settings, stamps };
+}
+
+/** A record, with its large fields loaded, as the server is to have it. */
+export function rowOf(record: StoredRecord): Row {
+  const isUndated = record.kind === 'settings' && !record.deleted && !record.stamps;
+  return isUndated ? withChoicesDated(record) : record;
+}
+
+/** A record for comparing: the keys of a large field stand in for its value. */
+export function outlineOf(record: StoredRecord): Row {
+  const { large, ...rest } = record;
+  return rowOf({ ...large, ...rest });
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Field } from '@/components/fields/Field';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { figureText } from '@/domain/display/display';
+import { currentOdometer } from '@/domain/distance/odometer';
+import type { VehicleLog } from '@/domain/garage/garage';
+import { useAppSelector } from '@/store/hooks';
+import { selectDisplay } from '@/store/selectors';
+import { layout } from '@/styles';
+
+interface Props {
+  label: string;
+  logs: readonly VehicleLog[];
+  value: VehicleLog;
+  onChange: (vehicleId: string) => void;
+}
+
+export function VehicleChoice({ label, logs, value, onChange }: Props): ReactElement {
+  const display = useAppSelector(selectDisplay);
+  return (
+    <Field label={label}>
+      <View role="radiogroup" aria-label={label}>
+        {logs.map((log, index) => (
+          <ListRow
+            key={log.vehicle.id}
+            role="radio"
+            aria-checked={log === value}
+            first={index === 0}
+            last={index === logs.length - 1}
+            onPress={() => onChange(log.vehicle.id)}
+          >
+            <View style={layout.fill}>
+              <Text preset={log === value ? 'strong' : 'body'}>{log.vehicle.name}</Text>
+              <Text preset="detail" color="muted">
+                {`${figureText(display.distance(currentOdometer(log)))} · ${display.count(log.fillUps.length, 'fill-up')}`}
+              </Text>
+            </View>
+            {log === value && <Icon name="check" color="accent" />}
+          </ListRow>
+        ))}
+      </View>
+    </Field>
+  );
+}

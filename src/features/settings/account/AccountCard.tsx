@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button, type ButtonKind } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useNavigate } from '@/components/useNavigate';
+import { useTask } from '@/components/useTask';
+import type { Account } from '@/domain/records/syncing';
+import { isSignedIn } from '@/domain/sync/account';
+import { serverName } from '@/domain/sync/serverAddress';
+import { selectAccount, selectServer } from '@/store/account/selectors';
+import { useAppSelector } from '@/store/hooks';
+import { layout } from '@/styles';
+
+import { SyncStatus } from './SyncStatus';
+import { useLeaveAccount, type WayOut } from './useLeaveAccount';
+
+function standingOf(account: Account | undefined): string | null {
+  if (!account)
+    return 'With no account, nothing leaves this device. Sign in to have your garage on all your devices.';
+  if (account.ended === 'accountDeleted')
+    return 'This account was deleted. The copy on this device stays, and no longer syncs.';
+  return account.ended ? 'You are signed out. Changes wait here until you sign in again.' : null;
+}
+
+function WaysOut({ account }: { account: Account }): ReactElement {
+  const { leave, destroy } = useLeaveAccount(account);
+  const task = useTask();
+  const button = (way: WayOut, kind: ButtonKind): ReactElement => (
+    <Button
+      label={way}
+      kind={kind}
+      onPress={() => task.run('That did not work.', () => leave(way))}
+    />
+  );
+  return (
+    <View>
+      {account.ended === 'accountDeleted'
+        ? button('Remove this copy', 'plainDanger')
+        : button('Sign out', 'plain')}
+      {!account.ended && (
+        <>
+          {button('Sign out everywhere', 'plain')}
+          <Button
+            label="Delete account"
+            kind="plainDanger"
+            onPress={() => task.run('Not deleted.', destroy)}
+          />
+        </>
+      )}
+      <Notice message={task.failure} />
+    </View>
+  );
+}
+
+export function AccountCard(): ReactElement {
+  const navigate = useNavigate();
+  const account = useAppSelector(selectAccount);
+  const chosen = useAppSelector(selectServer);
+  const server = isSignedIn(account) ? account.server : chosen;
+  const standing = standingOf(account);
+  return (
+    <Card title="Account" style={layout.stack}>
+      {account && <Text preset="strong">{account.email || 'Google account'}</Text>}
+      {standing && (
+        <Text preset="detail" color="muted">
+          {standing}
+        </Text>
+      )}
+      {account && account.ended !== 'accountDeleted' && <SyncStatus />}
+      {standing && (
+        <Button label="Sign in" kind="secondary" onPress={() => navigate.open('SignIn')} />
+      )}
+      {account && <WaysOut account={account} />}
+      <Button
+        label={server ? `Server: ${serverName(server)}` : 'Choose a server'}
+        kind="quiet"
+        onPress={() => navigate.open('Server')}
+      />
+    </Card>
+  );
+}

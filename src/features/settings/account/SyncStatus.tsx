@@ -1,0 +1,98 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
+import { Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { useTask } from '@/components/useTask';
+import { ValueRow } from '@/components/ValueRow';
+import { retryRejected } from '@/domain/sync/queue';
+import { changesText, titleOf } from '@/domain/sync/wording';
+import { newId } from '@/services/ids';
+import {
+  selectRejected,
+  selectSignedIn,
+  selectSync,
+  selectWaiting,
+} from '@/store/account/selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { commit, inspect } from '@/store/persistence';
+import { selectGarage, selectLocal, selectToday } from '@/store/selectors';
+import { syncRequested } from '@/store/syncSlice';
+import { type Day, formatDay } from '@/utils/calendar';
+import { localDay } from '@/utils/timestamp';
+
+const REJECTIONS_SHOWN = 10;
+
+function whenText(instant: number, today: Day): string {
+  const day = localDay(instant);
+  const time = new Date(instant).toTimeString().slice(0, 5);
+  return `${day === today ? 'Today' : formatDay(day)}, ${time}`;
+}
+
+/** Each rejected record by name, with the server's reason. */
+function useRejections(): string | null {
+  const dispatch = useAppDispatch();
+  const rejected = useAppSelector(selectRejected);
+  const [lines, setLines] = useState<string[]>([]);
+  useEffect(() => {
+    if (rejected.length === 0) return;
+    const describe = inspect(({ find }) =>
+      rejected.slice(0, REJECTIONS_SHOWN).map(({ recordId, rejection }) => {
+        const record = find(recordId);
+        return `${record ? titleOf(record) : 'A record'}: ${rejection}`;
+      }),
+    );
+    dispatch(describe).then(setLines, () => {});
+  }, [dispatch, rejected]);
+  if (rejected.length === 0) return null;
+  const more = rejected.length - REJECTIONS_SHOWN;
+  const head = `The server rejected ${changesText(rejected.length)}, kept only on this device.`;
+  return [head, ...lines, ...(more > 0 ? [`And ${more} more.`] : [])].join('\n');
+}
+
+export function SyncStatus(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { progress, failure, syncedAt } = useAppSelector(selectSync);
+  const noted = useAppSelector(selectLocal).position?.syncedAt;
+  const today = useAppSelector(selectToday);
+  const waiting = useAppSelector(selectWaiting);
+  const signedIn = useAppSelector(selectSignedIn);
+  const held = useAppSelector((state) => selectGarage(state).records.held.length);
+  const rejections = useRejections();
+  const task = useTask();
+  const last = syncedAt ?? noted;
+
+  async function syncNow(): Promise<void> {
+    if (rejections) await dispatch(commit((context) => retryRejected(context, newId)));
+    dispatch(syncRequested());
+  }
+
+  return (
+    <>
+      <View>
+        <ValueRow
+          label="Last synced"
+          value={last ? whenText(last, today) : 'Not yet'}
+          testID="last-synced"
+        />
+        <ValueRow
+          label="Waiting to sync"
+          value={waiting > 0 ? changesText(waiting) : 'Nothing'}
+          testID="sync-waiting"
+        />
+      </View>
+      {progress && <ProgressBar label={progress.step} done={progress.done} />}
+      <Notice message={signedIn && failure ? `${failure} Sync tries again by itself.` : null} />
+      <Notice message={rejections} />
+      <Notice message={task.failure} />
+      <Footnote>
+        {held > 0 && `Update the app to see ${changesText(held)} from a newer version.`}
+      </Footnote>
+      {signedIn && (
+        <Button label="Sync now" kind="secondary" onPress={() => task.run('Not sent.', syncNow)} />
+      )}
+    </>
+  );
+}

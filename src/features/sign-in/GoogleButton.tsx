@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { askGoogle, type GoogleClients } from '@/services/account/google';
+
+export interface GoogleButtonProps {
+  clients: GoogleClients;
+  /** Takes the way to get an ID token, which may fail, or give null if the driver gives up. */
+  onChosen: (getToken: () => Promise<string | null>) => void;
+}
+
+export function GoogleButton({ clients, onChosen }: GoogleButtonProps): ReactElement {
+  return (
+    <Button
+      label="Continue with Google"
+      kind="secondary"
+      onPress={() => onChosen(() => askGoogle(clients))}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useTask } from '@/components/useTask';
+import type { Setup } from '@/domain/sync/protocol';
+import { canUseGoogle } from '@/services/account/google';
+import { fetchSetup } from '@/store/account/signIn';
+
+import { GoogleButton } from './GoogleButton';
+
+interface Props {
+  server: string;
+  /** The driver came here to sign in, so the server may be asked at once. */
+  invited: boolean;
+  onToken: (idToken: string) => Promise<void>;
+}
+
+/** Google, where the server has it. A first launch asks no server anything until this is tapped. */
+export function OtherWays({ server, invited, onToken }: Props): ReactElement {
+  const [setup, setSetup] = useState<Setup>();
+  const task = useTask();
+  const look = (): void =>
+    void task.run('No way to sign in was found.', async () => setSetup(await fetchSetup(server)));
+  const lookIfInvited = useEffectEvent(() => invited && look());
+  useEffect(() => void lookIfInvited(), []);
+
+  function signInWith(getToken: () => Promise<string | null>): void {
+    void task.run('Not signed in.', async () => {
+      const token = await getToken();
+      if (token) await onToken(token);
+    });
+  }
+
+  return (
+    <>
+      {!setup ? (
+        <Button label="Other ways to sign in" kind="plain" disabled={task.busy} onPress={look} />
+      ) : setup.google && canUseGoogle(setup.google) ? (
+        <GoogleButton clients={setup.google} onChosen={signInWith} />
+      ) : (
+        <Text preset="detail" color="muted" align="center">
+          This server signs in by email only.
+        </Text>
+      )}
+      <Notice message={task.failure} />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/fields/TextField';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useNavigate } from '@/components/useNavigate';
+import { useTask } from '@/components/useTask';
+import { EMAIL_HINT, readEmail } from '@/domain/sync/email';
+import { serverName } from '@/domain/sync/serverAddress';
+import { selectAccount, selectServer } from '@/store/account/selectors';
+import { type Proof, sendCode } from '@/store/account/signIn';
+import { useAppSelector } from '@/store/hooks';
+
+import { CodeStep, type SentCode } from './CodeStep';
+import { OtherWays } from './OtherWays';
+import { useEnter } from './useEnter';
+
+interface Props {
+  /** For a page that the driver opened, which closes once they are in. */
+  onSignedIn?: () => void;
+}
+
+function Steps({ server, onSignedIn }: Props & { server: string }): ReactElement {
+  const account = useAppSelector(selectAccount);
+  const [typed, setTyped] = useState(account?.email ?? '');
+  const [error, setError] = useState<string>();
+  const [sent, setSent] = useState<SentCode>();
+  const task = useTask();
+  const enter = useEnter(server);
+
+  async function send(email: string): Promise<void> {
+    setSent({ email, to: await sendCode(server, email) });
+  }
+
+  async function prove(proof: Proof): Promise<void> {
+    if (await enter(proof)) onSignedIn?.();
+    else setSent(undefined);
+  }
+
+  function submit(): void {
+    const email = readEmail(typed);
+    if (email) void task.run('No code was sent.', () => send(email));
+    else setError(EMAIL_HINT);
+  }
+
+  if (sent) {
+    return (
+      <CodeStep
+        sent={sent}
+        onCode={(code) => prove({ email: sent.email, code })}
+        onResend={() => send(sent.email)}
+        onBack={() => setSent(undefined)}
+      />
+    );
+  }
+  return (
+    <>
+      <TextField
+        label="Email"
+        holds="email"
+        placeholder="name@example.com"
+        value={typed}
+        error={error}
+        onChangeText={(text) => {
+          setTyped(text);
+          setError(undefined);
+        }}
+        onSubmitEditing={submit}
+      />
+      <Notice message={task.failure} />
+      <Button label="Send code" disabled={task.busy} onPress={submit} />
+      <OtherWays
+        server={server}
+        invited={Boolean(onSignedIn)}
+        onToken={(idToken) => prove({ idToken })}
+      />
+    </>
+  );
+}
+
+export function SignInForm({ onSignedIn }: Props): ReactElement {
+  const server = useAppSelector(selectServer);
+  const navigate = useNavigate();
+  return (
+    <>
+      {server ? (
+        <Steps key={server} server={server} onSignedIn={onSignedIn} />
+      ) : (
+        <Text color="muted">
+          This build has no server of its own. To sign in, enter the address of one.
+        </Text>
+      )}
+      <Button
+        label={server ? `Server: ${serverName(server)}` : 'Choose a server'}
+        kind={server ? 'quiet' : 'secondary'}
+        onPress={() => navigate.open('Server')}
+      />
+    </>
+  );
+}

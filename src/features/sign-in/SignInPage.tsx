@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from 'react';
+
+import { ScrollPage } from '@/components/ScrollPage';
+import { Page } from '@/components/sheets/Page';
+import { Text } from '@/components/Text';
+import { useToast } from '@/components/toast/useToast';
+import { useNavigate } from '@/components/useNavigate';
+import type { Garage } from '@/domain/garage/garage';
+import { accountOf, isEmpty } from '@/domain/sync/account';
+import { nameOf } from '@/domain/sync/wording';
+import { useGetState } from '@/store/hooks';
+import { selectGarage } from '@/store/selectors';
+
+import { SignInForm } from './SignInForm';
+
+function introFor(garage: Garage): string {
+  const account = accountOf(garage);
+  if (account?.ended === 'accountDeleted')
+    return 'Signing in makes a new account. You choose whether this device’s entries go into it.';
+  if (account)
+    return `Sign in as ${nameOf(account)} to go on syncing. Your entries are safe on this device, and you can keep logging meanwhile.`;
+  return isEmpty(garage)
+    ? 'Sign in to keep your garage the same on every device.'
+    : 'The vehicles and entries on this device will be added to your account, and kept the same on every device.';
+}
+
+export function SignInPage(): ReactElement {
+  const getState = useGetState();
+  const navigate = useNavigate();
+  const toast = useToast();
+  const [intro] = useState(() => introFor(selectGarage(getState())));
+
+  function leave(): void {
+    navigate.open('Home');
+    toast({ message: 'Signed in' });
+  }
+
+  return (
+    <Page title="Sign in">
+      <ScrollPage>
+        <Text color="muted">{intro}</Text>
+        <SignInForm onSignedIn={leave} />
+      </ScrollPage>
+    </Page>
+  );
+}

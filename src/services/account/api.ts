@@ -1,0 +1,53 @@
+import type { ErrorCode } from '@/domain/sync/protocol';
+import { isErrorReply } from '@/domain/sync/replies';
+import { serverName } from '@/domain/sync/serverAddress';
+import type { Guard } from '@/utils/shape';
+
+import type { Request } from './http';
+
+/** A request, with the check that its answer must pass. */
+export interface Call<Reply> extends Request {
+  isReply: Guard<Reply>;
+}
+
+/** Its message can be shown as it is. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode | 'offline' | 'noServer',
+    message: string,
+    /** In seconds. */
+    readonly retryAfter?: number,
+  ) {
+    super(message);
+  }
+}
+
+export function codeOf(error: unknown): ApiError['code'] | undefined {
+  return error instanceof ApiError ? error.code : undefined;
+}
+
+/** For an answer that is not the server's own, such as a proxy's or a static host's. */
+function strangersError(status: number, server: string): ApiError {
+  if (status === 401) return new ApiError('signedOut', 'You are signed out. Sign in again.');
+  if (status === 413) return new ApiError('tooLarge', 'It is larger than the server takes.');
+  if (status === 429 || (status >= 500 && status !== 501))
+    return new ApiError('unavailable', 'The server is not answering just now.');
+  return new ApiError('noServer', `There is no Fuel Ledger server at ${serverName(server)}.`);
+}
+
+/** Rejects with an `ApiError`. */
+export async function callServer<Reply>(
+  server: string,
+  call: Call<Reply>,
+  token?: string,
+): Promise<Reply> {
+  // axios is loaded at the first request, which a driver with no account never makes.
+  const { send } = await import('./http');
+  const answer = await send(server, call, token);
+  if (!answer) throw new ApiError('offline', 'The server cannot be reached. Are you online?');
+  const { status, data } = answer;
+  if (status < 300 && call.isReply(data)) return data;
+  throw isErrorReply(data)
+    ? new ApiError(data.code, data.message, data.retryAfter)
+    : strangersError(status, server);
+}

@@ -1,0 +1,21 @@
+import { Platform } from 'react-native';
+
+import type { Setup } from '@/domain/sync/protocol';
+
+export type GoogleClients = NonNullable<Setup['google']>;
+
+/** Google's sheet on iOS returns through a URL scheme, which a build has for one client id. */
+export function canUseGoogle({ iosClientId }: GoogleClients): boolean {
+  if (Platform.OS !== 'ios') return true;
+  return Boolean(iosClientId) && iosClientId === process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+}
+
+/** An ID token from Google's own sheet, or null if the driver closed it. */
+export async function askGoogle(clients: GoogleClients): Promise<string | null> {
+  // Loading it throws in a build that lacks its native half.
+  const { GoogleOneTapSignIn: google } = await import('react-native-nitro-google-signin');
+  google.configure({ webClientId: clients.webClientId, iosClientId: clients.iosClientId });
+  await google.checkPlayServices();
+  const { data } = await google.presentExplicitSignIn();
+  return data?.idToken ?? null;
+}

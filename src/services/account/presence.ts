@@ -1,0 +1,16 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+export function isOnScreen(): boolean {
+  return AppState.currentState !== 'background';
+}
+
+/** Tells when the app returns to the screen or the network returns. Gives a function that stops. */
+export function onReturn(listener: () => void): () => void {
+  const app = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  const network = addNetworkStateListener(({ isConnected }) => isConnected && listener());
+  return () => {
+    app.remove();
+    network.remove();
+  };
+}

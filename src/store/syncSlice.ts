@@ -1,0 +1,60 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface SyncState {
+  /** Of a sync that takes more than one request, from 0 to 1. */
+  progress: { step: 'Sending' | 'Fetching'; done: number } | null;
+  /** Why the last try failed, if it did. */
+  failure: string | null;
+  /** When a sync last ran to its end, since the app started. */
+  syncedAt: number | null;
+  /** Counts the driver's requests for a sync. */
+  requests: number;
+  /** The session has just ended, and Sign-in has not been shown yet. */
+  signInDue: boolean;
+}
+
+const INITIAL: SyncState = {
+  progress: null,
+  failure: null,
+  syncedAt: null,
+  requests: 0,
+  signInDue: false,
+};
+
+const syncSlice = createSlice({
+  name: 'sync',
+  initialState: INITIAL,
+  reducers: {
+    syncAdvanced: (state, { payload: progress }: PayloadAction<SyncState['progress']>) => ({
+      ...state,
+      progress,
+      failure: null,
+    }),
+    syncFinished: (state, { payload: syncedAt }: PayloadAction<number>) => ({
+      ...state,
+      progress: null,
+      failure: null,
+      syncedAt,
+    }),
+    syncFailed: (state, { payload: failure }: PayloadAction<string>) => ({
+      ...state,
+      progress: null,
+      failure,
+    }),
+    syncRequested: (state) => ({ ...state, failure: null, requests: state.requests + 1 }),
+    sessionEnded: (state) => ({ ...state, signInDue: true }),
+    signInShown: (state) => ({ ...state, signInDue: false }),
+    accountChanged: ({ requests }) => ({ ...INITIAL, requests: requests + 1 }),
+  },
+});
+
+export const {
+  accountChanged,
+  sessionEnded,
+  signInShown,
+  syncAdvanced,
+  syncFailed,
+  syncFinished,
+  syncRequested,
+} = syncSlice.actions;
+export const syncReducer = syncSlice.reducer;

@@ -1,0 +1,120 @@
+// Whole devices, each with its own copy of the app's modules, its own disk and its own clock, on
+// the server's own sync code. Only HTTP and the keychain are stood in for.
+import { ERROR_STATUS, PATHS } from '@/domain/sync/protocol';
+
+import { NOW } from './records';
+
+export const SERVER = 'https://fuel.example';
+
+/** The server's time, and how far from it the clock is of whoever is acting. */
+export const clock = { now: NOW, skew: 0 };
+
+export const settle = () => new Promise((resolve) => setImmediate(resolve));
+
+const overTheWire = (value) => (value === undefined ? value : JSON.parse(JSON.stringify(value)));
+export const refusal = (code) => ({ status: ERROR_STATUS[code], data: { code, message: code } });
+
+/** Answers as the server does. `accounts` come from `memoryServer`, by email. */
+export function serverFor(accounts) {
+  return async ({ path, query, body }, token) => {
+    if (path === PATHS.emailVerify) {
+      const { email } = body;
+      return { status: 200, data: { token: email, userId: accounts[email].userId, email } };
+    }
+    const { skew } = clock;
+    clock.skew = 0;
+    try {
+      if (path === PATHS.pull)
+        return { status: 200, data: await accounts[token].pull(query?.since) };
+      if (path !== PATHS.push) return { status: 204, data: '' };
+      return { status: 200, data: await accounts[token].push(body.changes, query.since) };
+    } catch (error) {
+      if (!error.reply) throw error;
+      return { status: ERROR_STATUS[error.reply.code], data: error.reply };
+    } finally {
+      clock.skew = skew;
+    }
+  };
+}
+
+export class Device {
+  constructor() {
+    jest.resetModules();
+    const secrets = () => this.secrets;
+    jest.doMock('@/services/account/defaultServer', () => ({}));
+    jest.doMock('@/services/backups/backups', () => ({ backups: null }));
+    jest.doMock('@/services/files', () => ({}));
+    jest.doMock('expo-secure-store', () => ({
+      getItemAsync: async (key) => secrets().get(key) ?? null,
+      setItemAsync: async (key, value) => void secrets().set(key, value),
+      deleteItemAsync: async (key) => void secrets().delete(key),
+    }));
+    // The app imports HTTP at each request, by when other devices have reset the modules. So each
+    // store's requests find their device by the address.
+    jest.doMock('@/services/account/http', () => ({
+      send: (server, ...rest) => Device.send(server, ...rest),
+    }));
+    this.disk = require('./storage').disk;
+    this.app = {
+      ...require('./store'),
+      ...require('@/store/account/call'),
+      ...require('@/store/account/signIn'),
+      ...require('@/store/account/signOut'),
+      ...require('@/store/confirmed'),
+      ...require('@/store/sync/round'),
+    };
+    this.server = `${SERVER}/${Device.all.size}`;
+    Device.all.set(this.server, this);
+  }
+
+  static all = new Map();
+
+  static send(server, { method, path, query, body }, token) {
+    const device = [...Device.all].find(([address]) => server.endsWith(address.slice(-2)))[1];
+    const request = overTheWire({ server, method, path, query, body, token });
+    device.requests.push(request);
+    return device.network(request, token);
+  }
+
+  /** As new. `network` answers its requests, with null for none. */
+  async reset(network, skew = 0) {
+    Object.assign(this, { network, skew, secrets: new Map(), requests: [] });
+    this.disk.reset();
+    await this.restart();
+  }
+
+  async restart() {
+    this.store = await this.app.start();
+  }
+
+  garage = () => this.store.garage();
+
+  /** Runs a thunk by this device's clock. */
+  run(thunk) {
+    clock.now += 1_000;
+    clock.skew = this.skew;
+    return this.store.dispatch(thunk);
+  }
+
+  write = (build) => this.run(this.app.commitUndoably(build));
+  sync = () => this.run(this.app.syncOnce());
+
+  signIn(email, answer, server = this.server) {
+    return this.run(this.app.signIn(server, { email, code: '123456' }, async () => answer));
+  }
+
+  /** What syncs, by id, as JSON would carry it. */
+  async shared() {
+    const records = await this.store.records({ whole: true });
+    const isOwn = ({ kind }) => ['account', 'pending', 'held', 'damaged'].includes(kind);
+    return Object.fromEntries(
+      records.filter((each) => !isOwn(each)).map((each) => [each.id, overTheWire(each)]),
+    );
+  }
+
+  find = async (id) => (await this.shared())[id];
+}
+
+export async function syncAll(...devices) {
+  for (const device of [...devices, ...devices]) await device.sync();
+}
