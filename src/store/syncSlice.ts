@@ -42,7 +42,7 @@ const syncSlice = createSlice({
       failure,
     }),
     syncRequested: (state) => ({ ...state, failure: null, requests: state.requests + 1 }),
-    sessionEnded: (state) => ({ ...state, signInDue: true }),
+    sessionEnded: (state) => ({ ...state, progress: null, signInDue: true }),
     signInShown: (state) => ({ ...state, signInDue: false }),
     accountChanged: ({ requests }) => ({ ...INITIAL, requests: requests + 1 }),
   },

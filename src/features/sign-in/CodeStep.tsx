@@ -74,7 +74,7 @@ export function CodeStep({ sent, onCode, onResend, onBack }: Props): ReactElemen
       <Notice message={task.failure} />
       <Button label="Sign in" disabled={task.busy} onPress={submit} />
       <View style={layout.spread}>
-        <Button label="Change address" kind="plain" onPress={onBack} />
+        <Button label="Change email" kind="plain" onPress={onBack} />
         <Button
           label="Send again"
           kind="plain"

@@ -17,11 +17,13 @@ import { OtherWays } from './OtherWays';
 import { useEnter } from './useEnter';
 
 interface Props {
+  /** Why to sign in, and what it will do. */
+  intro: string;
   /** For a page that the driver opened, which closes once they are in. */
   onSignedIn?: () => void;
 }
 
-function Steps({ server, onSignedIn }: Props & { server: string }): ReactElement {
+function Steps({ server, intro, onSignedIn }: Props & { server: string }): ReactElement {
   const account = useAppSelector(selectAccount);
   const [typed, setTyped] = useState(account?.email ?? '');
   const [error, setError] = useState<string>();
@@ -56,6 +58,7 @@ function Steps({ server, onSignedIn }: Props & { server: string }): ReactElement
   }
   return (
     <>
+      <Text color="muted">{intro}</Text>
       <TextField
         label="Email"
         holds="email"
@@ -79,13 +82,13 @@ function Steps({ server, onSignedIn }: Props & { server: string }): ReactElement
   );
 }
 
-export function SignInForm({ onSignedIn }: Props): ReactElement {
+export function SignInForm(props: Props): ReactElement {
   const server = useAppSelector(selectServer);
   const navigate = useNavigate();
   return (
     <>
       {server ? (
-        <Steps key={server} server={server} onSignedIn={onSignedIn} />
+        <Steps key={server} server={server} {...props} />
       ) : (
         <Text color="muted">
           This build has no server of its own. To sign in, enter the address of one.
@@ -93,6 +96,7 @@ export function SignInForm({ onSignedIn }: Props): ReactElement {
       )}
       <Button
         label={server ? `Server: ${serverName(server)}` : 'Choose a server'}
+        icon={server ? 'edit' : undefined}
         kind={server ? 'quiet' : 'secondary'}
         onPress={() => navigate.open('Server')}
       />

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { ScrollPage } from '@/components/ScrollPage';
 import { Page } from '@/components/sheets/Page';
-import { Text } from '@/components/Text';
 import { useToast } from '@/components/toast/useToast';
 import { useNavigate } from '@/components/useNavigate';
 import type { Garage } from '@/domain/garage/garage';
@@ -38,8 +37,7 @@ export function SignInPage(): ReactElement {
   return (
     <Page title="Sign in">
       <ScrollPage>
-        <Text color="muted">{intro}</Text>
-        <SignInForm onSignedIn={leave} />
+        <SignInForm intro={intro} onSignedIn={leave} />
       </ScrollPage>
     </Page>
   );

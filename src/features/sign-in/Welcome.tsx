@@ -38,10 +38,7 @@ export function Welcome(): ReactElement {
                 </View>
               </View>
             </View>
-            <Text color="muted">
-              Sign in to keep your garage the same on every device. No password needed.
-            </Text>
-            <SignInForm />
+            <SignInForm intro="Sign in to keep your garage the same on every device. No password needed." />
           </View>
         </ScrollPage>
         <ActionBar>

@@ -76,6 +76,7 @@ export function AccountCard(): ReactElement {
       {account && <WaysOut account={account} />}
       <Button
         label={server ? `Server: ${serverName(server)}` : 'Choose a server'}
+        icon="edit"
         kind="quiet"
         onPress={() => navigate.open('Server')}
       />
