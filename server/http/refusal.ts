@@ -40,5 +40,7 @@ export function answerError(
   const status = ERROR_STATUS[body.code];
   if (body.retryAfter) reply.header('retry-after', body.retryAfter);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
+  // Closed on a client that is still sending, the connection would take this answer with it.
+  if (status === 413) reply.removeHeader('connection');
   reply.code(status).send(body);
 }

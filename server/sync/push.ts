@@ -5,11 +5,9 @@ import type { PushReply } from '@/domain/sync/protocol';
 import { refusalOfMissing } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Account, Database } from '../database/tables';
-import { figure } from '../http/refusal';
-import type { Settings } from '../settings';
+import { countSync, quotaOf } from './allowance';
 import { commit, cursorAt, positionOf } from './cursor';
-import { Draft, type Reserve } from './draft';
-import type { Objection } from './judge';
+import { Draft } from './draft';
 import { readChange, type SentChange } from './readChange';
 import { readRecords, writeRecords } from './records';
 
@@ -28,25 +26,6 @@ async function lockAccount(tx: Database, userId: string): Promise<Account> {
   return account;
 }
 
-/** Keeps `totals` up to date. A change that frees room is never refused. */
-function quotaOf(totals: Account, { accountRecords, accountBytes }: Settings): Reserve {
-  const full = (limit: string): Objection => ({
-    code: 'accountFull',
-    reason: `An account may hold at most ${limit}.`,
-  });
-  return (records, bytes) => {
-    if (records > 0 && totals.records + records > accountRecords) {
-      return full(`${figure(accountRecords)} records, deleted ones included`);
-    }
-    if (bytes > 0 && totals.bytes + bytes > accountBytes) {
-      return full(`${figure(accountBytes / 1e6)} MB`);
-    }
-    totals.records += records;
-    totals.bytes += bytes;
-    return null;
-  };
-}
-
 export function push(
   { db, settings }: Context,
   userId: string,
@@ -55,6 +34,8 @@ export function push(
 ): Promise<PushReply> {
   return db.transaction().execute(async (tx) => {
     const account = await lockAccount(tx, userId);
+    // Counted in here, so that a push waits for the disk once.
+    await countSync(tx, settings, userId);
     const position = await positionOf(tx, account, since);
     const now = Date.now();
     const changes = sent.map((change) => readChange(change, now));

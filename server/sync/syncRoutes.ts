@@ -4,7 +4,7 @@ import { MAX_PUSH_BYTES, MAX_PUSH_CHANGES, PATHS } from '@/domain/sync/protocol'
 
 import type { Context } from '../context';
 import { figure, Refusal } from '../http/refusal';
-import { type Limit, spend } from '../limits';
+import { countSync } from './allowance';
 import { positionOf } from './cursor';
 import { pull } from './pull';
 import { push } from './push';
@@ -17,11 +17,6 @@ interface Since {
 
 export function syncRoutes(app: FastifyInstance, context: Context): void {
   const { db, settings } = context;
-  const syncs: Limit = {
-    what: 'syncs of one account',
-    most: settings.syncsPerMinute,
-    per: 'minute',
-  };
 
   app.post<Since & { Body: { changes: SentChange[] } }>(
     PATHS.push,
@@ -29,7 +24,6 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
       schema: PUSH,
       config: { swaggerTransform: describePush },
       bodyLimit: MAX_PUSH_BYTES,
-      onRequest: ({ caller }) => spend(db, caller.account.user_id, syncs),
       preValidation: async (request) => {
         if (Array.isArray(request.body)) request.body = { changes: request.body };
       },
@@ -46,7 +40,7 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
   app.get<Since>(PATHS.pull, { schema: PULL }, async ({ caller: { account }, query }, reply) => {
     const position = await positionOf(db, account, query.since);
     // Counting a pull that finds nothing would cost more than answering it.
-    if (position < account.seq) await spend(db, account.user_id, syncs);
+    if (position < account.seq) await countSync(db, settings, account.user_id);
     const page = await pull(db, account, position);
     return reply.type('application/json').send(page);
   });

@@ -1,8 +1,10 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ENGINES, newDatabase } from '@tests/support/database';
+import { call } from '@tests/support/http';
 import { E } from '@tests/support/records';
 import { clientOf, startServer } from '@tests/support/server';
 
@@ -199,4 +201,21 @@ describe.each(ENGINES)('two processes, started at once on %s', (engine) => {
       for (const client of both) expect((await client.push([add(novel())])).rejected).toEqual([]);
     });
   }
+});
+
+test('`npm run server` stops when npm is told to', async () => {
+  const database = await newDatabase();
+  const env = { PATH: process.env.PATH, PORT: '0', ...database.env };
+  const npm = spawn('npm', ['run', 'server', '--ignore-scripts', '--no-update-notifier'], { env });
+  let output = '';
+  await new Promise((resolve) =>
+    npm.stdout.on('data', (text) => (output += text).includes('printed here') && resolve()),
+  );
+  const health = `${output.match(/ is at (\S+)/)[1]}/health`;
+  expect((await call('GET', health)).status).toBe(200);
+  npm.kill();
+  // Its output closes only when the server, which shares it, has gone.
+  await once(npm, 'close');
+  await expect(call('GET', health)).rejects.toThrow(/ECONN|hang up/);
+  await database.remove();
 });

@@ -56,6 +56,13 @@ test.each([
   expect((await device.pull()).rows).toEqual([]);
 });
 
+test('a client that is still sending always hears that it sent too much', async () => {
+  const body = 'x'.repeat(9e6);
+  for (let n = 0; n < 10; n++) {
+    expect(outcome(await device.call('POST', '/sync/push', body))).toBe('413 tooLarge');
+  }
+});
+
 test('other requests are small, and JSON', async () => {
   const start = async (options) => outcome(await server.call('POST', PATHS.emailStart, options));
   expect(await start({ body: { email: 'x'.repeat(16_000) } })).toBe('413 tooLarge');

@@ -1,35 +1,35 @@
 import { once } from 'node:events';
+import { join } from 'node:path';
+import { MessageChannel, receiveMessageOnPort, Worker } from 'node:worker_threads';
 
-import { SMTPServer } from 'smtp-server';
-
-/** A real SMTP server on loopback, which keeps what it receives. */
+/** A real SMTP server on loopback. A message can be read as soon as it has been accepted. */
 export async function startMailSink() {
+  const { port1: inbox, port2: received } = new MessageChannel();
+  const refusing = new Int32Array(new SharedArrayBuffer(4));
+  const thread = new Worker(join(__dirname, 'mailThread.mjs'), {
+    workerData: { inbox, refusing },
+    transferList: [inbox],
+    execArgv: [],
+  });
+  const [port] = await once(thread, 'message');
+  const messages = [];
   const sink = {
-    /** @type {{ from: string, to: string[], text: string }[]} */
-    messages: [],
+    url: `smtp://127.0.0.1:${port}`,
+    /** @returns {{ from: string, to: string[], text: string }[]} */
+    get messages() {
+      for (let next; (next = receiveMessageOnPort(received));) {
+        messages.push({ ...next.message, to: [...next.message.to] });
+      }
+      return messages;
+    },
     /** While true, every recipient is refused. */
-    refusing: false,
+    set refusing(value) {
+      Atomics.store(refusing, 0, Number(value));
+    },
     /** The code in the latest message to this address. */
     codeFor: (email) =>
       sink.messages.findLast(({ to }) => to.includes(email))?.text.match(/code is (\d{6})\./)[1],
-    stop: () => new Promise((resolve) => smtp.close(resolve)),
-    url: '',
+    stop: () => thread.terminate(),
   };
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onRcptTo: (_address, _session, done) => done(sink.refusing ? new Error('No mailbox') : null),
-    onData: async (stream, { envelope }, done) => {
-      sink.messages.push({
-        from: envelope.mailFrom.address,
-        to: envelope.rcptTo.map(({ address }) => address),
-        text: Buffer.concat(await stream.toArray()).toString(),
-      });
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  sink.url = `smtp://127.0.0.1:${smtp.server.address().port}`;
   return sink;
 }

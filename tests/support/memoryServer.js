@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { Kysely, sql } from 'kysely';
 
 import { userForEmail } from '../../server/accounts/accounts';
@@ -17,10 +19,12 @@ const overTheWire = (value) => JSON.parse(JSON.stringify(value));
 export async function memoryServer() {
   const db = new Kysely({ dialect: sqliteDialect(':memory:') });
   await migrate(db);
-  const context = { db, settings: readSettings({}) };
+  const context = { db, settings: readSettings({ SYNCS_PER_MINUTE: '1000000' }) };
   let accounts = 0;
 
   async function newAccount() {
+    // libsql frees its statements only between turns of the event loop.
+    await setImmediate();
     const userId = await userForEmail(db, `${++accounts}@example.com`);
     const rowsOf = (table) =>
       db.selectFrom(table).selectAll().where('user_id', '=', userId).execute();

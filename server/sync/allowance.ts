@@ -1,0 +1,33 @@
+import type { Account, Database } from '../database/tables';
+import { figure } from '../http/refusal';
+import { spend } from '../limits';
+import type { Settings } from '../settings';
+import type { Reserve } from './draft';
+import type { Objection } from './judge';
+
+export function countSync(db: Database, settings: Settings, userId: string): Promise<void> {
+  return spend(db, userId, {
+    what: 'syncs of one account',
+    most: settings.syncsPerMinute,
+    per: 'minute',
+  });
+}
+
+/** Keeps `totals` up to date. A change that frees room is never refused. */
+export function quotaOf(totals: Account, { accountRecords, accountBytes }: Settings): Reserve {
+  const full = (limit: string): Objection => ({
+    code: 'accountFull',
+    reason: `An account may hold at most ${limit}.`,
+  });
+  return (records, bytes) => {
+    if (records > 0 && totals.records + records > accountRecords) {
+      return full(`${figure(accountRecords)} records, deleted ones included`);
+    }
+    if (bytes > 0 && totals.bytes + bytes > accountBytes) {
+      return full(`${figure(accountBytes / 1e6)} MB`);
+    }
+    totals.records += records;
+    totals.bytes += bytes;
+    return null;
+  };
+}
