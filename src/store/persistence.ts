@@ -17,6 +17,9 @@ import { dayChecked } from './deviceSlice';
 import { loaded, notLoaded, written } from './garageSlice';
 import type { Thunk } from './store';
 
+/** Up to this many records, looking up what they replace is quicker than a pass over the lists. */
+const SMALL_CHANGE = 10;
+
 const show =
   ({ contents, version }: Database): Thunk<void> =>
   (dispatch) => {
@@ -84,7 +87,13 @@ export const write =
   ): Thunk<Promise<void>> =>
   async (dispatch) => {
     const complete = withQueue(withRepairs(change, context), context, newId);
-    dispatch(showWritten(await database.write(complete, progress), database));
+    const replaced =
+      complete.records.length > SMALL_CHANGE
+        ? undefined
+        : complete.records
+            .flatMap(({ id }) => context.find(id) ?? [])
+            .filter(({ deleted }) => !deleted);
+    dispatch(showWritten(await database.write({ ...complete, replaced }, progress), database));
   };
 
 /** Leaves nothing of the garage but this change, for a job that `inspect` is running. */

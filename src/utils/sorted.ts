@@ -20,6 +20,12 @@ export function insertSorted<T>(
   additions: readonly T[],
   compare: (a: T, b: T) => number,
 ): T[] {
+  if (additions.length === 1) {
+    const copy = sorted.slice();
+    const place = firstIndexWhere(sorted, (item) => compare(item, additions[0]!) > 0);
+    copy.splice(place, 0, additions[0]!);
+    return copy;
+  }
   const merged: T[] = [];
   let next = 0;
   for (const addition of additions.slice().sort(compare)) {

@@ -189,6 +189,10 @@ async function playHistory(seed, tally) {
   for (const deliver of late) await deliver();
   for (const device of [...devices, ...devices]) await device.sync();
 
+  const shown = devices[0].garage().entries;
+  await devices[0].restart();
+  expect(devices[0].garage().entries).toEqual(shown);
+
   const [first, ...others] = await Promise.all(devices.map((device) => device.shared()));
   const onServer = Object.fromEntries((await account.pull('')).rows.map((row) => [row.id, row]));
   // The settings get their stamps on the way out, so a device that made them may hold none.

@@ -47,6 +47,8 @@ export interface Change {
   local?: LocalSettings;
   /** It comes from the server, and so is not queued for it. */
   pulled?: true;
+  /** The live records that it overwrites, if it is small and they are known. */
+  replaced?: readonly StoredRecord[];
 }
 
 export const EMPTY_GARAGE: Garage = {
@@ -116,7 +118,10 @@ export function applyChange(garage: Garage, change: Change): Garage {
     const live = changed.filter((record) => !record.deleted);
     // At start-up there is nothing to replace, and hashing every id would be wasted.
     const ids = new Set(garage === EMPTY_GARAGE ? [] : changed.map(({ id }) => id));
-    if (scope === 'entry') reviseLists(entries, kind as EntryKind, ids, live as EntryRecord[]);
+    const replaced = change.replaced?.filter((record) => record.kind === kind) as
+      EntryRecord[] | undefined;
+    if (scope === 'entry')
+      reviseLists(entries, kind as EntryKind, ids, live as EntryRecord[], replaced);
     else if (scope) loose[kind] = loose[kind]!.filter(({ id }) => !ids.has(id)).concat(live);
   }
   const records = loose as Garage['records'];

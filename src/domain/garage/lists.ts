@@ -1,5 +1,5 @@
 import { groupBy } from '@/utils/grouping';
-import { insertSorted } from '@/utils/sorted';
+import { firstIndexWhere, insertSorted } from '@/utils/sorted';
 
 import type { KindIn, RecordOf } from '../records';
 import { compareExpenses, compareFillUps, expenseEntry, fillUpEntry } from './entries';
@@ -39,6 +39,22 @@ export function entryRecordsIn(lists: Lists): EntryRecord[] {
   return ENTRY_KINDS.flatMap((kind) => listOf(lists, kind).map(({ record }) => record));
 }
 
+/** The list without the changed entries. Knowing what they `were` saves reading all the others. */
+function without(
+  list: readonly Listed[],
+  changedIds: ReadonlySet<string>,
+  were: readonly Listed[] | undefined,
+  compare: (a: Listed, b: Listed) => number,
+): readonly Listed[] {
+  if (were?.length === 0) return list;
+  if (were?.length === 1) {
+    const at = firstIndexWhere(list, (item) => compare(item, were[0]!) >= 0);
+    const rest = list.slice();
+    if (rest.splice(at, 1)[0]?.record.id === were[0]!.record.id) return rest;
+  }
+  return list.filter(({ record }) => !changedIds.has(record.id));
+}
+
 /**
  * Takes the changed entries of one kind out of every vehicle's list, and puts the live ones back.
  * A list in which nothing changed stays the same object, so that what is derived from it is reused.
@@ -48,13 +64,15 @@ export function reviseLists(
   kind: EntryKind,
   changedIds: ReadonlySet<string>,
   live: readonly EntryRecord[],
+  replaced?: readonly EntryRecord[],
 ): void {
   const { parse, compare } = LISTINGS[kind] as Listing<EntryRecord, Listed>;
   const additions = groupBy(live.map(parse), ({ record }) => record.vehicleId);
   for (const vehicleId of new Set([...byVehicle.keys(), ...additions.keys()])) {
     const lists = byVehicle.get(vehicleId) ?? NO_ENTRIES;
     const old = listOf(lists, kind);
-    const kept = old.filter(({ record }) => !changedIds.has(record.id));
+    const were = replaced?.filter((record) => record.vehicleId === vehicleId).map(parse);
+    const kept = without(old, changedIds, were, compare);
     const added = additions.get(vehicleId);
     if (!added && kept.length === old.length) continue;
     const revised = { ...lists, [`${kind}s`]: added ? insertSorted(kept, added, compare) : kept };
