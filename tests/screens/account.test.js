@@ -35,7 +35,7 @@ let google, server;
 
 beforeAll(async () => {
   google = await startGoogle();
-  server = await startServer({ env: google.env });
+  server = await startServer({ env: { ...google.env, ACCOUNT_RECORDS: '2' } });
 });
 afterAll(async () => {
   jest.useRealTimers();
@@ -126,6 +126,21 @@ test('a driver signs in, logs offline, signs out, and finds it all again', async
   await tap('Delete it, and this copy');
   await sees('Continue without an account');
   expect(mockKeychain.size).toBe(0);
+});
+
+test('a rejected entry stays, and is shown with the reason', async () => {
+  const email = 'full@example.com';
+  await launchOnServer();
+  await askForCode(email);
+  await enterCode(server.codeFor(email));
+  await sees('Your garage is empty');
+  await addVehicle();
+  await addFillUp(12000, 30);
+  await addFillUp(12450, 30);
+  await sees('The server rejected 1 change.');
+  await sees(/15\.0/);
+  await tap('Review');
+  await sees(/Fill-up of .*: An account may hold at most 2 records/);
 });
 
 test('Google is offered on Android, and not by an iOS build that has no client id', async () => {

@@ -1,5 +1,4 @@
-import { clock, Device, refusal, serverFor, syncAll } from '@tests/support/devices';
-import { memoryServer } from '@tests/support/memoryServer';
+import { clock, Device, refusal, serverFor, simulateServer, syncAll } from '@tests/support/devices';
 import { E, F, NOW, vehicle } from '@tests/support/records';
 
 import { writeCsv } from '@/domain/files/write';
@@ -17,19 +16,11 @@ import { retryRejected } from '@/domain/sync/queue';
 
 const [ME, OTHER] = ['me@example.com', 'other@example.com'];
 const [a, b] = [new Device(), new Device()];
-const realNow = Date.now;
-let server, accounts, answer;
+const newAccount = simulateServer();
+let accounts, answer;
 
-beforeAll(async () => {
-  server = await memoryServer();
-  Date.now = () => clock.now + clock.skew;
-});
-afterAll(() => {
-  Date.now = realNow;
-  return server.stop();
-});
 beforeEach(async () => {
-  accounts = { [ME]: await server.newAccount(), [OTHER]: await server.newAccount() };
+  accounts = { [ME]: await newAccount(), [OTHER]: await newAccount() };
   answer = serverFor(accounts);
   clock.now = NOW;
   for (const device of [a, b]) await device.reset(answer);
@@ -153,6 +144,23 @@ describe('two devices', () => {
       expect(Object.values(await device.shared())).toEqual(records);
     }
     expect(a.requests.filter(({ path }) => path === '/sync/pull')).toHaveLength(1);
+  });
+
+  test('a first sync shows how far it has come', async () => {
+    await put(a, vehicle(), ...many(2_499));
+    const seen = [];
+    for (const device of [a, b]) {
+      await device.signIn(ME);
+      device.network = (...request) => {
+        const { progress } = device.store.state().sync;
+        if (progress && (progress.step === 'Fetching' || isPush(request[0])))
+          seen.push(progress.done);
+        return answer(...request);
+      };
+      await device.sync();
+      expect(device.store.state().sync.progress).toBeNull();
+    }
+    expect(seen).toEqual([0, 0.4, 0.8, 0.4, 0.8]);
   });
 
   test('a unit chosen on a new phone does not reset the account’s currency', async () => {
@@ -342,7 +350,7 @@ describe('accounts', () => {
     ['unknownAccount', undefined, 3],
   ])('after %s, answering %s uploads %i records', async (code, choice, count) => {
     await endWith(code);
-    accounts[ME] = await server.newAccount();
+    accounts[ME] = await newAccount();
     await signInAndSync(ME, choice);
     expect(await onServer()).toHaveLength(count);
   });

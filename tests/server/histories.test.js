@@ -1,6 +1,5 @@
 import { E, F, NOW, vehicle } from '@tests/support/records';
-import { clock, Device, serverFor, settle } from '@tests/support/devices';
-import { memoryServer } from '@tests/support/memoryServer';
+import { clock, Device, serverFor, simulateServer, settle } from '@tests/support/devices';
 
 import { changeSettings, deleteRecord, saveRecord } from '@/domain/garage/changes';
 import { hasUnsent } from '@/domain/sync/account';
@@ -19,22 +18,11 @@ function randomFrom(seed) {
 }
 
 const devices = [new Device(), new Device(), new Device()];
-const realNow = Date.now;
-let server;
-
-beforeAll(async () => {
-  server = await memoryServer();
-  // Not a spy, which would keep every call.
-  Date.now = () => clock.now + clock.skew;
-});
-afterAll(() => {
-  Date.now = realNow;
-  return server.stop();
-});
+const newAccount = simulateServer();
 
 async function playHistory(seed, tally) {
   const { below, pick } = randomFrom(seed);
-  const account = await server.newAccount();
+  const account = await newAccount();
   const answer = serverFor({ [EMAIL]: account });
   /** Requests on their way, answers on their way back, and copies that will arrive late. */
   let inFlight = [];

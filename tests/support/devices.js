@@ -2,12 +2,29 @@
 // the server's own sync code. Only HTTP and the keychain are stood in for.
 import { ERROR_STATUS, PATHS } from '@/domain/sync/protocol';
 
+import { memoryServer } from './memoryServer';
 import { NOW } from './records';
 
 export const SERVER = 'https://fuel.example';
 
 /** The server's time, and how far from it the clock is of whoever is acting. */
 export const clock = { now: NOW, skew: 0 };
+
+/** Runs a server, and `clock`, around a file's tests. Gives the function that makes an account. */
+export function simulateServer() {
+  const realNow = Date.now;
+  let server;
+  beforeAll(async () => {
+    server = await memoryServer();
+    // Not a spy, which would keep every call.
+    Date.now = () => clock.now + clock.skew;
+  });
+  afterAll(() => {
+    Date.now = realNow;
+    return server.stop();
+  });
+  return () => server.newAccount();
+}
 
 export const settle = () => new Promise((resolve) => setImmediate(resolve));
 

@@ -5,7 +5,7 @@ import { startAgain } from '@/domain/sync/position';
 import { PATHS, type Session, type Setup } from '@/domain/sync/protocol';
 import { isCodeSent, isNoContent, isPullReply, isSession, isSetup } from '@/domain/sync/replies';
 import { callServer } from '@/services/account/api';
-import { keepToken } from '@/services/account/tokens';
+import { keepToken, tokenFor } from '@/services/account/tokens';
 import { newRunId } from '@/services/ids';
 
 import { commit, erase, inspect, write } from '../persistence';
@@ -55,7 +55,9 @@ const enter =
     const entered = await dispatch(
       inspect(async (context, database) => {
         if (accountOf(context.garage)?.userId !== owner?.userId) return false;
+        const earlier = owner && (await tokenFor(owner).catch(() => undefined));
         await keepToken(account, session.token);
+        if (earlier && !owner.ended) void revoke(owner.server, earlier);
         const link = withAccount(account, context.now);
         if (outcome === 'remove') await dispatch(erase(link, database));
         else if (outcome === 'resume') await dispatch(write(link, context, database));
