@@ -73,6 +73,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-mutable-exports': 'error',
     },
   },
   ...importDirections,

@@ -3,10 +3,27 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 const { getTransformOptions } = config.transformer;
 
+// Metro's own list, and Immer: Redux Toolkit both imports and re-exports it, and an inlined import
+// resolves as `require`, which would bundle its CommonJS copy beside the other.
+const NEVER_INLINED = [
+  'react',
+  'react/jsx-dev-runtime',
+  'react/jsx-runtime',
+  'react-native',
+  'immer',
+];
+
 // A module is evaluated at its first use, so screens that are not open cost start-up nothing.
 config.transformer.getTransformOptions = async (...parts) => {
   const options = await getTransformOptions(...parts);
-  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+  return {
+    ...options,
+    transform: {
+      ...options.transform,
+      inlineRequires: true,
+      nonInlinedRequires: NEVER_INLINED,
+    },
+  };
 };
 
 module.exports = config;

@@ -4,8 +4,13 @@ import { makeInstallable, writeWorker } from './offline';
 const WEB = 'dist/web';
 
 async function buildWeb(): Promise<void> {
-  // Relative links, lazy chunks' too, let the folder be served under any path.
-  expo(['export', '--platform', 'web', '--output-dir', WEB], { WEB_BASE_URL: '.' });
+  expo(['export', '--platform', 'web', '--output-dir', WEB], {
+    // Relative links, lazy chunks' too, let the folder be served under any path.
+    WEB_BASE_URL: '.',
+    // With live bindings each export is a getter, and no default import waits for its first use.
+    // Without them an exported variable must not be reassigned, which ESLint holds.
+    EXPO_UNSTABLE_LIVE_BINDINGS: 'false',
+  });
   makeInstallable(WEB);
   await writeWorker(WEB);
 }

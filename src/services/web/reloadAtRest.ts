@@ -1,11 +1,10 @@
 import { SEAT } from '../drafts/seat.web';
 
-/** Longer than any message with an Undo stays. */
 const QUIET_MS = 30_000;
 const POLL_MS = 5_000;
 const SIGNS_OF_USE = ['pointerdown', 'keydown', 'wheel', 'click', 'focus'];
-/** Forms, questions and previews. A cancelled file picker leaves its input behind. */
-const UNFINISHED = '[role=dialog], [role=alertdialog], input:not([type=file]), textarea';
+/** Pages, questions, an Undo and fields. A cancelled file picker leaves its input behind. */
+const UNFINISHED = '[role=dialog], [role=status] [role=button], input:not([type=file]), textarea';
 
 /** Reloads the page once that can cost the driver nothing. */
 export function reloadAtRest(): void {
