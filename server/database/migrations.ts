@@ -1,4 +1,4 @@
-import { type ColumnDefinitionBuilder, type Kysely, type Migration, Migrator } from 'kysely';
+import { type ColumnDefinitionBuilder, type Kysely, type Migration, Migrator, sql } from 'kysely';
 
 type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
 
@@ -63,14 +63,27 @@ async function accountsAndRecords({ schema }: Kysely<unknown>): Promise<void> {
   for (const step of steps) await step.execute();
 }
 
+/**
+ * Told that most accounts are small, PostgreSQL finds one record by scanning all its owner's, which
+ * is slow for a large one. With no figures on owners it expects many, and uses the whole key.
+ */
+async function expectLargeAccounts(db: Kysely<unknown>): Promise<void> {
+  for (const table of ['records', 'commits']) {
+    await sql`alter table ${sql.table(table)} alter user_id set statistics 0`.execute(db);
+  }
+}
+
 /** Run in order of name. Never edit one that has been released. */
-const MIGRATIONS: Record<string, Migration> = {
-  '001 accounts and records': { up: accountsAndRecords },
-};
+function migrations(isPostgres: boolean): Record<string, Migration> {
+  return {
+    '001 accounts and records': { up: accountsAndRecords },
+    ...(isPostgres && { '002 expect large accounts': { up: expectLargeAccounts } }),
+  };
+}
 
 /** Throws on a database that a newer server has migrated. */
-export async function migrate<T>(db: Kysely<T>): Promise<void> {
-  const provider = { getMigrations: async () => MIGRATIONS };
+export async function migrate<T>(db: Kysely<T>, isPostgres = false): Promise<void> {
+  const provider = { getMigrations: async () => migrations(isPostgres) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw error;
 }

@@ -19,6 +19,6 @@ export async function openDatabase({ databaseUrl, databaseFile }: Settings): Pro
   if (!databaseUrl) touch(databaseFile);
   const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(databaseFile);
   const db = new Kysely<Tables>({ dialect });
-  await migrate(db);
+  await migrate(db, Boolean(databaseUrl));
   return db;
 }

@@ -194,6 +194,20 @@ describe.each(ENGINES)('two processes, started at once on %s', (engine) => {
   });
 
   if (engine === 'PostgreSQL') {
+    test('find a record by its whole key, in an account that grew after the statistics', async () => {
+      const fill = async () => {
+        const [client] = await clients();
+        for (let n = 0; n < 5; n++) await client.push(novelties(1_000).map(add));
+        return client.token.split('.')[0];
+      };
+      await fill();
+      await database.query('alter table records set (autovacuum_enabled = false); analyze records');
+      const plan = await database.query(
+        `explain select body from records where user_id = '${await fill()}' and id = 'x'`,
+      );
+      expect(JSON.stringify(plan)).toMatch(/Index Cond[^"]*\(id = /);
+    });
+
     test('outlive the loss of their connections', async () => {
       const both = await clients();
       await database.query(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
