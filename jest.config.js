@@ -11,7 +11,7 @@ const phone = (platform) => ({
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|immer|@reduxjs|react-redux))',
+    '/node_modules/(?!(react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|immer|@reduxjs|react-redux|country-to-currency))',
   ],
 });
 
@@ -22,6 +22,7 @@ module.exports = {
       displayName: 'rules',
       testEnvironment: '<rootDir>/tests/support/zonedEnvironment.js',
       testMatch: ['<rootDir>/src/**/*.test.js'],
+      transformIgnorePatterns: ['/node_modules/(?!country-to-currency)'],
       setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
       moduleNameMapper: alias,
     },

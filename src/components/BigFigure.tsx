@@ -8,6 +8,8 @@ import { Text } from './Text';
 export interface FigureParts {
   value: string;
   unit: string;
+  /** Stands before the value, as small as the unit. */
+  lead?: string;
 }
 
 /** Presets for a value and its unit, largest first. */
@@ -22,8 +24,8 @@ const STEPS = [
 
 type Step = (typeof STEPS)[number];
 
-function widthAt({ value, unit }: FigureParts, step: Step, fontScale: number): number {
-  return figureWidth(value, step[0], fontScale) + figureWidth(unit, step[1], fontScale);
+function widthAt({ value, unit, lead = '' }: FigureParts, step: Step, fontScale: number): number {
+  return figureWidth(value, step[0], fontScale) + figureWidth(lead + unit, step[1], fontScale);
 }
 
 /** The room that a figure needs at its usual size. */
@@ -51,19 +53,22 @@ export function BigFigure({
   testID,
 }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const parts = figure ?? { value: '—', unit: '' };
+  const parts: FigureParts = figure ?? { value: '—', unit: '' };
   const steps = STEPS.slice(hero ? 0 : 1);
   const step =
     steps.find((each) => widthAt(parts, each, fontScale) <= room) ?? steps[steps.length - 1]!;
   const mostScale = Math.max(room / widthAt(parts, step, 1), 1);
+  const small = (text?: string): ReactElement | null =>
+    text ? (
+      <Text preset={step[1]} color={unitColor}>
+        {text}
+      </Text>
+    ) : null;
   return (
     <Text maxFontSizeMultiplier={mostScale} preset={step[0]} color={color} testID={testID}>
+      {small(parts.lead)}
       {parts.value}
-      {parts.unit ? (
-        <Text preset={step[1]} color={unitColor}>
-          {parts.unit}
-        </Text>
-      ) : null}
+      {small(parts.unit)}
     </Text>
   );
 }

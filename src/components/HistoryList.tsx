@@ -21,7 +21,7 @@ export interface RowPlace {
 interface Props<T> {
   /** Oldest first. They are shown newest first, without being copied. */
   entries: readonly T[];
-  renderRow: (entry: T, place: RowPlace, index: number) => ReactElement;
+  renderRow: (entry: T, place: RowPlace) => ReactElement;
   /** Called only for months on screen. */
   summarise: (month: Month) => { total: string; footnote: string | null };
   header?: ReactElement;
@@ -59,7 +59,7 @@ export function HistoryList<T extends Dated>({
             <Footnote>{summary.footnote}</Footnote>
           </View>
         )}
-        {renderRow(item, { first, last }, index)}
+        {renderRow(item, { first, last })}
       </>
     );
   }

@@ -27,6 +27,9 @@ import Upload from 'lucide-react-native/icons/upload';
 import Van from 'lucide-react-native/icons/van';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import Wrench from 'lucide-react-native/icons/wrench';
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Milestone from 'lucide-react-native/icons/milestone';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
@@ -39,6 +42,9 @@ const ICONS = {
   check: Check,
   edit: Pencil,
   expand: ChevronDown,
+  collapse: ChevronUp,
+  charge: BatteryCharging,
+  reading: Milestone,
   forward: ChevronRight,
   warning: TriangleAlert,
   missing: SearchX,

@@ -13,3 +13,8 @@ export function deviceNumberStyle(): NumberStyle {
     lakhs: regionCode === 'IN',
   };
 }
+
+/** The two-letter code of the country that the device is set to. */
+export function deviceRegion(): string {
+  return getLocales()[0].regionCode ?? '';
+}

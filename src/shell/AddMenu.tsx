@@ -16,6 +16,7 @@ const ITEMS = [
     icon: 'expense',
     route: 'Expense',
   },
+  { label: 'Reading', hint: 'Only the odometer', icon: 'reading', route: 'Reading' },
 ] as const;
 
 export function AddMenu({ onClose }: { onClose: () => void }): ReactElement {

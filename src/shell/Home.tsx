@@ -4,6 +4,7 @@ import { Screen } from '@/components/Screen';
 import { useImport } from '@/components/useImport';
 import { EmptyGarage } from '@/features/garage/EmptyGarage';
 import { Recovery } from '@/features/recovery/Recovery';
+import { SetAsideBanner } from '@/features/set-aside/SetAsideBanner';
 import { Welcome } from '@/features/sign-in/Welcome';
 import { FirstSync } from '@/features/sync-status/FirstSync';
 import { SyncBanner } from '@/features/sync-status/SyncBanner';
@@ -22,7 +23,13 @@ export function Home({ tab = 'dashboard' }: { tab?: TabKey }): ReactElement | nu
   const log = useAppSelector(selectActiveLog);
   const opensOnSignIn = useAppSelector(selectOpensOnSignIn);
   const fetchingFirst = useAppSelector(selectFetchingFirst);
-  const banner = useAppSelector(selectAccount) && <SyncBanner />;
+  const account = useAppSelector(selectAccount);
+  const banner = (
+    <>
+      {account && <SyncBanner />}
+      <SetAsideBanner />
+    </>
+  );
   const startImport = useImport(pickFile);
 
   if (status.kind === 'loading') return null;

@@ -17,11 +17,10 @@ export const VehicleHeader = memo(function VehicleHeader({
   const navigate = useNavigate();
   const display = useAppSelector(selectDisplay);
   const km = currentOdometer(log);
+  const { plate, saleDate } = log.vehicle;
+  const details = [km > 0 && figureText(display.distance(km)), plate, saleDate && 'Sold'];
   return (
-    <Header
-      title={log.vehicle.name}
-      subtitle={km > 0 ? figureText(display.distance(km)) : undefined}
-    >
+    <Header title={log.vehicle.name} subtitle={details.filter(Boolean).join(' · ') || undefined}>
       <Button
         label="Garage"
         icon="garage"

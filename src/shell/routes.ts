@@ -2,9 +2,11 @@ import type { ComponentProps, ComponentType } from 'react';
 
 import { ExpenseForm } from '@/features/entry-forms/ExpenseForm';
 import { FillUpForm } from '@/features/entry-forms/FillUpForm';
+import { ReadingForm } from '@/features/entry-forms/ReadingForm';
 import { GaragePage } from '@/features/garage/GaragePage';
 import { ImportPage } from '@/features/import/ImportPage';
 import { MergePage } from '@/features/merge/MergePage';
+import { SetAsidePage } from '@/features/set-aside/SetAsidePage';
 import { CurrencyPage } from '@/features/settings/CurrencyPage';
 import { SettingsPage } from '@/features/settings/SettingsPage';
 import { ServerPage } from '@/features/sign-in/ServerPage';
@@ -19,6 +21,7 @@ export const ROUTES = {
   Home: { path: `:tab(${TABS.map(({ key }) => key).join('|')})?`, screen: () => Home },
   FillUp: { path: 'fill-up/:id?', screen: () => FillUpForm },
   Expense: { path: 'expense/:id?', screen: () => ExpenseForm },
+  Reading: { path: 'reading/:id?', screen: () => ReadingForm },
   Garage: { path: 'garage', screen: () => GaragePage },
   Vehicle: { path: 'vehicle/:id?', screen: () => VehicleForm },
   Settings: { path: 'settings', screen: () => SettingsPage },
@@ -26,6 +29,7 @@ export const ROUTES = {
   Merge: { path: 'garage/merge', screen: () => MergePage },
   SignIn: { path: 'sign-in', screen: () => SignInPage },
   Server: { path: 'settings/server', screen: () => ServerPage },
+  SetAside: { path: 'set-aside', screen: () => SetAsidePage },
   Import: { path: 'import', screen: () => ImportPage },
 } satisfies Record<string, { path: string; screen: () => ComponentType<never> }>;
 

@@ -1,13 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { costOfOwnership } from '@/domain/costs/costs';
+import { costOfOwnership } from '@/domain/costs/ownership';
+import { monthFigures } from '@/domain/costs/periods';
+import { costPerDistance } from '@/domain/costs/rates';
 import { Display } from '@/domain/display/display';
-import { workOutEconomy } from '@/domain/fuel/economy';
+import { economyOf } from '@/domain/fuel/economy';
 import { activeLog, type Garage, type VehicleLog } from '@/domain/garage/garage';
-import { figuresFor } from '@/domain/costs/months';
 import { classifyReadings } from '@/domain/distance/odometer';
 import type { LocalSettings, Settings } from '@/domain/records/settings';
-import { type Day, dayOfMonth, monthOf, previousMonth } from '@/utils/calendar';
+import type { Day } from '@/utils/calendar';
 
 import type { Status } from './garageSlice';
 import type { RootState } from './store';
@@ -24,41 +25,36 @@ export const selectActiveLog = (state: RootState): VehicleLog | undefined =>
 
 const selectCurrency = (state: RootState): string => selectSettings(state).currency;
 
-export const selectDisplay = createSelector(
-  [
-    selectCurrency,
-    (state: RootState) => selectSettings(state).distanceUnit,
-    (state: RootState) => selectSettings(state).volumeUnit,
-    (state: RootState) => selectSettings(state).economyFormat,
-    (state: RootState) => state.device.numberStyle,
-  ],
-  (currency, distanceUnit, volumeUnit, economyFormat, style) =>
+/** In the units of the settings. */
+export const selectSettingsDisplay = createSelector(
+  [selectSettings, (state: RootState) => state.device.numberStyle],
+  ({ currency, distanceUnit, volumeUnit, economyFormat }, style) =>
     new Display({ currency, distanceUnit, volumeUnit, economyFormat }, style),
 );
 
+/** In the units of the active vehicle. */
+export const selectDisplay = createSelector(
+  [selectSettingsDisplay, (state: RootState) => selectActiveLog(state)?.vehicle],
+  (display, vehicle) => display.withUnits(vehicle ?? {}),
+);
+
 /** The active vehicle with its readings judged and its economy worked out. */
-export const selectHistory = createSelector([selectActiveLog], (log) => {
-  if (!log) return null;
-  const { outOfOrder } = classifyReadings(log);
-  return { log, outOfOrder, ...workOutEconomy(log) };
-});
+export const selectHistory = createSelector(
+  [selectActiveLog],
+  (log) => log && { log, outOfOrder: classifyReadings(log).outOfOrder, ...economyOf(log) },
+);
 
 export const selectMonthFigures = createSelector(
   [selectActiveLog, selectCurrency, selectToday],
-  (log, currency, today) => {
-    if (!log) return null;
-    const month = monthOf(today);
-    const sameDaysLastMonth = { month: previousMonth(month), throughDay: dayOfMonth(today) };
-    return {
-      month,
-      sameDaysLastMonth,
-      current: figuresFor({ month }, log, currency),
-      before: figuresFor(sameDaysLastMonth, log, currency),
-    };
-  },
+  (log, currency, today) => log && monthFigures(today, log, currency),
 );
 
 export const selectOwnership = createSelector(
   [selectActiveLog, selectCurrency],
   (log, currency) => log && costOfOwnership(log, currency),
+);
+
+export const selectCostPerDistance = createSelector(
+  [selectActiveLog, selectCurrency],
+  (log, currency) => log && costPerDistance(log, currency),
 );

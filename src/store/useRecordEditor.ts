@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { deleteRecord, saveRecord } from '@/domain/garage/changes';
+import { allOf, type ChangeBuilder, deleteRecord, saveRecord } from '@/domain/garage/changes';
 import type { EntryContext, FormSubject } from '@/domain/forms/form';
 import { logForEntry } from '@/domain/garage/garage';
 import type { LiveRecord } from '@/domain/records';
@@ -10,7 +10,7 @@ import { type ScreenDraft, useScreenDraft } from './drafts/screenDraft';
 import { fixSubject } from './drafts/subject';
 import { useAppDispatch, useGetState } from './hooks';
 import { commit } from './persistence';
-import { selectDisplay, selectGarage } from './selectors';
+import { selectSettingsDisplay, selectGarage } from './selectors';
 
 export interface RecordEditor<Saved> {
   subject: FormSubject<Saved>;
@@ -18,7 +18,7 @@ export interface RecordEditor<Saved> {
   keeper: ScreenDraft;
   /** The vehicle's entries and the time, as they are when this is called. */
   entryContext: (vehicleId: string) => EntryContext;
-  save: (record: Saved) => Promise<void>;
+  save: (accepted: { record: Saved; also?: ChangeBuilder }) => Promise<void>;
   /** Null if the driver declines. */
   remove: (record: Saved, confirm: Confirm) => Promise<Undo | null>;
 }
@@ -34,7 +34,7 @@ export function useRecordEditor<Saved extends LiveRecord>(
   const dispatch = useAppDispatch();
   const getState = useGetState();
   const keeper = useScreenDraft();
-  const [subject] = useState(() => fixSubject(keeper, original, selectDisplay(getState())));
+  const [subject] = useState(() => fixSubject(keeper, original, selectSettingsDisplay(getState())));
   return {
     subject,
     keeper,
@@ -42,7 +42,8 @@ export function useRecordEditor<Saved extends LiveRecord>(
       log: logForEntry(selectGarage(getState()), vehicleId),
       now: Date.now(),
     }),
-    save: (record) => dispatch(commit(saveRecord(record, subject.original))),
+    save: ({ record, also }) =>
+      dispatch(commit(allOf(saveRecord(record, subject.original), ...(also ? [also] : [])))),
     remove: (record, confirm) => dispatch(commitConfirmed(deleteRecord(record), confirm)),
   };
 }

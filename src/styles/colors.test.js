@@ -18,9 +18,13 @@ const pairs = (least, inks, grounds) =>
 
 describe.each(Object.entries({ light, dark }))('%s', (_, colors) => {
   test.each([
-    ...pairs(4.5, ['text', 'muted', 'accent', 'good', 'bad'], ['background', 'surface', 'pressed']),
+    ...pairs(
+      4.5,
+      ['text', 'muted', 'accent', 'good', 'poor', 'estimated', 'bad'],
+      ['background', 'surface', 'pressed'],
+    ),
     ...pairs(4.5, ['onAccent'], ['accent', 'accentPressed']),
-    ...pairs(4.5, ['onSign', 'onSignMuted'], ['sign']),
+    ...pairs(4.5, ['onSign', 'onSignMuted'], ['sign', 'signPoor', 'signEstimated']),
     ...pairs(4.5, ['accent'], ['accentSoft', 'accentSoftPressed']),
     ...pairs(4.5, ['bad'], ['badSoft', 'badSoftPressed']),
     ...pairs(4.5, ['onInverse', 'inverseAccent'], ['inverse', 'inversePressed']),

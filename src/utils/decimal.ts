@@ -18,6 +18,7 @@ export function roundText(text: string, places: number): string {
 
 /** Adds trailing zeros up to `places`. */
 export function padPlaces(text: string, places: number): string {
+  if (places === 0) return text;
   const point = text.indexOf('.');
   return point < 0 ? `${text}.${'0'.repeat(places)}` : text.padEnd(point + 1 + places, '0');
 }

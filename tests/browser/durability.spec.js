@@ -64,6 +64,7 @@ test('two tabs saving at once lose nothing, and each shows the other’s entries
       await tab.page.bringToFront();
       await tab.tap('Add');
       await tab.tap('Expense');
+      await tab.choose('Tolls');
       await tab.type({ Amount: amount });
     }
     // Both saves wait for the store's lock, and so start from the same state at the same moment.

@@ -46,7 +46,12 @@ export function Chip({
             pressed && (selected ? styles.selectedPressed : styles.pressed),
           ]}
         >
-          <Text preset="label" color={ink} style={layout.shrink}>
+          <Text
+            preset="label"
+            color={ink}
+            numberOfLines={role === 'button' ? 1 : undefined}
+            style={layout.shrink}
+          >
             {label}
           </Text>
           {trailingIcon && <Icon name={trailingIcon} color={ink} size={size.iconSmall} />}

@@ -9,14 +9,18 @@ import { Field, type FieldProps } from './Field';
 interface Props<T extends string> extends FieldProps {
   options: readonly T[];
   /** Where an option is not its own label. */
-  labels?: Record<T, string>;
-  value: T;
+  labels?: Partial<Record<T, string>>;
+  /** For screen readers, where another field has the same options. */
+  namePrefix?: string;
+  /** Null until one is chosen. */
+  value: T | null;
   onChange: (value: T) => void;
 }
 
 export function ChoiceField<T extends string>({
   options,
   labels,
+  namePrefix = '',
   value,
   onChange,
   ...field
@@ -30,6 +34,7 @@ export function ChoiceField<T extends string>({
             key={option}
             role="radio"
             label={labels?.[option] ?? option}
+            name={namePrefix + (labels?.[option] ?? option)}
             selected={option === value}
             onPress={() => onChange(option)}
           />

@@ -12,7 +12,7 @@ import { Field, type FieldProps, useInputBox } from './Field';
 
 export interface DateFieldProps extends FieldProps {
   mode: 'date' | 'datetime';
-  /** `2026-03-05`, or with a time `2026-03-05T14:30`. */
+  /** `2026-03-05`, or with a time `2026-03-05T14:30`. Empty is not set. */
   value: string;
   onChange: (value: string) => void;
 }
@@ -27,7 +27,8 @@ export function DateField({ mode, value, onChange, ...field }: DateFieldProps): 
   const [day, setDay] = useState<Day | null>(null);
   const step = inTwoSteps ? (day ? 'time' : 'date') : mode;
   const box = useInputBox(latest !== null, field.error !== undefined);
-  const shown = mode === 'date' ? formatDay(value) : `${formatDay(value)}, ${value.slice(11)}`;
+  const time = mode === 'date' ? '' : `, ${value.slice(11)}`;
+  const shown = value ? formatDay(value) + time : 'Not set';
 
   function open(): void {
     Keyboard.dismiss();
@@ -63,7 +64,7 @@ export function DateField({ mode, value, onChange, ...field }: DateFieldProps): 
         key={step}
         isVisible={latest !== null}
         mode={step}
-        date={localDate(value)}
+        date={value ? localDate(value) : undefined}
         maximumDate={latest ?? undefined}
         isDarkModeEnabled={scheme === 'dark'}
         onConfirm={confirm}

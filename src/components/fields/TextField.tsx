@@ -118,7 +118,6 @@ const useStyles = themedStyles((colors) => ({
   },
   numeric: { ...textPresets.title, lineHeight: undefined },
   multiline: {
-    minHeight: size.touch + space.xl,
     paddingVertical: space.md,
     textAlignVertical: 'top',
     // Phones grow a multi-line input with its text; a browser has to be told to.

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { space, themedStyles } from '@/styles';
 import { capitalised } from '@/utils/text';
@@ -8,13 +8,16 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { ScrollPage } from '../ScrollPage';
 import { Page, type PageProps } from '../sheets/Page';
-import { useAsk } from '../sheets/useAsk';
+import { type Ask, useAsk } from '../sheets/useAsk';
 import { type Toast, useToast } from '../toast/useToast';
 import type { Form } from './useForm';
 
-/** Deletes once `confirm`, given what will go, agrees. Resolves with how to undo that, or else null. */
+/**
+ * Deletes once `confirm`, given what will go, agrees. Resolves with how to undo that, or else null.
+ * With the label of a second way to delete, `confirm` can answer `otherWay`.
+ */
 export type Deletion = (
-  confirm: (warning: string) => Promise<boolean>,
+  confirm: (warning: string, otherWay?: string) => Promise<boolean | 'otherWay'>,
 ) => Promise<Toast['undo'] | null>;
 
 interface Props<Draft> extends Omit<PageProps, 'title'> {
@@ -23,14 +26,17 @@ interface Props<Draft> extends Omit<PageProps, 'title'> {
   form: Form<Draft>;
   /** Present when a saved record is being edited. */
   deletion?: Deletion;
+  /** Stands above Save, and so above the keyboard. */
+  summary?: ReactNode;
 }
 
 export function FormPage<Draft>({
   noun,
-  subtitle,
   form,
   deletion,
+  summary,
   children,
+  ...header
 }: Props<Draft>): ReactElement {
   const styles = useStyles();
   const ask = useAsk();
@@ -38,17 +44,20 @@ export function FormPage<Draft>({
   const { task } = form;
 
   async function confirmAndDelete(remove: Deletion): Promise<void> {
-    const answers = [{ label: `Delete ${noun}`, value: true, kind: 'danger' as const }];
-    const undo = await remove(
-      async (message) => (await ask({ title: `Delete this ${noun}?`, message, answers })) ?? false,
-    );
+    const undo = await remove(async (message, otherWay) => {
+      const answers: Ask<true | 'otherWay'>['answers'] = [
+        { label: `Delete ${noun}`, value: true, kind: 'danger' },
+      ];
+      if (otherWay) answers.push({ label: otherWay, value: 'otherWay', kind: 'danger' });
+      return (await ask({ title: `Delete this ${noun}?`, message, answers })) ?? false;
+    });
     if (!undo) return;
     form.finish();
     toast({ message: `${capitalised(noun)} deleted`, undo });
   }
 
   return (
-    <Page title={`${deletion ? 'Edit' : 'New'} ${noun}`} subtitle={subtitle}>
+    <Page title={`${deletion ? 'Edit' : 'New'} ${noun}`} {...header}>
       <ScrollPage>
         {children}
         {deletion && (
@@ -62,6 +71,7 @@ export function FormPage<Draft>({
       </ScrollPage>
       <ActionBar>
         <Notice message={task.failure} />
+        {summary}
         <Button label="Save" onPress={form.submit} />
       </ActionBar>
     </Page>

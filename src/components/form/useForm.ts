@@ -6,15 +6,15 @@ import type { FieldHandle } from '../fields/Field';
 import { useAsk } from '../sheets/useAsk';
 import { useNavigate } from '../useNavigate';
 import { type Task, useTask } from '../useTask';
+import { askAbout, type Errors, type Questioned, type Verdict } from './questions';
 import { type Checks, type Keeper, revive } from './revive';
 import { useLeaving } from './useLeaving';
 
-type Errors<Draft> = Partial<Record<keyof Draft, string>>;
 type TextName<Draft> = {
   [Name in keyof Draft]: Draft[Name] extends string ? Name : never;
 }[keyof Draft];
 
-interface Options<Draft, Saved> {
+interface Options<Draft, Accepted> {
   /** Plain JSON, as it is kept over a restart. */
   initial: () => Draft;
   keeper: Keeper;
@@ -22,12 +22,9 @@ interface Options<Draft, Saved> {
   /** Fields that the driver does not see, so that a change to them alone is no change. */
   bookkeeping?: (keyof Draft)[];
   /** Errors come in the order in which their fields are shown. */
-  read: (
-    draft: Draft,
-  ) =>
-    { errors: Errors<Draft> } | { record: Saved; questions: { title: string; detail: string }[] };
+  read: (draft: Draft) => Verdict<Draft, Accepted>;
   /** Rejects if the write failed, and then the form stays as it is. */
-  save: (record: Saved) => Promise<void>;
+  save: (accepted: Accepted) => Promise<void>;
   /** Where to go once the record is saved or deleted, if not simply back. */
   leave?: () => void;
 }
@@ -41,6 +38,7 @@ export interface Form<Draft> {
   /** The draft as the form opened. */
   start: Draft;
   draft: Draft;
+  errors: Errors<Draft>;
   task: Task;
   update: (change: (draft: Draft) => Draft) => void;
   set: <Name extends keyof Draft>(name: Name) => (value: Draft[Name]) => void;
@@ -59,7 +57,7 @@ function namesOf<T extends object>(values: T): (keyof T)[] {
 }
 
 /** A draft, its messages, and the steps of saving it: check, ask about what is unusual, write. */
-export function useForm<Draft extends object, Saved>({
+export function useForm<Draft extends object, Accepted extends Questioned<Draft>>({
   initial,
   keeper,
   checks,
@@ -67,7 +65,7 @@ export function useForm<Draft extends object, Saved>({
   read,
   save,
   leave,
-}: Options<Draft, Saved>): Form<Draft> {
+}: Options<Draft, Accepted>): Form<Draft> {
   const [{ start, draft: first }] = useState(() => revive(initial(), keeper.recall(), checks));
   const [{ draft, errors }, setState] = useState({ draft: first, errors: {} as Errors<Draft> });
   const inputs = useRef(new Map<keyof Draft, FieldHandle | null>());
@@ -108,28 +106,19 @@ export function useForm<Draft extends object, Saved>({
   useEffect(() => refused && inputs.current.get(refused.name)?.focus(), [refused]);
 
   async function checkAndSave(): Promise<void> {
-    const result = read(draft);
-    setState((old) => ({ ...old, errors: 'errors' in result ? result.errors : {} }));
-    if ('errors' in result) return setRefused({ name: namesOf(result.errors)[0]! });
-
-    const { record, questions } = result;
-    const confirmed =
-      !questions[0] ||
-      (await ask({
-        title: questions.length === 1 ? questions[0].title : 'Check before saving',
-        message: questions.map(({ detail }) => detail).join('\n\n'),
-        answers: [{ label: 'Save anyway', value: true, kind: 'secondary' }],
-        cancel: 'Go back',
-        cancelKind: 'primary',
-      }));
-    if (!confirmed) return;
-    await save(record);
+    const verdict = await askAbout(draft, read, ask, (fixed) => update(() => fixed));
+    const faults = verdict && 'errors' in verdict ? verdict.errors : null;
+    setState((old) => ({ ...old, errors: faults ?? {} }));
+    if (faults) return setRefused({ name: namesOf(faults)[0]! });
+    if (!verdict) return;
+    await save(verdict as Accepted);
     finish();
   }
 
   return {
     start,
     draft,
+    errors,
     task,
     update,
     set,

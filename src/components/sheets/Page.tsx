@@ -14,6 +14,8 @@ import { Dialog } from './Dialog';
 export interface SheetProps {
   title: string;
   subtitle?: string;
+  /** A control beside Close. */
+  accessory?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -23,20 +25,27 @@ export type PageProps = Omit<SheetProps, 'onClose'>;
 export function SheetHeader({
   title,
   subtitle,
+  accessory,
   onClose,
 }: Omit<SheetProps, 'children'>): ReactElement {
   return (
     <Header title={title} subtitle={subtitle}>
+      {accessory}
       <Button label="Close" icon="close" iconOnly kind="plain" onPress={onClose} />
     </Header>
   );
 }
 
-/** A screen over Home, which ends above the keyboard. */
-export function Page({ children, ...header }: PageProps): ReactElement {
+/** A screen over Home, which ends above the keyboard. One opened as a sheet is given `onClose`. */
+export function Page({
+  children,
+  onClose,
+  ...header
+}: PageProps & { onClose?: () => void }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { close } = useNavigate();
+  const navigate = useNavigate();
+  const close = onClose ?? navigate.close;
   const { hideConfirmation } = useContext(ToastContext);
   useEffect(() => hideConfirmation(), [hideConfirmation]);
   return (

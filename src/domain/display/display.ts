@@ -1,12 +1,15 @@
-import { currencySymbol } from '@/utils/currencySymbol';
+import { currencyPlaces, currencySymbol } from '@/utils/currency';
 import { Decimal, fromScaled, padPlaces, round } from '@/utils/decimal';
 import { formatNumber, type NumberStyle } from '@/utils/formatNumber';
+import { listOf } from '@/utils/text';
 
-import { type Rate, spendOf } from '../costs/costs';
-import { type Consumption, economyValue, type NoEconomyReason } from '../fuel/economy';
-import type { Entry } from '../garage/entries';
-import { MEASURE_SCALE, MONEY_SCALE } from '../records/quantities';
+import type { Rate } from '../costs/rates';
+import { type LeftOut, spendOf } from '../costs/spend';
+import type { Distance } from '../distance/distance';
+import { type Consumption, economyValue } from '../fuel/consumption';
+import type { CostEntry } from '../garage/entries';
 import type { FillUp } from '../records';
+import { MEASURE_SCALE, MONEY_SCALE } from '../records/quantities';
 import type { Settings } from '../records/settings';
 import {
   economyUnit,
@@ -16,33 +19,9 @@ import {
   type Unit,
   UNIT_SIZE,
 } from '../records/units';
+import { about, type Figure, figureText } from './figure';
 
-/** A number as it is shown. `value + unit` reads correctly: the unit holds any space between. */
-export interface Figure {
-  value: string;
-  unit: string;
-  /** The rounded number behind `value`, so that comparisons agree with what is on screen. */
-  shown: string;
-  /** Writes another number, such as a difference, in this figure's format. */
-  spell: (shown: string) => string;
-}
-
-const UNKNOWN = '—';
-
-export function figureText(figure: Figure | null): string {
-  return figure ? figure.value + figure.unit : UNKNOWN;
-}
-
-export const NO_ECONOMY_LABELS: Record<NoEconomyReason, string> = {
-  first: 'First full tank',
-  partial: 'Partial fill',
-  toppedOff: 'Topped off',
-  missed: 'Missed fill-up',
-  damaged: 'After a damaged record',
-  outOfOrder: 'Odometer out of order',
-  nearOutOfOrder: 'After a reading out of order',
-  mixedFuel: 'Fuel changed',
-};
+export { about, type Figure, figureText };
 
 /** Turns stored quantities into figures in the driver's units, currency and number style. */
 export class Display {
@@ -50,6 +29,17 @@ export class Display {
     readonly settings: Settings,
     readonly style: NumberStyle,
   ) {}
+
+  /** In the units that a vehicle or an entry has of its own, and otherwise in these. */
+  withUnits(own: Partial<Omit<Settings, 'currency'>>): Display {
+    const { settings } = this;
+    const { distanceUnit = settings.distanceUnit, volumeUnit = settings.volumeUnit } = own;
+    const { economyFormat = settings.economyFormat } = own;
+    return new Display(
+      { currency: settings.currency, distanceUnit, volumeUnit, economyFormat },
+      this.style,
+    );
+  }
 
   number(value: number | string): string {
     return formatNumber(String(value), this.style);
@@ -61,23 +51,39 @@ export class Display {
   }
 
   /** What a total says of the entries that it could not add, if there are any. */
-  leftOut(count: number): string | null {
-    if (count === 0) return null;
-    return `Leaves out ${this.count(count, 'entry', 'entries')} not in ${this.settings.currency}`;
+  leftOut({ foreign, unknown }: LeftOut): string | null {
+    const entries = (count: number): string => this.count(count, 'entry', 'entries');
+    const parts = [
+      ...(foreign > 0 ? [`${entries(foreign)} not in ${this.settings.currency}`] : []),
+      ...(unknown > 0 ? [`${entries(unknown)} with no cost`] : []),
+    ];
+    return parts.length > 0 ? `Leaves out ${listOf(parts, 'and')}` : null;
   }
 
   /** What some entries cost together. */
-  spending(entries: readonly Entry[]): { total: string; footnote: string | null } {
-    const { total, leftOut } = spendOf(this.settings.currency, entries);
-    return { total: figureText(this.money(total)), footnote: this.leftOut(leftOut) };
+  spending(entries: readonly CostEntry[]): { total: string; footnote: string | null } {
+    const spend = spendOf(this.settings.currency, entries);
+    return { total: figureText(this.money(spend.total)), footnote: this.leftOut(spend) };
   }
 
   fuelUnit(measure: Measure): Unit {
     return fuelUnit(measure, this.settings.volumeUnit);
   }
 
+  /** `km`, or `mile`, as it reads after "per". */
+  get distanceName(): string {
+    return this.settings.distanceUnit === 'mi' ? 'mile' : 'km';
+  }
+
   distance(km: number): Figure {
     return this.measured(km, this.settings.distanceUnit, 1);
+  }
+
+  /** A period's distance. One that rests on a share is only about right, and has no decimals. */
+  driven(distance: Pick<Distance, 'km' | 'shared'> | null): Figure | null {
+    if (!distance?.shared) return distance && this.distance(distance.km);
+    const unit = this.settings.distanceUnit;
+    return about(this.figure(this.inUnit(distance.km, unit).toFixed(0), ` ${unit}`));
   }
 
   volume(amount: number, measure: Measure): Figure {
@@ -91,36 +97,50 @@ export class Display {
   }
 
   money(cost: number | null, currency = this.settings.currency): Figure | null {
-    return cost === null
-      ? null
-      : this.moneyFigure(fromScaled(cost, MONEY_SCALE).toFixed(2), currency, '');
+    if (cost === null) return null;
+    return this.moneyFigure(
+      fromScaled(cost, MONEY_SCALE).toFixed(currencyPlaces(currency)),
+      currency,
+      '',
+    );
   }
 
-  costPerDistance(rate: Rate | null): Figure | null {
-    return rate && this.rate(rate, this.settings.distanceUnit);
+  /** One rate, or the sum of several. */
+  costPerDistance(rates: Rate | readonly Rate[] | null): Figure | null {
+    return rates && this.rate([rates].flat(), this.settings.distanceUnit);
   }
 
   costPerVolume(rate: Rate | null, measure: Measure): Figure | null {
-    return rate && this.rate(rate, this.fuelUnit(measure));
+    return rate && this.rate([rate], this.fuelUnit(measure));
   }
 
   /** One fill-up's price, with the third place that many pumps show. */
-  pumpPrice({ unitPrice, fuelType, currency }: FillUp): Figure {
+  pumpPrice(
+    unitPrice: string,
+    { fuelType, currency }: Pick<FillUp, 'fuelType' | 'currency'>,
+  ): Figure {
     const unit = this.fuelUnit(measureOf(fuelType));
     const price = round(new Decimal(unitPrice).times(UNIT_SIZE[unit]), 3);
-    return this.moneyFigure(padPlaces(price, 2), currency, `/${unit}`);
+    return this.moneyFigure(padPlaces(price, currencyPlaces(currency)), currency, `/${unit}`);
   }
 
-  private rate({ cost, per }: Rate, unit: Unit): Figure {
-    const value = fromScaled(cost, MONEY_SCALE)
-      .times(UNIT_SIZE[unit])
-      .div(fromScaled(per, MEASURE_SCALE));
-    return this.moneyFigure(value.toFixed(2), this.settings.currency, `/${unit}`);
+  private rate(rates: readonly Rate[], unit: Unit): Figure {
+    const value = Decimal.sum(
+      ...rates.map(({ cost, per }) =>
+        fromScaled(cost, MONEY_SCALE).times(UNIT_SIZE[unit]).div(fromScaled(per, MEASURE_SCALE)),
+      ),
+    );
+    const places = value.abs().lessThan(1) && !value.isZero() ? 3 : 2;
+    return this.moneyFigure(value.toFixed(places), this.settings.currency, `/${unit}`);
+  }
+
+  private inUnit(amount: number, unit: Unit): Decimal {
+    return fromScaled(amount, MEASURE_SCALE).div(UNIT_SIZE[unit]);
   }
 
   /** A value typed in this unit shows as it was typed; a converted one is rounded. */
   private measured(amount: number, unit: Unit, convertedPlaces: number): Figure {
-    const value = fromScaled(amount, MEASURE_SCALE).div(UNIT_SIZE[unit]);
+    const value = this.inUnit(amount, unit);
     return this.figure(round(value, value.decimalPlaces() <= 3 ? 3 : convertedPlaces), ` ${unit}`);
   }
 
@@ -131,7 +151,8 @@ export class Display {
   }
 
   private figure(shown: string, unit: string, prefix = '', style = this.style): Figure {
-    const spell = (plain: string): string => prefix + formatNumber(plain, style);
+    const spell = (plain: string): string =>
+      (Number(plain) < 0 ? '−' : '') + prefix + formatNumber(plain.replace('-', ''), style);
     return { value: spell(shown), unit, shown, spell };
   }
 }

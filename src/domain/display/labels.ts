@@ -1,4 +1,4 @@
-import type { CategoryId, FuelType, VehicleType } from '../records';
+import type { CategoryId, ChargePlace, FuelType, VehicleType } from '../records';
 
 export const VEHICLE_TYPE_LABELS: Record<VehicleType, string> = {
   car: 'Car',
@@ -23,4 +23,10 @@ export const CATEGORY_LABELS: Record<CategoryId, string> = {
   tolls: 'Tolls',
   parking: 'Parking',
   other: 'Other',
+};
+
+export const CHARGE_PLACE_LABELS: Record<ChargePlace, string> = {
+  home: 'Home',
+  work: 'Work',
+  public: 'Public',
 };

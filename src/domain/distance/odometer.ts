@@ -1,55 +1,64 @@
 import type { Day } from '@/utils/calendar';
-import { firstIndexWhere, outOfSequence } from '@/utils/sorted';
+import { oncePer } from '@/utils/memo';
+import { compareText, firstIndexWhere, insertSorted, outOfSequence } from '@/utils/sorted';
 
 import { type Entry, hasReading, type Reading, scaled } from '../garage/entries';
 import type { VehicleLog } from '../garage/garage';
+import type { Vehicle } from '../records';
+
+/** More than this between two readings is more likely a slip than driving. */
+export const LARGE_JUMP = scaled('5000');
 
 export interface Readings {
-  /** The readings that figures may rest on. */
-  trusted: readonly Reading[];
+  /** The readings that figures may rest on: those of fill-ups, and the others, each in order. */
+  trusted: readonly [readonly Reading[], readonly Reading[]];
   /** Entries whose reading contradicts the others. Imports can bring these. */
   outOfOrder: ReadonlySet<Entry>;
 }
 
-function without<T extends Entry>(
-  entries: readonly T[],
-  unwanted: ReadonlySet<Entry>,
-): readonly T[] {
+function without(entries: readonly Reading[], unwanted: ReadonlySet<Entry>): readonly Reading[] {
   return unwanted.size === 0 ? entries : entries.filter((entry) => !unwanted.has(entry));
 }
 
+const kmOf = ({ km }: Reading): number => km;
+
 /** Fill-ups are judged among themselves first, so that a slip on a toll never voids an economy. */
-function classify(log: VehicleLog): Readings {
-  const outOfOrder = new Set<Entry>(outOfSequence(log.fillUps, (entry) => entry.km));
-  const fillUps = without(log.fillUps, outOfOrder);
+export const classifyReadings = oncePer((log: VehicleLog): Readings => {
+  const read = log.fillUps.filter(hasReading);
+  const outOfOrder = new Set<Entry>(outOfSequence(read, kmOf));
+  const fillUps = without(read, outOfOrder);
 
-  const expenses = log.expenses.filter(hasReading);
-  for (const expense of expenses) {
-    const before = fillUps[firstIndexWhere(fillUps, ({ day }) => day >= expense.day) - 1];
-    const after = fillUps[firstIndexWhere(fillUps, ({ day }) => day > expense.day)];
-    if ((before && expense.km < before.km) || (after && expense.km > after.km)) {
-      outOfOrder.add(expense);
-    }
+  const others = insertSorted<Reading>(
+    log.expenses.filter(hasReading),
+    log.readings,
+    (a, b) => compareText(a.day, b.day) || a.km - b.km,
+  );
+  for (const other of others) {
+    const before = fillUps[firstIndexWhere(fillUps, ({ day }) => day >= other.day) - 1];
+    const after = fillUps[firstIndexWhere(fillUps, ({ day }) => day > other.day)];
+    if ((before && other.km < before.km) || (after && other.km > after.km)) outOfOrder.add(other);
   }
-  for (const expense of outOfSequence(without(expenses, outOfOrder), (entry) => entry.km)) {
-    outOfOrder.add(expense);
-  }
+  for (const other of outOfSequence(without(others, outOfOrder), kmOf)) outOfOrder.add(other);
 
-  return { trusted: ([] as Reading[]).concat(fillUps, without(expenses, outOfOrder)), outOfOrder };
+  return { trusted: [fillUps, without(others, outOfOrder)], outOfOrder };
+});
+
+/** Null if it was left blank, which 0.1.0 stored as 0 with no day. */
+export function startingOdometer({ startOdometerKm, addedOn }: Vehicle): number | null {
+  const km = scaled(startOdometerKm ?? '0');
+  return km > 0 || (startOdometerKm && addedOn) ? km : null;
 }
 
-const classified = new WeakMap<VehicleLog, Readings>();
-
-/** Worked out once for each state of a log, for the figures and the forms alike. */
-export function classifyReadings(log: VehicleLog): Readings {
-  if (!classified.has(log)) classified.set(log, classify(log));
-  return classified.get(log)!;
+/** The highest of the starting odometer and the readings that are in order. */
+export function currentOdometer(log: VehicleLog): number {
+  const lasts = classifyReadings(log).trusted.map((list) => list.at(-1)?.km ?? 0);
+  return Math.max(startingOdometer(log.vehicle) ?? 0, ...lasts);
 }
 
-/** The highest of the starting odometer and every live reading. */
-export function currentOdometer({ vehicle, fillUps, expenses }: VehicleLog): number {
-  const higher = (km: number, entry: Entry): number => Math.max(km, entry.km ?? 0);
-  return expenses.reduce(higher, fillUps.reduce(higher, scaled(vehicle.startOdometerKm)));
+/** The reading that is lowest, of those in order. */
+export function firstReading(log: VehicleLog): Reading | undefined {
+  const [a, b] = classifyReadings(log).trusted.map((list) => list[0]);
+  return !a || (b && b.km < a.km) ? b : a;
 }
 
 /** Where an entry stands in time. An expense has no instant. */
@@ -64,10 +73,11 @@ export interface Neighbours {
 }
 
 /** The readings that bound an entry's. Those at its own instant, or on an expense's day, do not. */
-export function neighboursOf(id: string, moment: Moment, trusted: readonly Reading[]): Neighbours {
+export function neighboursOf(id: string, moment: Moment, log: VehicleLog): Neighbours {
   let previous: Reading | null = null;
   let next: Reading | null = null;
-  for (const reading of trusted) {
+  const [fillUps, others] = classifyReadings(log).trusted;
+  for (const reading of fillUps.concat(others)) {
     const timed = moment.instant !== null && reading.instant !== null;
     const earlier = timed ? reading.instant! < moment.instant! : reading.day < moment.day;
     const later = timed ? reading.instant! > moment.instant! : reading.day > moment.day;

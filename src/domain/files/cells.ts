@@ -104,6 +104,8 @@ export class CellReader {
         return readCurrency(cell);
       case 'flag':
         return readFlag(cell);
+      case 'mark':
+        return readFlag(cell) || undefined;
       case 'text':
         return readText(cell, spec.longest);
       case 'choice':

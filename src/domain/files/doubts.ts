@@ -20,7 +20,8 @@ function outOfOrderIn({ logs }: Garage): number {
 
 export function doubtsAbout(file: ImportFile, garage: Garage, change: Change): Doubts {
   const oddTotals = file.records.filter(({ record }) => {
-    if (!isLive('fillUp', record)) return false;
+    // A discount or a fee that was typed as such is no slip.
+    if (!isLive('fillUp', record) || record.computed === 'none') return false;
     const total = Number(record.total);
     return (
       Math.abs(Number(record.volume) * Number(record.unitPrice) - total) >

@@ -37,3 +37,8 @@ export function readDay(picked: Day | null, now: number, original?: Day): Read<D
   if (!isDay(picked)) return { error: 'Enter a complete date.' };
   return picked > localDay(now) ? FUTURE : { value: picked };
 }
+
+/** An empty text is no day. */
+export function readOptionalDay(picked: Day, now: number, original?: Day): Read<Day | undefined> {
+  return picked === '' ? { value: undefined } : readDay(picked, now, original);
+}

@@ -1,67 +1,90 @@
-import type { Day } from '@/utils/calendar';
-
-import type { Display } from '../display/display';
-import { MONEY } from '../records/quantities';
+import type { VehicleLog } from '../garage/garage';
 import type { CategoryId, Expense } from '../records';
+import { moneyIn } from '../records/quantities';
 import { readDay } from './dateFields';
-import { collect, type EntryContext, type FormResult, type FormSubject } from './form';
+import { afterSale, type PaidDraft, paidDraft, paymentOf, readHomeAmount } from './entryDraft';
+import {
+  collect,
+  type EntryContext,
+  type FormResult,
+  type FormSubject,
+  type Question,
+  retype,
+  setting,
+} from './form';
 import { NumberField } from './numberField';
-import { checkOdometer, odometerField } from './odometerField';
+import { checkOdometer } from './odometerCheck';
 import { readNote } from './textFields';
 
-export interface ExpenseDraft {
-  /** Null until the driver picks one. */
-  date: Day | null;
-  categoryId: CategoryId;
+export interface ExpenseDraft extends PaidDraft {
+  /** Null until the driver chooses one. */
+  categoryId: CategoryId | null;
   amount: string;
-  odometer: string;
-  note: string;
+  refund: boolean;
 }
 
-function amountField(display: Display): NumberField {
-  return new NumberField('amount', MONEY, display);
+type Subject = FormSubject<Expense>;
+
+function amountField(currency: string, { display }: Subject): NumberField {
+  return new NumberField('amount', moneyIn(currency), display);
 }
 
-export function expenseDraft({ original, display }: FormSubject<Expense>): ExpenseDraft {
+export function expenseDraft(subject: Subject, log: VehicleLog): ExpenseDraft {
+  const { original } = subject;
+  const draft = paidDraft(subject, log);
   return {
-    date: null,
-    categoryId: original?.categoryId ?? 'service',
-    amount: amountField(display).textOf(original?.amount),
-    odometer: odometerField(display).textOf(original?.odometerKm),
-    note: original?.note ?? '',
+    ...draft,
+    categoryId: original?.categoryId ?? null,
+    amount: amountField(draft.currency, subject).textOf(original?.amount),
+    refund: original?.refund ?? false,
   };
 }
 
+const NO_AMOUNT: Question<ExpenseDraft> = {
+  topic: 'noAmount',
+  title: 'Save without an amount?',
+  detail: 'Totals will leave it out, and say so, until you add one.',
+  fixes: [setting<ExpenseDraft>('It was free', { free: true })],
+};
+
 export function readExpense(
   draft: ExpenseDraft,
-  subject: FormSubject<Expense>,
+  subject: Subject,
   { log, now }: EntryContext,
 ): FormResult<ExpenseDraft, Expense> {
-  const { id, original, display } = subject;
+  const { id, original } = subject;
   const date = readDay(draft.date, now, original?.date);
-  const odometer = odometerField(display).readOptional(draft.odometer, original?.odometerKm);
-  const when = date.value ? { date: date.value, day: date.value, instant: null } : null;
-  const check = checkOdometer(odometer, when, subject, log);
-
-  const read = collect({
-    amount: amountField(display).read(draft.amount, original?.amount),
-    date,
-    odometer: check.reading,
-    note: readNote(draft.note, original?.note),
-  });
+  const check = checkOdometer('expense', draft, date.value, subject, log);
+  const read = collect(
+    {
+      amount: amountField(draft.currency, subject).readOptional(
+        draft.free ? '' : draft.amount,
+        original?.amount,
+      ),
+      categoryId: draft.categoryId ? { value: draft.categoryId } : { error: 'Choose a category.' },
+      date,
+      odometer: check.reading,
+      note: readNote(draft.note, original?.note),
+      homeAmount: readHomeAmount(draft, subject),
+    },
+    retype<ExpenseDraft>,
+  );
   if ('errors' in read) return read;
 
-  const { odometer: odometerKm, ...values } = read.values;
+  const { odometer: odometerKm, homeAmount, ...values } = read.values;
   const record: Expense = {
     kind: 'expense',
     id,
     updatedAt: now,
     deleted: false,
-    vehicleId: log.vehicle.id,
-    currency: (original ?? display.settings).currency,
-    categoryId: draft.categoryId,
+    vehicleId: draft.vehicleId,
     odometerKm,
     ...values,
+    ...paymentOf(draft, subject, homeAmount),
+    refund: (draft.refund && !draft.free) || undefined,
   };
-  return { record, questions: check.questions };
+  const lacksCost = (each: Expense): boolean => !each.amount && !each.free && !each.homeAmount;
+  const incomplete = lacksCost(record) && !(original && lacksCost(original));
+  const questions = [...(incomplete ? [NO_AMOUNT] : []), ...check.questions];
+  return { record, questions: [...questions, ...afterSale<ExpenseDraft>(record, subject, log)] };
 }

@@ -1,150 +1,166 @@
-import { dayOf, formatDay } from '@/utils/calendar';
-import { instantOf, type WallTime } from '@/utils/timestamp';
-
-import { figureText } from '../display/display';
-import { scaled } from '../garage/entries';
-import type { VehicleLog } from '../garage/garage';
-import type { FillUp, FuelType } from '../records';
+import { fillUpsBeside } from '../fuel/habits';
+import { type Preview, previewOf } from '../fuel/preview';
+import { amend } from '../garage/changes';
+import { type FillUp, PUMP_NAMES, type PumpName } from '../records';
 import { measureOf } from '../records/units';
 import { readMoment } from './dateFields';
+import { afterSale, displayOf, odometerField, paymentOf, readHomeAmount } from './entryDraft';
+import {
+  batteryField,
+  type FillUpDraft,
+  type FillUpSubject,
+  pumpFieldsOf,
+  secondFuelField,
+} from './fillUpDraft';
+import { fillUpQuestions } from './fillUpQuestions';
 import {
   collect,
   type EntryContext,
   type FormResult,
-  type FormSubject,
-  type Question,
+  type Read,
+  type Refusal,
+  retype,
 } from './form';
-import { checkOdometer, odometerField } from './odometerField';
-import { completePump, likelyEditOrder, type PumpDraft, type PumpFields, pumpFields } from './pump';
+import { checkOdometer } from './odometerCheck';
+import { completePump, editPump, isPriceCarried, isTyped } from './pump';
+import { pumpQuestions } from './pumpQuestions';
 import { readNote } from './textFields';
 
-export interface FillUpDraft extends PumpDraft {
-  /** Null until the driver picks one. */
-  date: WallTime | null;
-  odometer: string;
-  fullTank: boolean;
-  missedPrevious: boolean;
-  note: string;
+/** A free fill-up has no price or total, and keeps a volume that they gave. */
+function asSaved(draft: FillUpDraft): FillUpDraft {
+  if (draft.free) return { ...draft, price: '', total: '', computed: null };
+  // A price from last time that gave no number says nothing of this fill-up.
+  return isPriceCarried(draft) && !draft.computed ? { ...draft, price: '' } : draft;
 }
 
-type Subject = FormSubject<FillUp>;
-
-function fuelTypeOf({ original }: Subject, log: VehicleLog): FuelType {
-  return (original ?? log.vehicle).fuelType;
+function whatWasComputed(
+  draft: FillUpDraft,
+  record: Pick<FillUp, 'volume' | 'unitPrice' | 'total'>,
+  original?: FillUp,
+): FillUp['computed'] {
+  const same =
+    original &&
+    (['volume', 'unitPrice', 'total'] as const).every((name) => record[name] === original[name]);
+  if (same && !original.computed) return undefined;
+  return draft.computed ?? (PUMP_NAMES.every((name) => isTyped(name, draft)) ? 'none' : undefined);
 }
 
-export function fillUpPumpFields(subject: Subject, log: VehicleLog): PumpFields {
-  return pumpFields(subject.display, measureOf(fuelTypeOf(subject, log)));
-}
+/** The record that a draft stands for, before it is held against the vehicle's history. */
+function recordOf(
+  draft: FillUpDraft,
+  subject: FillUpSubject,
+  { log, now }: EntryContext,
+  odometer: Read<string | undefined>,
+): { record: FillUp } | Refusal<FillUpDraft> {
+  const { id, original } = subject;
+  const display = displayOf(draft, subject, log);
+  const fields = pumpFieldsOf(draft, subject, log);
+  const { fuelType } = draft;
+  const isElectric = fuelType === 'electric';
+  const read = collect(
+    {
+      odometer,
+      volume: fields.volume.readOptional(draft.volume, original?.volume),
+      price: fields.price.readOptional(draft.price, original?.unitPrice),
+      total: fields.total.readOptional(draft.total, original?.total),
+      battery: batteryField(display).readOptional(
+        isElectric ? draft.battery : '',
+        original?.batteryPercent,
+      ),
+      secondFuelDistance: secondFuelField(display).readOptional(
+        draft.secondFuelDistance,
+        original?.secondFuelKm,
+      ),
+      date: readMoment(draft.date, now, original?.date),
+      note: readNote(draft.note, original?.note),
+      homeAmount: readHomeAmount(draft, subject),
+    },
+    (old: FillUpDraft, name, text) =>
+      name in fields ? editPump(old, name as PumpName, text, fields) : retype(old, name, text),
+  );
+  if ('errors' in read) {
+    // A computed number is out of range only because a typed one is.
+    const { computed } = draft;
+    if (computed && PUMP_NAMES.some((name) => name !== computed && read.errors[name]))
+      delete read.errors[computed];
+    return read;
+  }
 
-function lastPrice({ fillUps, vehicle }: VehicleLog, currency: string): string | undefined {
-  return fillUps.findLast(
-    ({ record }) => record.fuelType === vehicle.fuelType && record.currency === currency,
-  )?.record.unitPrice;
-}
-
-export function fillUpDraft(subject: Subject, log: VehicleLog): FillUpDraft {
-  const { original, display } = subject;
-  const fields = fillUpPumpFields(subject, log);
-  const draft: FillUpDraft = {
-    date: null,
-    odometer: odometerField(display).textOf(original?.odometerKm),
-    volume: fields.volume.textOf(original?.volume),
-    price: fields.price.textOf(original?.unitPrice ?? lastPrice(log, display.settings.currency)),
-    total: fields.total.textOf(original?.total),
-    edited: ['total', 'volume', 'price'],
-    computed: null,
-    fullTank: original?.fullTank ?? true,
-    missedPrevious: original?.missedPrevious ?? false,
-    note: original?.note ?? '',
+  const { volume, price: unitPrice, total, battery, date, note, homeAmount } = read.values;
+  const usualUnit = subject.display.withUnits(log.vehicle).settings.volumeUnit;
+  const hasOwnUnit =
+    measureOf(fuelType) === 'L' &&
+    (draft.volumeUnit !== usualUnit || draft.volumeUnit === original?.volumeUnit);
+  return {
+    record: {
+      kind: 'fillUp',
+      id,
+      updatedAt: now,
+      deleted: false,
+      vehicleId: draft.vehicleId,
+      date,
+      odometerKm: read.values.odometer,
+      fuelType,
+      volume,
+      unitPrice,
+      total,
+      computed: whatWasComputed(draft, { volume, unitPrice, total }, original),
+      priceCarried: isPriceCarried(draft) || undefined,
+      volumeUnit: hasOwnUnit ? draft.volumeUnit : undefined,
+      ...paymentOf(draft, subject, homeAmount),
+      fullTank: battery === undefined ? draft.fullTank : Number(battery) === 100,
+      missedPrevious: draft.missedPrevious,
+      secondFuelKm: read.values.secondFuelDistance,
+      chargePlace: draft.chargePlace ?? undefined,
+      batteryPercent: battery,
+      note,
+    },
   };
-  return original ? { ...draft, edited: likelyEditOrder(draft, fields) } : draft;
 }
 
-function volumeQuestions(
-  record: FillUp,
-  { original, display }: Subject,
-  log: VehicleLog,
-): Question[] {
-  const questions: Question[] = [];
-  const km = scaled(record.odometerKm);
-  const volume = scaled(record.volume);
-  const measure = measureOf(record.fuelType);
-  const much = (amount: number): string => figureText(display.volume(amount, measure));
-  const volumeChanged = record.volume !== original?.volume;
-
-  const { tankCapacity, fuelType } = log.vehicle;
-  const capacity =
-    tankCapacity && measureOf(fuelType) === measure ? scaled(tankCapacity) : Infinity;
-  if (volumeChanged && volume * 10 > capacity * 11) {
-    questions.push({
-      title: 'More than the tank holds',
-      detail: `${much(volume)} is more than the tank capacity of ${much(capacity)}.`,
-    });
-  }
-
-  if (volumeChanged || record.odometerKm !== original.odometerKm) {
-    const twin = log.fillUps.find(
-      (entry) => entry.km === km && entry.volume === volume && entry.record.id !== record.id,
-    );
-    if (twin) {
-      questions.push({
-        title: 'This looks like a duplicate',
-        detail: `Your fill-up on ${formatDay(twin.day)} has the same odometer and volume.`,
-      });
-    }
-  }
-  return questions;
+/** What the fill-up would show, once it has a reading and a volume that can be read. */
+export function previewFillUp(
+  draft: FillUpDraft,
+  subject: FillUpSubject,
+  context: EntryContext,
+): Preview | null {
+  if (draft.odometer === '' || draft.volume === '') return null;
+  const field = odometerField(displayOf(draft, subject, context.log));
+  const read = recordOf(
+    asSaved(draft),
+    subject,
+    context,
+    field.read(draft.odometer, subject.original?.odometerKm),
+  );
+  return 'record' in read ? previewOf(read.record, context.log) : null;
 }
 
 export function readFillUp(
   typed: FillUpDraft,
-  subject: Subject,
-  { log, now }: EntryContext,
+  subject: FillUpSubject,
+  context: EntryContext,
 ): FormResult<FillUpDraft, FillUp> {
-  const { id, original, display } = subject;
-  const fields = fillUpPumpFields(subject, log);
-  const draft = completePump(typed, fields);
-  const date = readMoment(draft.date, now, original?.date);
-  const odometer = odometerField(display).read(draft.odometer, original?.odometerKm);
+  const { log, now } = context;
+  const draft = asSaved(completePump(typed, pumpFieldsOf(typed, subject, log)));
+  if (`${draft.odometer}${draft.volume}${draft.total}`.trim() === '')
+    return { errors: { odometer: 'Enter the odometer reading.' } };
 
-  // A fill-up dated now follows everything saved so far, also within the same second.
-  const afterNow = draft.date === null && !original ? 1000 : 0;
-  const when = date.value
-    ? { date: date.value, day: dayOf(date.value), instant: instantOf(date.value) + afterNow }
-    : null;
-  const check = checkOdometer(odometer, when, subject, log);
+  const date = readMoment(draft.date, now, subject.original?.date);
+  const check = checkOdometer('fillUp', draft, date.value, subject, log);
+  const read = recordOf(draft, subject, context, check.reading);
+  if ('errors' in read) return read;
 
-  const read = collect({
-    odometer: check.reading,
-    volume: fields.volume.read(draft.volume, original?.volume),
-    price: fields.price.read(draft.price, original?.unitPrice),
-    total: fields.total.read(draft.total, original?.total),
-    date,
-    note: readNote(draft.note, original?.note),
-  });
-  if ('errors' in read) {
-    // The number that would be computed is empty only because another is wrong.
-    const [toCompute, ...sources] = draft.edited;
-    if (draft[toCompute] === '' && sources.some((name) => read.errors[name]))
-      delete read.errors[toCompute];
-    return read;
-  }
-
-  const { odometer: odometerKm, price: unitPrice, ...values } = read.values;
-  const record: FillUp = {
-    kind: 'fillUp',
-    id,
-    updatedAt: now,
-    deleted: false,
-    vehicleId: log.vehicle.id,
-    currency: (original ?? display.settings).currency,
-    fuelType: fuelTypeOf(subject, log),
-    odometerKm,
-    unitPrice,
-    ...values,
-    fullTank: draft.fullTank,
-    missedPrevious: draft.missedPrevious,
+  const { record } = read;
+  const form = { record, draft, subject, log, display: displayOf(draft, subject, log) };
+  const next = draft.clearsNextMissed ? fillUpsBeside(record, log).next : undefined;
+  return {
+    record,
+    questions: [
+      ...pumpQuestions(form),
+      ...check.questions,
+      ...fillUpQuestions(form),
+      ...afterSale<FillUpDraft>(record, subject, log),
+    ],
+    also: next && amend(next.record, { missedPrevious: false }),
   };
-  return { record, questions: [...check.questions, ...volumeQuestions(record, subject, log)] };
 }

@@ -1,9 +1,15 @@
 import { Decimal, round } from '@/utils/decimal';
 import { formatForInput } from '@/utils/formatNumber';
-import { readNumber } from '@/utils/readNumber';
+import { type NumberReading, readNumber } from '@/utils/readNumber';
 
 import type { Display } from '../display/display';
-import { type Quantity, rangeFault, roundAsTyped, storedSpelling } from '../records/quantities';
+import {
+  PERCENT,
+  type Quantity,
+  rangeFault,
+  roundAsTyped,
+  storedSpelling,
+} from '../records/quantities';
 import { type Unit, UNIT_SIZE } from '../records/units';
 import type { Read } from './form';
 
@@ -39,15 +45,15 @@ export class NumberField {
       const negative = /^\s*[-−]\s*\d/.test(text);
       return { error: negative ? this.tooSmall() : `Enter the ${this.name} as a plain number.` };
     }
-    if (reading.kind === 'number') return this.rounded(reading.value);
-
-    const { decimalSign } = this.display.style;
-    const { loneSign } = this.quantity;
-    if (reading.sign === decimalSign || loneSign === 'decimal')
-      return this.rounded(reading.asDecimal);
-    if (loneSign === 'grouping') return this.rounded(reading.asGrouped);
-    const asDecimal = formatForInput(reading.asDecimal, decimalSign);
-    return { error: `Is this ${asDecimal} or ${reading.asGrouped}? Type the one you mean.` };
+    const meanings = this.meanings(text, reading).map((plain) => new Decimal(plain));
+    const { typedPlaces } = this.quantity;
+    if (meanings[1]) {
+      const readings = meanings.map((each) => this.spell(each));
+      return { error: `Is the ${this.name} ${readings.join(' or ')}?`, readings };
+    }
+    if (typedPlaces === 0 && !meanings[0]!.isInteger())
+      return { error: 'This currency has no decimal places.' };
+    return { value: meanings[0]!.toDecimalPlaces(typedPlaces) };
   }
 
   /** The value to store. Text that still shows `original` gives it back untouched. */
@@ -68,8 +74,24 @@ export class NumberField {
     return text.trim() === '' ? { value: undefined } : this.read(text, original);
   }
 
-  private rounded(plain: string): Read<Decimal> {
-    return { value: new Decimal(plain).toDecimalPlaces(this.quantity.typedPlaces) };
+  /** One plain number, or two where a lone sign could be a decimal sign or grouping. */
+  private meanings(text: string, reading: Exclude<NumberReading, { kind: 'invalid' }>): string[] {
+    const { decimalSign, lakhs } = this.display.style;
+    const { loneSign, typedPlaces } = this.quantity;
+    if (reading.kind === 'ambiguous') {
+      const { asDecimal, asGrouped } = reading;
+      if (loneSign === 'decimal') return [asDecimal];
+      if (loneSign === 'alwaysGrouping') return [asGrouped];
+      if (reading.sign === decimalSign)
+        return typedPlaces >= 3 ? [asDecimal] : [asDecimal, asGrouped];
+      return loneSign === 'grouping' ? [asGrouped] : [asDecimal, asGrouped];
+    }
+    // The device's group sign with a digit too few or too many after it. India groups in twos too.
+    const [, whole, sign, rest = ''] = /^([1-9]\d*)([.,])(\d+)$/.exec(text.trim()) ?? [];
+    const maySlip =
+      sign && sign !== decimalSign && (loneSign === 'grouping' || loneSign === 'alwaysGrouping');
+    const isOdd = rest.length > typedPlaces || (lakhs && sign === ',');
+    return maySlip && isOdd ? [reading.value, whole + rest] : [reading.value];
   }
 
   private inTypedUnit(stored: string | number): Decimal {
@@ -84,6 +106,7 @@ export class NumberField {
   private tooLarge(): string {
     const limit = this.display.number(round(this.inTypedUnit(this.quantity.below), 2));
     const unit = this.unit && !this.quantity.perUnit ? ` ${this.unit}` : '';
+    if (this.quantity === PERCENT) return `The ${this.name} cannot be above 100.`;
     return `The ${this.name} must be below ${limit}${unit}.`;
   }
 }

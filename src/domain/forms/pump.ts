@@ -1,71 +1,125 @@
+// Any two of a pump's three numbers give the third. One that the driver typed is never rewritten.
+import type { Decimal } from '@/utils/decimal';
+
 import type { Display } from '../display/display';
-import { MONEY, PRICE, VOLUME } from '../records/quantities';
-import type { Measure } from '../records/units';
+import { wordsFor } from '../display/fuelWords';
+import { type FuelType, PUMP_NAMES, type PumpName } from '../records';
+import { moneyIn, priceIn, VOLUME } from '../records/quantities';
+import { measureOf } from '../records/units';
 import { NumberField } from './numberField';
 
-/** The three numbers on a pump, any two of which give the third. */
-export type PumpName = 'volume' | 'price' | 'total';
 export type PumpFields = Record<PumpName, NumberField>;
 
 export interface PumpDraft extends Record<PumpName, string> {
-  /** Least recently edited first. */
-  edited: readonly [PumpName, PumpName, PumpName];
   computed: PumpName | null;
+  /** The price from last time, which stands in until one is typed or computed. */
+  lastPrice: string;
+  priceTyped: boolean;
 }
 
-export function pumpFields(display: Display, measure: Measure): PumpFields {
-  const unit = display.fuelUnit(measure);
+export function pumpFields(display: Display, fuelType: FuelType, currency: string): PumpFields {
+  const unit = display.fuelUnit(measureOf(fuelType));
   return {
-    volume: new NumberField('volume', VOLUME, display, unit),
-    price: new NumberField('price', PRICE, display, unit),
-    total: new NumberField('total', MONEY, display),
+    volume: new NumberField(wordsFor(fuelType).volume, VOLUME, display, unit),
+    price: new NumberField('price', priceIn(currency), display, unit),
+    total: new NumberField('total', moneyIn(currency), display),
   };
 }
 
-/** Empty until the other two are valid. */
-function compute(name: PumpName, draft: PumpDraft, fields: PumpFields): string {
-  const [volume, price, total] = (['volume', 'price', 'total'] as const).map((each) => {
-    const { value } = fields[each].typed(draft[each]);
+export function isTyped(name: PumpName, draft: PumpDraft): boolean {
+  return (
+    draft[name].trim() !== '' && name !== draft.computed && (name !== 'price' || draft.priceTyped)
+  );
+}
+
+export function isPriceCarried(draft: PumpDraft): boolean {
+  return draft.price !== '' && !draft.priceTyped && draft.computed !== 'price';
+}
+
+function numbersIn(draft: PumpDraft, fields: PumpFields): (Decimal | undefined)[] {
+  return PUMP_NAMES.map((name) => {
+    const { value } = fields[name].typed(draft[name]);
     return value?.isZero() ? undefined : value;
   });
+}
+
+/** As many as pumps show: 103.51, or 1.7994. */
+const PRICE_DIGITS = 5;
+
+/** Empty until the other two are valid. */
+function compute(name: PumpName, draft: PumpDraft, fields: PumpFields): string {
+  const [volume, price, total] = numbersIn(draft, fields);
   const result = {
     volume: price && total?.div(price),
-    price: volume && total?.div(volume),
+    price: volume && total?.div(volume).toSignificantDigits(PRICE_DIGITS),
     total: price && volume?.times(price),
   }[name];
   return result ? fields[name].spell(result) : '';
 }
 
-/**
- * For a saved fill-up. One bought by amount keeps its total when it is corrected; any other keeps
- * its volume, and so its economy.
- */
-export function likelyEditOrder(draft: PumpDraft, fields: PumpFields): PumpDraft['edited'] {
-  const boughtByAmount =
-    compute('total', draft, fields) !== draft.total &&
-    compute('volume', draft, fields) === draft.volume;
-  return boughtByAmount ? ['volume', 'price', 'total'] : ['total', 'price', 'volume'];
+/** Fills in what the typed numbers give, except the one that is being `edited`. */
+export function settlePump<Draft extends PumpDraft>(
+  draft: Draft,
+  fields: PumpFields,
+  edited?: PumpName,
+): Draft {
+  const typed = PUMP_NAMES.filter((name) => isTyped(name, draft));
+  const next: Draft = { ...draft, computed: null };
+  for (const name of PUMP_NAMES) {
+    if (!typed.includes(name) && name !== edited)
+      next[name] = (name === 'price' ? draft.lastPrice : '') as Draft[PumpName];
+  }
+  const rest = PUMP_NAMES.filter((name) => !typed.includes(name));
+  // With one number typed, the last price gives the other.
+  const wanted = rest.length === 1 ? rest[0] : rest.find((name) => name !== 'price');
+  const result = wanted && wanted !== edited ? compute(wanted, next, fields) : '';
+  if (result) return { ...next, [wanted!]: result, computed: wanted };
+  // Two typed numbers rule out the last price, also while one of them cannot be read.
+  return wanted === 'price' && edited !== 'price' ? { ...next, price: '' } : next;
 }
 
-/** Types into one of the three. The two edited last compute the third. */
 export function editPump<Draft extends PumpDraft>(
   draft: Draft,
   name: PumpName,
   text: string,
   fields: PumpFields,
 ): Draft {
-  const [target, other] = draft.edited.filter((each) => each !== name) as [PumpName, PumpName];
-  const next = { ...draft, [name]: text, edited: [target, other, name], computed: null } as Draft;
-  // A number computed from the old text goes with it. A typed one stays until it can be replaced.
-  if (draft.computed && draft.computed !== name) next[draft.computed] = '';
-
-  const wanted = next[other] === '' && next[target] !== '' ? other : target;
-  const result = compute(wanted, next, fields);
-  return result ? { ...next, [wanted]: result, computed: wanted } : next;
+  const price = name === 'price' && { priceTyped: text.trim() !== '', lastPrice: '' };
+  const computed = draft.computed === name ? null : draft.computed;
+  return settlePump({ ...draft, [name]: text, computed, ...price }, fields, name);
 }
 
-/** Fills in the one that was left empty, if the other two give it. */
+/** Has the other two give one of the numbers, whatever was typed in it. */
+export function recompute<Draft extends PumpDraft>(
+  draft: Draft,
+  name: PumpName,
+  fields: PumpFields,
+): Draft {
+  return settlePump({ ...draft, [name]: '', priceTyped: name !== 'price' }, fields);
+}
+
+/** On saving: a number that was erased is computed again, if the other two were typed. */
 export function completePump<Draft extends PumpDraft>(draft: Draft, fields: PumpFields): Draft {
-  const empty = draft.edited.find((name) => draft[name].trim() === '');
-  return empty ? { ...draft, [empty]: compute(empty, draft, fields) } : draft;
+  const typed = PUMP_NAMES.filter((name) => isTyped(name, draft));
+  return typed.length === 2 && !draft.computed ? settlePump(draft, fields) : draft;
+}
+
+export interface Difference {
+  /** Volume times price, less the total: a discount, or below 0 a fee. */
+  off: Decimal;
+  /** Of volume times price. */
+  share: number;
+}
+
+/** Pumps round the volume to two places, so this much of the price is no difference. */
+const ROUNDING = 0.005;
+
+/** Where all three are typed, and disagree by more than rounding. */
+export function differenceIn(draft: PumpDraft, fields: PumpFields): Difference | null {
+  const [volume, price, total] = numbersIn(draft, fields);
+  if (!volume || !price || !total || !PUMP_NAMES.every((name) => isTyped(name, draft))) return null;
+  const expected = fields.total.typed(fields.total.spell(volume.times(price))).value ?? total;
+  const off = expected.minus(total);
+  if (off.abs().lessThanOrEqualTo(price.times(ROUNDING))) return null;
+  return { off, share: off.abs().div(volume.times(price)).toNumber() };
 }

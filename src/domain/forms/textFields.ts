@@ -1,6 +1,7 @@
 import { withUnixLineEnds } from '@/utils/text';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../records';
+import { MAX_PLATE_LENGTH } from '../records/vehicle';
 import type { Read } from './form';
 
 function readText(typed: string, longest: number, original?: string): Read<string> {
@@ -16,4 +17,8 @@ export function readName(typed: string, original?: string): Read<string> {
 
 export function readNote(typed: string, original?: string): Read<string> {
   return readText(typed, MAX_NOTE_LENGTH, original);
+}
+
+export function readPlate(typed: string, original?: string): Read<string | undefined> {
+  return typed.trim() === '' ? { value: undefined } : readText(typed, MAX_PLATE_LENGTH, original);
 }

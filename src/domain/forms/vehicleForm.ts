@@ -1,61 +1,140 @@
-import type { Display } from '../display/display';
-import { CAPACITY } from '../records/quantities';
-import type { FuelType, Vehicle, VehicleType } from '../records';
+import { formatDay } from '@/utils/calendar';
+import { localDay } from '@/utils/timestamp';
+
+import { figureText } from '../display/display';
+import { FUEL_TYPE_LABELS } from '../display/labels';
+import { firstReading, LARGE_JUMP, startingOdometer } from '../distance/odometer';
+import { allOf, type ChangeBuilder, changeLocal, changeSettings } from '../garage/changes';
+import { findLog, type Garage, type VehicleLog } from '../garage/garage';
+import { relabelFuel } from '../garage/relabel';
+import type { Vehicle } from '../records';
+import type { Settings } from '../records/settings';
 import { measureOf } from '../records/units';
-import { collect, type FormResult, type FormSubject } from './form';
-import { NumberField } from './numberField';
-import { odometerField } from './odometerField';
-import { readName } from './textFields';
+import { readDay, readOptionalDay } from './dateFields';
+import { collect, type FormResult, type Question, type Read, retype, setting } from './form';
+import { readName, readPlate } from './textFields';
+import { type VehicleDraft, vehicleFields, type VehicleSubject } from './vehicleDraft';
 
-export interface VehicleDraft {
-  name: string;
-  type: VehicleType;
-  fuelType: FuelType;
-  tankCapacity: string;
-  startOdometer: string;
+type Asked = Question<VehicleDraft>[];
+
+function oddStart(
+  record: Vehicle,
+  draft: VehicleDraft,
+  subject: VehicleSubject,
+  log: VehicleLog,
+): Asked {
+  const start = startingOdometer(record);
+  const first = firstReading(log);
+  if (start === null || !first || record.startOdometerKm === subject.original?.startOdometerKm)
+    return [];
+  if (start <= first.km && first.km - start <= LARGE_JUMP) return [];
+  const far = (km: number): string => figureText(subject.display.withUnits(draft).distance(km));
+  const startOdometer = vehicleFields(draft, subject.display).startOdometer.textOf(
+    first.record.odometerKm,
+  );
+  return [
+    {
+      topic: 'start',
+      title: 'Is the starting odometer right?',
+      detail: `${far(start)} is ${start > first.km ? 'above' : 'far below'} the first reading, ${far(first.km)} on ${formatDay(first.day)}, and would count in no distance.`,
+      fixes: [setting<VehicleDraft>(`Use ${far(first.km)}`, { startOdometer })],
+    },
+  ];
 }
 
-export function capacityField(display: Display, fuelType: FuelType): NumberField {
-  return new NumberField('tank capacity', CAPACITY, display, display.fuelUnit(measureOf(fuelType)));
+function changedFuel(
+  { fuelType, secondFuelType }: Vehicle,
+  { display }: VehicleSubject,
+  log: VehicleLog,
+): Asked {
+  const old = log.vehicle.fuelType;
+  const count = log.fillUps.filter(({ record }) => record.fuelType === old).length;
+  if (count === 0 || old === fuelType || old === secondFuelType) return [];
+  const [from, to] = [FUEL_TYPE_LABELS[old], FUEL_TYPE_LABELS[fuelType]];
+  return [
+    {
+      topic: 'fuel',
+      title: 'Relabel its entries?',
+      detail: `It has ${display.count(count, 'entry', 'entries')} of ${from}. Relabel them if it ran on ${to} all along. No number is converted.`,
+      fixes: [
+        setting<VehicleDraft>(`Relabel as ${to}`, { relabelsFuel: true }),
+        setting<VehicleDraft>(`Keep as ${from}`, { relabelsFuel: false }),
+      ],
+    },
+  ];
 }
 
-export function vehicleDraft({ original, display }: FormSubject<Vehicle>): VehicleDraft {
-  const fuelType = original?.fuelType ?? 'petrol';
-  return {
-    name: original?.name ?? '',
-    type: original?.type ?? 'car',
-    fuelType,
-    tankCapacity: capacityField(display, fuelType).textOf(original?.tankCapacity),
-    startOdometer: odometerField(display).textOf(original?.startOdometerKm),
-  };
+function readSaleDate(
+  draft: VehicleDraft,
+  now: number,
+  original?: Vehicle,
+): Read<string | undefined> {
+  if (!draft.sold) return { value: undefined };
+  const day = readDay(draft.saleDate, now, original?.saleDate);
+  return day.value && day.value < draft.purchaseDate
+    ? { error: 'The sale cannot be before the purchase.' }
+    : day;
 }
 
-/** A capacity in litres says nothing of a tank in kg or kWh, so it is cleared. */
-export function withFuelType(draft: VehicleDraft, fuelType: FuelType): VehicleDraft {
-  const sameMeasure = measureOf(fuelType) === measureOf(draft.fuelType);
-  return { ...draft, fuelType, tankCapacity: sameMeasure ? draft.tankCapacity : '' };
+/** What changes along with the vehicle. */
+function sideEffects(
+  record: Vehicle,
+  draft: VehicleDraft,
+  { original }: VehicleSubject,
+  garage: Garage,
+): ChangeBuilder {
+  const { currency, distanceUnit, volumeUnit, economyFormat } = draft;
+  const units: Settings = { currency, distanceUnit, volumeUnit, economyFormat };
+  const setsUnits =
+    garage.logs.length === 0 &&
+    (Object.keys(units) as (keyof Settings)[]).some(
+      (name) => units[name] !== garage.settings[name],
+    );
+  const isSoldNow =
+    record.saleDate && !original?.saleDate && garage.local.activeVehicleId === record.id;
+  return allOf(
+    ...(setsUnits && !draft.ownUnits ? [changeSettings(units)] : []),
+    ...(original && draft.relabelsFuel
+      ? [relabelFuel(record.id, original.fuelType, record.fuelType)]
+      : []),
+    ...(isSoldNow ? [changeLocal({ activeVehicleId: undefined })] : []),
+  );
 }
 
+/** The units of the first vehicle become the settings. */
 export function readVehicle(
   draft: VehicleDraft,
-  { id, original, display }: FormSubject<Vehicle>,
+  subject: VehicleSubject,
+  garage: Garage,
   now: number,
 ): FormResult<VehicleDraft, Vehicle> {
-  const { type, fuelType } = draft;
-  const read = collect({
-    name: readName(draft.name, original?.name),
-    startOdometer: odometerField(display).readOptional(
-      draft.startOdometer,
-      original?.startOdometerKm,
-    ),
-    tankCapacity: capacityField(display, fuelType).readOptional(
-      draft.tankCapacity,
-      original?.tankCapacity,
-    ),
-  });
+  const { id, original, display } = subject;
+  const { type, fuelType, secondFuelType, ownUnits } = draft;
+  const fields = vehicleFields(draft, display);
+  const measure = measureOf(fuelType);
+  const read = collect(
+    {
+      name: readName(draft.name, original?.name),
+      startOdometer: fields.startOdometer.readOptional(
+        draft.startOdometer,
+        original?.startOdometerKm,
+      ),
+      capacities: fields.capacity.readOptional(draft.capacities[measure], original?.tankCapacity),
+      plate: readPlate(draft.plate, original?.plate),
+      purchaseDate: readOptionalDay(draft.purchaseDate, now, original?.purchaseDate),
+      purchasePrice: fields.price.readOptional(draft.purchasePrice, original?.purchasePrice),
+      saleDate: readSaleDate(draft, now, original),
+      salePrice: fields.price.readOptional(draft.sold ? draft.salePrice : '', original?.salePrice),
+    },
+    (old: VehicleDraft, name, text) =>
+      name === 'capacities'
+        ? { ...old, capacities: { ...old.capacities, [measure]: text } }
+        : retype(old, name, text),
+  );
   if ('errors' in read) return read;
 
-  const { startOdometer, ...values } = read.values;
+  const { startOdometer, capacities: tankCapacity, ...values } = read.values;
+  const staysBlank = original && startOdometer === undefined && startingOdometer(original) === null;
   const record: Vehicle = {
     kind: 'vehicle',
     id,
@@ -63,8 +142,23 @@ export function readVehicle(
     deleted: false,
     type,
     fuelType,
-    startOdometerKm: startOdometer ?? '0',
+    secondFuelType: secondFuelType === fuelType ? undefined : (secondFuelType ?? undefined),
+    tankCapacity,
+    startOdometerKm: staysBlank ? original.startOdometerKm : startOdometer,
+    // Only with a day does a starting odometer of 0 count.
+    addedOn: original?.addedOn ?? (!original || startOdometer === '0' ? localDay(now) : undefined),
+    distanceUnit: ownUnits ? draft.distanceUnit : undefined,
+    volumeUnit: ownUnits ? draft.volumeUnit : undefined,
+    economyFormat: ownUnits ? draft.economyFormat : undefined,
     ...values,
+    currency: (values.purchasePrice ?? values.salePrice) && draft.currency,
   };
-  return { record, questions: [] };
+  const log = findLog(garage, id);
+  return {
+    record,
+    questions: log
+      ? [...oddStart(record, draft, subject, log), ...changedFuel(record, subject, log)]
+      : [],
+    also: sideEffects(record, draft, subject, garage),
+  };
 }

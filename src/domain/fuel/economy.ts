@@ -1,120 +1,75 @@
-import { Decimal } from '@/utils/decimal';
+import { oncePer } from '@/utils/memo';
+import { firstIndexWhere } from '@/utils/sorted';
 
 import { classifyReadings } from '../distance/odometer';
 import { fillUpsAfter } from '../garage/damage';
-import type { FillUpEntry } from '../garage/entries';
+import { compareFillUps, type FillUpEntry } from '../garage/entries';
 import type { VehicleLog } from '../garage/garage';
-import { type EconomyFormat, economyUnit, type Measure, UNIT_SIZE } from '../records/units';
-
-/** A distance and the fuel that covered it, both in `MEASURE_SCALE`. */
-export interface Consumption {
-  distance: number;
-  volume: number;
-  measure: Measure;
-}
-
-/** The run from one full tank to the next. */
-export interface Span extends Consumption {
-  end: FillUpEntry;
-  cost: number;
-  /** Null where the span was paid for in more than one. */
-  currency: string | null;
-}
-
-export type NoEconomyReason =
-  | 'first'
-  | 'partial'
-  | 'toppedOff'
-  | 'missed'
-  | 'damaged'
-  | 'outOfOrder'
-  | 'nearOutOfOrder'
-  | 'mixedFuel';
+import type { FuelType } from '../records';
+import { type Span, yieldOf } from './consumption';
+import { type Estimate, estimateFrom } from './estimate';
+import { type Outcome, secondFuelKmOf, Track } from './track';
 
 export interface Economy {
   /** For each fill-up, in order: the span that it ends, or why it has no figure. */
-  outcomes: readonly (Span | NoEconomyReason)[];
+  outcomes: readonly Outcome[];
+  /** Of the main fuel, and of any that the vehicle ran on before it. They never overlap. */
   spans: readonly Span[];
+  /** Of the second fuel, over the distance that the driver put on it. */
+  secondSpans: readonly Span[];
+  estimate: Estimate | null;
 }
 
-/** Full fill-ups at one reading are one stop, which its last full fill-up ends. */
-function lastFullAtSameReading(fillUps: readonly FillUpEntry[], from: number): number {
-  let last = from;
-  for (let index = from + 1; fillUps[index]?.km === fillUps[from]!.km; index++) {
-    if (fillUps[index]!.record.fullTank) last = index;
-  }
-  return last;
-}
+/** Fuels never blend: each has its own spans. */
+export const economyOf = oncePer((log: VehicleLog): Economy => {
+  const { fillUps, vehicle } = log;
+  const faults = {
+    outOfOrder: classifyReadings(log).outOfOrder,
+    afterGaps: new Set(fillUpsAfter(log.gaps, log)),
+  };
+  const firstMain = fillUps.findIndex(({ record }) => record.fuelType === vehicle.fuelType);
+  const leadsUntil = (fuel: FuelType): number => {
+    if (fuel === vehicle.fuelType) return Infinity;
+    // Only the fuel that the history starts with can have been the vehicle's before its main one.
+    if (fuel !== fillUps[0]?.record.fuelType) return 0;
+    return firstMain < 0 ? Infinity : firstMain;
+  };
 
-export function workOutEconomy(log: VehicleLog): Economy {
-  const { fillUps } = log;
-  const { outOfOrder } = classifyReadings(log);
-  const afterGaps = new Set(fillUpsAfter(log.gaps, log));
+  const tracks = new Map<FuelType, Track>();
   const spans: Span[] = [];
-  let start: FillUpEntry | null = null;
-  let voided: NoEconomyReason | null = null;
-  let volume = 0;
-  let cost = 0;
-  let currency: string | null = null;
-  let stopEnd = -1;
-
-  const outcomes = fillUps.map((entry, index): Span | NoEconomyReason => {
-    const { record, measure } = entry;
-    const misplaced = outOfOrder.size > 0 && outOfOrder.has(entry);
-    if (record.missedPrevious) voided = 'missed';
-    else if (afterGaps.size > 0 && afterGaps.has(entry)) voided ??= 'damaged';
-    else if (misplaced) voided ??= 'nearOutOfOrder';
-    else if (start && measure !== start.measure) voided ??= 'mixedFuel';
-    currency = volume === 0 || currency === record.currency ? record.currency : null;
-    volume += entry.volume;
-    cost += entry.cost;
-
-    if (!record.fullTank) return misplaced ? 'outOfOrder' : 'partial';
-    if (index > stopEnd) stopEnd = lastFullAtSameReading(fillUps, index);
-    if (index < stopEnd) return misplaced ? 'outOfOrder' : 'toppedOff';
-
-    let outcome: Span | NoEconomyReason;
-    if (misplaced) outcome = 'outOfOrder';
-    else if (!start) outcome = 'first';
-    else if (voided) outcome = voided;
-    else {
-      outcome = { distance: entry.km - start.km, volume, measure, end: entry, cost, currency };
-      spans.push(outcome);
-    }
-    start = entry;
-    voided = misplaced ? 'nearOutOfOrder' : null;
-    volume = 0;
-    cost = 0;
+  const secondSpans: Span[] = [];
+  let secondKm = 0;
+  const outcomes = fillUps.map((entry, index) => {
+    const fuel = entry.record.fuelType;
+    if (!tracks.has(fuel)) tracks.set(fuel, new Track(fuel, log, faults, leadsUntil(fuel)));
+    const outcome = tracks.get(fuel)!.take(entry, index, (secondKm += secondFuelKmOf(entry)));
+    if (typeof outcome !== 'string') (index < leadsUntil(fuel) ? spans : secondSpans).push(outcome);
     return outcome;
   });
+  return { outcomes, spans, secondSpans, estimate: estimateFrom(log, outcomes, faults) };
+});
 
-  return { outcomes, spans };
+/** Where a fill-up stands among its vehicle's, or would. */
+export function placeOf(entry: FillUpEntry, { fillUps }: VehicleLog): number {
+  return firstIndexWhere(fillUps, (other) => compareFillUps(other, entry) >= 0);
 }
 
-/** The spans that compare with the newest one: those in the same measure. */
+export function spansOfFuel(spans: readonly Span[], fuel: FuelType | undefined): Span[] {
+  return spans.filter(({ end }) => end.record.fuelType === fuel);
+}
+
+/** The spans that compare with the newest one: those of the same fuel. */
 export function comparableSpans(spans: readonly Span[]): Span[] {
-  const measure = spans[spans.length - 1]?.measure;
-  return spans.filter((span) => span.measure === measure);
+  return spansOfFuel(spans, spans.at(-1)?.end.record.fuelType);
 }
 
-/** A sum over a sum, never an average of averages. The spans share one measure. */
-export function totalConsumption(spans: readonly Span[]): Consumption | null {
-  if (!spans[0]) return null;
-  const total = { distance: 0, volume: 0, measure: spans[0].measure };
-  for (const span of spans) {
-    total.distance += span.distance;
-    total.volume += span.volume;
-  }
-  return total;
-}
+const RECENT_SPANS = 10;
 
-export function economyValue(
-  { distance, volume, measure }: Consumption,
-  format: EconomyFormat,
-): Decimal {
-  const unit = economyUnit(format, measure);
-  // Cross-multiplied, so that the only inexact step is the last division.
-  const far = new Decimal(distance).times(UNIT_SIZE[unit.fuel]);
-  const much = new Decimal(volume).times(UNIT_SIZE[unit.distance]);
-  return unit.per100 ? much.times(100).div(far) : far.div(much);
+/** The yields of the last few spans of a span's fuel before it. */
+export function yieldsBefore(span: Span, { spans, secondSpans }: Economy): number[] {
+  const at = (list: readonly Span[]): number =>
+    firstIndexWhere(list, ({ lastPaid }) => lastPaid >= span.lastPaid);
+  const list = spans[at(spans)] === span ? spans : secondSpans;
+  const before = list.slice(Math.max(at(list) - RECENT_SPANS, 0), at(list));
+  return spansOfFuel(before, span.end.record.fuelType).map(yieldOf);
 }

@@ -11,8 +11,7 @@ import {
 import { type LocalSettings, type Settings, SETTINGS_ID } from '../records/settings';
 import { accountOf } from '../sync/account';
 import { revived } from '../sync/merge';
-import { type Change, entryRecordsOf, type Garage, logForEntry } from './garage';
-import type { EntryRecord } from './lists';
+import { type Change, type Garage, logForEntry } from './garage';
 
 /** What a change is built against: the data as it stands at the moment of writing. */
 export interface ChangeContext {
@@ -152,15 +151,12 @@ export function changeLocal(local: LocalSettings): ChangeBuilder {
   return () => ({ records: [], local });
 }
 
-/** The entries that a change of currency offers to relabel. */
-export function entriesInCurrentCurrency(garage: Garage): EntryRecord[] {
-  return entryRecordsOf(garage).filter((record) => record.currency === garage.settings.currency);
-}
-
-export function changeCurrency(currency: string, relabel: boolean): ChangeBuilder {
-  return allOf(changeSettings({ currency }), (context) => ({
-    records: (relabel ? entriesInCurrentCurrency(context.garage) : []).map((record) =>
-      stamped({ ...record, currency }, context),
-    ),
-  }));
+/** Sets some fields of a record, as it stands. */
+export function amend<T extends LiveRecord>({ id }: T, values: Partial<T>): ChangeBuilder {
+  return (context) => {
+    const current = context.find(id);
+    return {
+      records: current && !current.deleted ? [stamped({ ...current, ...values }, context)] : [],
+    };
+  };
 }

@@ -7,7 +7,8 @@ function fallsBetween(gap: Damaged, previous: FillUpEntry, next: FillUpEntry): b
   // Its day or its reading may be the part that was damaged, so either one counts.
   const km = scaled(gap.odometerKm ?? '0');
   return (
-    (previous.day <= gap.toDay! && next.day >= gap.fromDay!) || (previous.km < km && km < next.km)
+    (previous.day <= gap.toDay! && next.day >= gap.fromDay!) ||
+    ((previous.km ?? Infinity) < km && km < (next.km ?? 0))
   );
 }
 

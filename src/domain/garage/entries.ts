@@ -3,25 +3,26 @@ import { toScaled } from '@/utils/decimal';
 import { compareText } from '@/utils/sorted';
 import { instantOf } from '@/utils/timestamp';
 
+import type { Expense, FillUp, OdometerReading } from '../records';
 import { MEASURE_SCALE, MONEY_SCALE } from '../records/quantities';
-import type { Expense, FillUp } from '../records';
 import { type Measure, measureOf } from '../records/units';
 
 /**
  * A record with its text parsed once, so that a pass over a long history only adds integers.
- * `km` and `volume` are in `MEASURE_SCALE`, and `cost` is in `MONEY_SCALE`.
+ * `km` and `volume` are in `MEASURE_SCALE`, and `cost` is in `MONEY_SCALE`. Null is unknown.
  */
 interface ParsedEntry {
   day: Day;
   month: Month;
-  cost: number;
+  km: number | null;
 }
 
 export interface FillUpEntry extends ParsedEntry {
   record: FillUp;
   instant: number;
-  km: number;
-  volume: number;
+  /** In the entry's own currency. */
+  cost: number | null;
+  volume: number | null;
   measure: Measure;
 }
 
@@ -29,10 +30,17 @@ export interface ExpenseEntry extends ParsedEntry {
   record: Expense;
   /** An expense has a day and no time. */
   instant: null;
-  km: number | null;
+  cost: number | null;
 }
 
-export type Entry = FillUpEntry | ExpenseEntry;
+export interface ReadingEntry extends ParsedEntry {
+  record: OdometerReading;
+  instant: number;
+  km: number;
+}
+
+export type CostEntry = FillUpEntry | ExpenseEntry;
+export type Entry = CostEntry | ReadingEntry;
 /** An entry that holds an odometer reading. */
 export type Reading = Entry & { km: number };
 
@@ -44,8 +52,19 @@ export function scaled(kmOrVolume: string): number {
   return toScaled(kmOrVolume, MEASURE_SCALE);
 }
 
-export function costOf(record: FillUp | Expense): number {
-  return toScaled(record.kind === 'fillUp' ? record.total : record.amount, MONEY_SCALE);
+function scaledIfKnown(kmOrVolume: string | undefined): number | null {
+  return kmOrVolume === undefined ? null : scaled(kmOrVolume);
+}
+
+/** One of a record's amounts as it counts: a refund's is below 0. */
+export function signedCost(amount: string, record: FillUp | Expense): number {
+  const cost = toScaled(amount, MONEY_SCALE);
+  return record.kind === 'expense' && record.refund ? -cost : cost;
+}
+
+export function costOf(record: FillUp | Expense): number | null {
+  const amount = record.kind === 'fillUp' ? record.total : record.amount;
+  return amount !== undefined ? signedCost(amount, record) : record.free ? 0 : null;
 }
 
 export function fillUpEntry(record: FillUp): FillUpEntry {
@@ -55,8 +74,8 @@ export function fillUpEntry(record: FillUp): FillUpEntry {
     month: monthOf(record.date),
     cost: costOf(record),
     instant: instantOf(record.date),
-    km: scaled(record.odometerKm),
-    volume: scaled(record.volume),
+    km: scaledIfKnown(record.odometerKm),
+    volume: scaledIfKnown(record.volume),
     measure: measureOf(record.fuelType),
   };
 }
@@ -68,7 +87,17 @@ export function expenseEntry(record: Expense): ExpenseEntry {
     month: monthOf(record.date),
     cost: costOf(record),
     instant: null,
-    km: record.odometerKm === undefined ? null : scaled(record.odometerKm),
+    km: scaledIfKnown(record.odometerKm),
+  };
+}
+
+export function readingEntry(record: OdometerReading): ReadingEntry {
+  return {
+    record,
+    day: dayOf(record.date),
+    month: monthOf(record.date),
+    instant: instantOf(record.date),
+    km: scaled(record.odometerKm),
   };
 }
 
@@ -76,9 +105,9 @@ export function expenseEntry(record: Expense): ExpenseEntry {
 export function compareFillUps(a: FillUpEntry, b: FillUpEntry): number {
   return (
     a.instant - b.instant ||
-    a.km - b.km ||
+    (a.km ?? -1) - (b.km ?? -1) ||
     Number(a.record.fullTank) - Number(b.record.fullTank) ||
-    b.volume - a.volume ||
+    (b.volume ?? 0) - (a.volume ?? 0) ||
     compareText(a.record.id, b.record.id)
   );
 }
@@ -90,4 +119,8 @@ export function compareExpenses(a: ExpenseEntry, b: ExpenseEntry): number {
     a.record.updatedAt - b.record.updatedAt ||
     compareText(a.record.id, b.record.id)
   );
+}
+
+export function compareReadings(a: ReadingEntry, b: ReadingEntry): number {
+  return a.instant - b.instant || a.km - b.km || compareText(a.record.id, b.record.id);
 }

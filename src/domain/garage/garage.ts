@@ -72,8 +72,13 @@ export function logForEntry(garage: Garage, vehicleId: string): VehicleLog {
   return log;
 }
 
+export function isInUse({ vehicle }: VehicleLog): boolean {
+  return !vehicle.saleDate;
+}
+
 export function activeLog(garage: Garage): VehicleLog | undefined {
-  return findLog(garage, garage.local.activeVehicleId) ?? garage.logs[0];
+  const { local, logs } = garage;
+  return findLog(garage, local.activeVehicleId) ?? logs.find(isInUse) ?? logs[0];
 }
 
 export function entryRecordsOf({ entries }: Garage): EntryRecord[] {

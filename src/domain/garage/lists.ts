@@ -2,7 +2,14 @@ import { groupBy } from '@/utils/grouping';
 import { firstIndexWhere, insertSorted } from '@/utils/sorted';
 
 import type { KindIn, RecordOf } from '../records';
-import { compareExpenses, compareFillUps, expenseEntry, fillUpEntry } from './entries';
+import {
+  compareExpenses,
+  compareFillUps,
+  compareReadings,
+  expenseEntry,
+  fillUpEntry,
+  readingEntry,
+} from './entries';
 
 export type EntryKind = KindIn<'entry'>;
 
@@ -15,6 +22,7 @@ interface Listing<R, E> {
 const LISTINGS = {
   fillUp: { parse: fillUpEntry, compare: compareFillUps },
   expense: { parse: expenseEntry, compare: compareExpenses },
+  reading: { parse: readingEntry, compare: compareReadings },
 } satisfies { [K in EntryKind]: Listing<RecordOf<K>, { record: RecordOf<K> }> };
 
 /** One vehicle's live entries, oldest first. */
@@ -31,12 +39,12 @@ export const NO_ENTRIES = Object.fromEntries(
   ENTRY_KINDS.map((kind) => [`${kind}s`, []]),
 ) as unknown as Lists;
 
-export function listOf(lists: Lists, kind: EntryKind): readonly Listed[] {
+export function entriesOfKind(lists: Lists, kind: EntryKind): readonly Listed[] {
   return lists[`${kind}s`];
 }
 
 export function entryRecordsIn(lists: Lists): EntryRecord[] {
-  return ENTRY_KINDS.flatMap((kind) => listOf(lists, kind).map(({ record }) => record));
+  return ENTRY_KINDS.flatMap((kind) => entriesOfKind(lists, kind).map(({ record }) => record));
 }
 
 /** The list without the changed entries. Knowing what they `were` saves reading all the others. */
@@ -70,13 +78,13 @@ export function reviseLists(
   const additions = groupBy(live.map(parse), ({ record }) => record.vehicleId);
   for (const vehicleId of new Set([...byVehicle.keys(), ...additions.keys()])) {
     const lists = byVehicle.get(vehicleId) ?? NO_ENTRIES;
-    const old = listOf(lists, kind);
+    const old = entriesOfKind(lists, kind);
     const were = replaced?.filter((record) => record.vehicleId === vehicleId).map(parse);
     const kept = without(old, changedIds, were, compare);
     const added = additions.get(vehicleId);
     if (!added && kept.length === old.length) continue;
     const revised = { ...lists, [`${kind}s`]: added ? insertSorted(kept, added, compare) : kept };
-    if (ENTRY_KINDS.some((each) => listOf(revised, each).length > 0))
+    if (ENTRY_KINDS.some((each) => entriesOfKind(revised, each).length > 0))
       byVehicle.set(vehicleId, revised);
     else byVehicle.delete(vehicleId);
   }

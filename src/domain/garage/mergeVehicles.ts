@@ -1,6 +1,7 @@
 import { dayOf } from '@/utils/calendar';
 import { groupBy } from '@/utils/grouping';
 
+import { startingOdometer } from '../distance/odometer';
 import {
   kindNamed,
   MAX_NOTE_LENGTH,
@@ -110,7 +111,7 @@ export function mergeVehicles(keptId: string, otherId: string): ChangeBuilder {
     const { id } = into.vehicle;
     const twins = twinsIn([into, from]);
     const [startOdometerKm] = [kept, other]
-      .map(({ vehicle }) => vehicle.startOdometerKm)
+      .flatMap(({ vehicle }) => (startingOdometer(vehicle) === null ? [] : vehicle.startOdometerKm))
       .sort((a, b) => Number(a) - Number(b));
 
     const entries = context

@@ -1,4 +1,15 @@
-import { choice, currency, day, id, note, number, optional } from './fields';
+import {
+  chargedAtHome,
+  choice,
+  currency,
+  day,
+  id,
+  mark,
+  note,
+  number,
+  optional,
+  unknowable,
+} from './fields';
 import { defineKind } from './kind';
 import { MONEY, ODOMETER } from './quantities';
 
@@ -12,10 +23,14 @@ export const expense = defineKind({
     vehicleId: id,
     date: day,
     categoryId: choice(CATEGORY_IDS),
-    amount: number(MONEY),
+    amount: unknowable(number(MONEY)),
     currency,
+    free: mark,
+    /** The amount came back, and counts below 0. */
+    refund: mark,
+    ...chargedAtHome,
     odometerKm: optional(number(ODOMETER)),
     note,
   },
-  together: [['amount', 'currency']],
+  together: [['amount', 'currency', 'free', 'refund', 'homeAmount', 'homeCurrency']],
 });

@@ -2,7 +2,7 @@ import { isDay } from '@/utils/calendar';
 import { type Guard, isBoolean, maybe, oneOf, textWhere } from '@/utils/shape';
 import { isTimestamp } from '@/utils/timestamp';
 
-import { type Quantity, rangeFault } from './quantities';
+import { MONEY, type Quantity, rangeFault } from './quantities';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 2_000;
@@ -16,7 +16,7 @@ export const isId = textWhere((value) => ID.test(value));
 
 /** One field of a record: how it is checked, and how it is read from a file's cell. */
 export type Field<T = unknown> = (
-  | { type: 'id' | 'currency' | 'flag' | 'timestamp' | 'day' }
+  | { type: 'id' | 'currency' | 'flag' | 'mark' | 'timestamp' | 'day' }
   | { type: 'text'; longest: number }
   | { type: 'choice'; options: readonly string[] }
   | { type: 'number'; quantity: Quantity }
@@ -63,3 +63,17 @@ export function number(quantity: Quantity): Field<string> {
 export function optional<T>(field: Field<T>): Field<T | undefined> {
   return { ...field, is: maybe(field.is), empty: { value: undefined }, optionalColumn: true };
 }
+
+/** Optional in a record. A file must still have the column, or a renamed one would erase it all. */
+export function unknowable<T>(field: Field<T>): Field<T | undefined> {
+  return { ...optional(field), optionalColumn: undefined };
+}
+
+/** A flag that is rarely set, and left out unless it is. */
+export const mark = optional<true>({ type: 'mark', is: oneOf([true]) });
+
+/** What an entry in another currency came to on the driver's own statement. */
+export const chargedAtHome = {
+  homeAmount: optional(number(MONEY)),
+  homeCurrency: optional(currency),
+};

@@ -2,12 +2,23 @@ import { damaged } from './damaged';
 import { expense } from './expense';
 import { fillUp } from './fillUp';
 import type { Kind, Scope, ValuesOf } from './kind';
+import { reading } from './reading';
 import { settings } from './settings';
 import { account, held, pending } from './syncing';
 import { vehicle } from './vehicle';
 
 /** Every kind of record, in the order in which they are exported. */
-export const KINDS = { settings, vehicle, fillUp, expense, damaged, account, pending, held };
+export const KINDS = {
+  settings,
+  vehicle,
+  fillUp,
+  expense,
+  reading,
+  damaged,
+  account,
+  pending,
+  held,
+};
 
 export type RecordKind = keyof typeof KINDS;
 export const RECORD_KINDS = Object.keys(KINDS) as RecordKind[];
@@ -38,6 +49,7 @@ export type LiveRecord = RecordOf<RecordKind>;
 export type Vehicle = RecordOf<'vehicle'>;
 export type FillUp = RecordOf<'fillUp'>;
 export type Expense = RecordOf<'expense'>;
+export type OdometerReading = RecordOf<'reading'>;
 export type Damaged = RecordOf<'damaged'>;
 export type Pending = RecordOf<'pending'>;
 export type Held = RecordOf<'held'>;

@@ -1,3 +1,4 @@
+import { currencyPlaces } from '@/utils/currency';
 import { type Decimal, padPlaces, round } from '@/utils/decimal';
 
 /** The rules of one kind of number, shared by the forms, the importer and the stored schema. */
@@ -9,9 +10,10 @@ export interface Quantity {
   /** The exclusive upper limit, in stored units. */
   below: number;
   /** What `12,450` means when the sign is not the writer's own decimal sign. */
-  loneSign: 'grouping' | 'decimal' | 'unclear';
+  loneSign: 'grouping' | 'decimal' | 'unclear' | 'alwaysGrouping';
   /** Whether the number is per unit, as a price is, and so converts the other way. */
   perUnit?: true;
+  isMoney?: true;
 }
 
 export const ODOMETER: Quantity = {
@@ -37,17 +39,35 @@ export const PRICE: Quantity = {
   loneSign: 'unclear',
   perUnit: true,
 };
+export const PERCENT: Quantity = { ...VOLUME, typedPlaces: 1, allowsZero: true, below: 100.01 };
+/** In any currency. `moneyIn` gives the rules for one. */
 export const MONEY: Quantity = {
-  typedPlaces: 2,
-  storedPlaces: 2,
+  isMoney: true,
+  typedPlaces: 3,
+  storedPlaces: 3,
   allowsZero: false,
   below: 1_000_000_000_000,
   loneSign: 'grouping',
 };
 
-/** Distances and volumes are summed as whole billionths, and money as whole hundredths. */
+/** With no places, 38.970 can only be grouped. With three, 4,358 can be either. */
+const LONE_SIGN_BY_PLACES: Record<number, Quantity['loneSign']> = {
+  0: 'alwaysGrouping',
+  3: 'unclear',
+};
+
+export function moneyIn(currency: string): Quantity {
+  const typedPlaces = currencyPlaces(currency);
+  return { ...MONEY, typedPlaces, loneSign: LONE_SIGN_BY_PLACES[typedPlaces] ?? 'grouping' };
+}
+
+export function priceIn(currency: string): Quantity {
+  return currencyPlaces(currency) === 0 ? { ...PRICE, loneSign: 'alwaysGrouping' } : PRICE;
+}
+
+/** Distances and volumes are summed as whole billionths, and money as whole thousandths. */
 export const MEASURE_SCALE = 1e9;
-export const MONEY_SCALE = 100;
+export const MONEY_SCALE = 1_000;
 
 export function rangeFault(stored: string, quantity: Quantity): 'zero' | 'tooLarge' | null {
   const value = Number(stored);
@@ -55,11 +75,12 @@ export function rangeFault(stored: string, quantity: Quantity): 'zero' | 'tooLar
   return value >= quantity.below ? 'tooLarge' : null;
 }
 
-/** Money is always written with both its places. */
+/** Money is stored with at least two places, whatever its currency. */
 export function storedSpelling(rounded: string, quantity: Quantity): string {
-  return quantity === MONEY ? padPlaces(rounded, MONEY.storedPlaces) : rounded;
+  return quantity.isMoney ? padPlaces(rounded, 2) : rounded;
 }
 
-export function roundAsTyped(value: Decimal, quantity: Quantity): string {
-  return storedSpelling(round(value, quantity.typedPlaces), quantity);
+/** Money is shown with all its currency's places. */
+export function roundAsTyped(value: Decimal, { typedPlaces, isMoney }: Quantity): string {
+  return isMoney ? value.toFixed(typedPlaces) : round(value, typedPlaces);
 }

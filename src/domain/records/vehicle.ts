@@ -1,10 +1,12 @@
-import { choice, MAX_NAME_LENGTH, number, optional, text } from './fields';
+import { choice, currency, day, MAX_NAME_LENGTH, number, optional, text } from './fields';
 import { defineKind } from './kind';
-import { CAPACITY, ODOMETER } from './quantities';
-import { FUEL_TYPES } from './units';
+import { CAPACITY, MONEY, ODOMETER } from './quantities';
+import { DISTANCE_UNITS, ECONOMY_FORMATS, FUEL_TYPES, VOLUME_UNITS } from './units';
 
 export const VEHICLE_TYPES = ['car', 'bike', 'truck', 'van', 'other'] as const;
 export type VehicleType = (typeof VEHICLE_TYPES)[number];
+
+export const MAX_PLATE_LENGTH = 20;
 
 export const vehicle = defineKind({
   label: 'vehicle',
@@ -14,7 +16,25 @@ export const vehicle = defineKind({
     type: choice(VEHICLE_TYPES),
     fuelType: choice(FUEL_TYPES),
     tankCapacity: optional(number(CAPACITY)),
-    startOdometerKm: number(ODOMETER),
+    secondFuelType: optional(choice(FUEL_TYPES)),
+    startOdometerKm: optional(number(ODOMETER)),
+    /** The day of the starting odometer. 0.1.0 did not keep it. */
+    addedOn: optional(day),
+    plate: optional(text(MAX_PLATE_LENGTH)),
+    /** Without units of its own, a vehicle follows the settings. */
+    distanceUnit: optional(choice(DISTANCE_UNITS)),
+    volumeUnit: optional(choice(VOLUME_UNITS)),
+    economyFormat: optional(choice(ECONOMY_FORMATS)),
+    purchaseDate: optional(day),
+    purchasePrice: optional(number(MONEY)),
+    /** A vehicle with one is sold. */
+    saleDate: optional(day),
+    salePrice: optional(number(MONEY)),
+    /** Of the two prices. */
+    currency: optional(currency),
   },
-  together: [['fuelType', 'tankCapacity']],
+  together: [
+    ['fuelType', 'tankCapacity', 'secondFuelType'],
+    ['purchasePrice', 'salePrice', 'saleDate', 'currency'],
+  ],
 });

@@ -3,13 +3,58 @@ import { View } from 'react-native';
 
 import { BigFigure } from '@/components/BigFigure';
 import { Card, CARD_INSET } from '@/components/Card';
+import { Disclosure } from '@/components/Disclosure';
 import { Footnote } from '@/components/Footnote';
 import { ValueRow } from '@/components/ValueRow';
-import { fuelPerDistance, type Spend } from '@/domain/costs/costs';
-import { figureText } from '@/domain/display/display';
+import type { CostPerDistance } from '@/domain/costs/rates';
+import type { Spend } from '@/domain/costs/spend';
+import { about, type Display, figureText } from '@/domain/display/display';
+import { type FuelWords, wordsFor } from '@/domain/display/fuelWords';
 import { useAppSelector } from '@/store/hooks';
-import { selectDisplay, selectHistory, selectOwnership } from '@/store/selectors';
+import {
+  selectCostPerDistance,
+  selectDisplay,
+  selectHistory,
+  selectOwnership,
+} from '@/store/selectors';
 import { space, stroke, themedStyles, useContentSize } from '@/styles';
+import { capitalised } from '@/utils/text';
+
+interface WorkingProps {
+  rates: CostPerDistance;
+  words: FuelWords;
+  display: Display;
+}
+
+function Working({ rates: { fuel, expenses, plain }, words, display }: WorkingProps): ReactElement {
+  const unit = display.distanceName;
+  const over = ({ cost, per }: { cost: number; per: number }): string =>
+    `${figureText(display.money(cost))} over ${figureText(display.distance(per))}`;
+  return (
+    <View>
+      <Footnote>{`Cost per ${unit} is ${words.fuel} per ${unit} plus expenses per ${unit}. Purchase and sale are in neither.`}</Footnote>
+      <Footnote>
+        {fuel &&
+          `${capitalised(words.fuel)}: ${over(fuel)}, ${fuel.estimated ? `estimated from ${words.partial}s` : `from one ${words.full} to the next`}.`}
+      </Footnote>
+      <ValueRow
+        label={`Expenses per ${unit}`}
+        value={figureText(display.costPerDistance(expenses))}
+        testID="expenses-per-distance"
+      />
+      <Footnote>{expenses && `${over(expenses)}.`}</Footnote>
+      <ValueRow
+        label="Plain ratio"
+        value={figureText(display.costPerDistance(plain))}
+        testID="plain-ratio"
+      />
+      <Footnote>
+        {plain &&
+          `Everything paid: ${over(plain)}. It includes the ${words.fuel} still in the ${words.tank}.`}
+      </Footnote>
+    </View>
+  );
+}
 
 export function CostCard(): ReactElement | null {
   const styles = useStyles();
@@ -17,44 +62,53 @@ export function CostCard(): ReactElement | null {
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
   const ownership = useAppSelector(selectOwnership);
-  if (!history || !ownership) return null;
+  const rates = useAppSelector(selectCostPerDistance);
+  if (!history || !ownership || !rates) return null;
 
-  const { all, fuel, expenses, distance, perDistance } = ownership;
-  const { currency, distanceUnit } = display.settings;
-  const unit = distanceUnit === 'mi' ? 'mile' : 'km';
+  const { all, fuel, expenses, purchase, sale } = ownership;
+  const words = wordsFor(history.log.vehicle.fuelType);
+  const unit = display.distanceName;
   const money = ({ total }: Spend): string => figureText(display.money(total));
+  const rateText = (terms: CostPerDistance['terms']): string =>
+    figureText(about(display.costPerDistance(terms), rates.fuel?.estimated ?? false));
   const misplaced = history.outOfOrder.size;
 
   return (
     <Card title="Total cost of ownership">
       <BigFigure figure={display.money(all.total)} room={room} testID="total-cost" />
       <View>
-        <ValueRow label="Fuel" value={money(fuel)} />
+        {purchase && <ValueRow label="Purchase" value={money(purchase)} />}
+        <ValueRow label={capitalised(words.fuel)} value={money(fuel)} />
         <ValueRow label="Expenses" value={money(expenses)} />
+        {sale && <ValueRow label="Sale" value={money(sale)} />}
       </View>
-      <Footnote>{display.leftOut(all.leftOut)}</Footnote>
+      <Footnote>{display.leftOut(all)}</Footnote>
       <View style={styles.section}>
         <ValueRow
           label={`Cost per ${unit}`}
-          value={figureText(display.costPerDistance(perDistance))}
+          value={rateText(rates.terms)}
           testID="cost-per-distance"
         />
+        <ValueRow
+          label={`${capitalised(words.fuel)} per ${unit}`}
+          value={rateText(rates.fuel && [rates.fuel])}
+          testID="fuel-per-distance"
+        />
         <Footnote>
-          {distance > 0
-            ? `${money(all)} over ${figureText(display.distance(distance))}`
-            : `Needs two odometer readings${all.leftOut > 0 ? ` from entries in ${currency}` : ''}`}
+          {!rates.terms && `Needs an economy figure, with its cost in ${display.settings.currency}`}
+        </Footnote>
+        <Footnote>
+          {rates.early > 0 &&
+            `Leaves out ${display.count(rates.early, 'expense')} from before the first reading`}
         </Footnote>
         <Footnote>
           {misplaced > 0 && `Leaves out ${display.count(misplaced, 'reading')} out of order`}
         </Footnote>
-      </View>
-      <View>
-        <ValueRow
-          label={`Fuel per ${unit}`}
-          value={figureText(display.costPerDistance(fuelPerDistance(history.spans, currency)))}
-          testID="fuel-per-distance"
-        />
-        <Footnote>From full tank to full tank</Footnote>
+        {rates.plain && (
+          <Disclosure label="Show the working">
+            <Working rates={rates} words={words} display={display} />
+          </Disclosure>
+        )}
       </View>
     </Card>
   );

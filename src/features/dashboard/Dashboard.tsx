@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollPage } from '@/components/ScrollPage';
 import { useNavigate } from '@/components/useNavigate';
+import { wordsFor } from '@/domain/display/fuelWords';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay, selectHistory } from '@/store/selectors';
 
@@ -12,33 +13,51 @@ import { AverageCard } from './AverageCard';
 import { CostCard } from './CostCard';
 import { EconomySign } from './EconomySign';
 import { MonthCards } from './MonthCards';
+import { SecondFuelCard } from './SecondFuelCard';
 
 export function Dashboard(): ReactElement | null {
   const navigate = useNavigate();
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
   if (!history) return null;
-  const hasFillUps = history.log.fillUps.length > 0;
-  const hasEntries = hasFillUps || history.log.expenses.length > 0;
+  const { fillUps, expenses, readings, vehicle } = history.log;
+  const words = wordsFor(vehicle.fuelType);
+  const icon = vehicle.fuelType === 'electric' ? 'charge' : 'fuel';
+  const hasFillUps = fillUps.length > 0;
+  const hasEntries = hasFillUps || expenses.length + readings.length > 0;
 
   return (
     <>
       <ScrollPage>
         {hasFillUps ? (
-          <EconomySign economy={history} display={display} />
+          <EconomySign log={history.log} display={display} />
         ) : (
           <EmptyState
-            icon="fuel"
-            title="Add your first fill-up"
-            message="Fill the tank and note the odometer. Your economy follows from there."
+            icon={icon}
+            title={`Add your first ${words.fillUp}`}
+            message={`${icon === 'charge' ? 'Charge the battery' : 'Fill the tank'} and note the odometer. Your economy follows from there.`}
           />
         )}
-        {hasEntries && <MonthCards />}
-        {hasFillUps && <AverageCard spans={history.spans} display={display} />}
-        {hasEntries && <CostCard />}
+        {hasEntries && !vehicle.saleDate && <MonthCards />}
+        {hasFillUps && <AverageCard economy={history} display={display} />}
+        {hasFillUps && <SecondFuelCard log={history.log} display={display} />}
+        {(hasEntries || vehicle.purchasePrice) && <CostCard />}
       </ScrollPage>
       <ActionBar>
-        <Button label="Add fill-up" icon="fuel" onPress={() => navigate.open('FillUp')} />
+        {vehicle.saleDate ? (
+          <Button
+            label="Switch vehicle"
+            icon="garage"
+            kind="secondary"
+            onPress={() => navigate.open('Garage')}
+          />
+        ) : (
+          <Button
+            label={`Add ${words.fillUp}`}
+            icon={icon}
+            onPress={() => navigate.open('FillUp')}
+          />
+        )}
       </ActionBar>
     </>
   );

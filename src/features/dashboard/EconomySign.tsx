@@ -3,61 +3,114 @@ import { View } from 'react-native';
 
 import { BigFigure } from '@/components/BigFigure';
 import { Text } from '@/components/Text';
-import { type Display, NO_ECONOMY_LABELS } from '@/domain/display/display';
-import type { Economy } from '@/domain/fuel/economy';
-import { trendBetween } from '@/domain/display/trend';
+import { about, type Display, type Figure } from '@/domain/display/display';
+import { reasonText, wordsFor } from '@/domain/display/fuelWords';
+import { type Trend, trendBetween } from '@/domain/display/trend';
+import { ratingOf, type Span, totalConsumption } from '@/domain/fuel/consumption';
+import { comparableSpans, economyOf, yieldsBefore } from '@/domain/fuel/economy';
+import { fillUpsIn, isRough } from '@/domain/fuel/estimate';
+import type { VehicleLog } from '@/domain/garage/garage';
 import { economyUnit } from '@/domain/records/units';
-import { layout, radius, space, stroke, themedStyles, useContentSize } from '@/styles';
-import { formatDay } from '@/utils/calendar';
+import {
+  type ColorName,
+  layout,
+  radius,
+  space,
+  stroke,
+  themedStyles,
+  useContentSize,
+  useTheme,
+} from '@/styles';
+import { type Day, formatDay } from '@/utils/calendar';
 
 import { TrendLine } from './TrendLine';
 
-/** Why the newest fill-up gave no figure, if it gave none. */
-function explanation({ outcomes, spans }: Economy): string | null {
-  const newest = outcomes[outcomes.length - 1];
-  if (typeof newest !== 'string') return null;
-  if (spans.length > 0)
-    return `No figure for the latest fill-up: ${NO_ECONOMY_LABELS[newest].toLowerCase()}.`;
-  if (newest === 'first' || newest === 'partial') {
-    return outcomes.includes('first')
-      ? 'Economy needs a second full tank. Fill right up next time to see it.'
-      : 'Economy needs a full tank to start from, and then a second full tank.';
-  }
-  return `${NO_ECONOMY_LABELS[newest]}. Economy needs two full tanks in a row.`;
+interface Sign {
+  title: string;
+  ground: ColorName;
+  figure: Figure | null;
+  day?: Day;
+  trend?: Trend | null;
+  note: string | null;
 }
 
-export function EconomySign({
-  economy,
-  display,
-}: {
-  economy: Economy;
-  display: Display;
-}): ReactElement {
-  const styles = useStyles();
-  const { width } = useContentSize();
-  const { spans } = economy;
-  const last = spans[spans.length - 1];
-  const before = spans[spans.length - 2];
-  const figure = last ? display.economy(last) : null;
-  const lessIsBetter = last && economyUnit(display.settings.economyFormat, last.measure).per100;
-  const trend = trendBetween(
+/** Why the main fuel's newest fill-up gave no figure, if it gave none. */
+function explanation(log: VehicleLog): string | null {
+  const { outcomes, spans } = economyOf(log);
+  const place = log.fillUps.findLastIndex((_, index) => outcomes[index] !== 'secondFuel');
+  const newest = outcomes[place];
+  if (typeof newest !== 'string') return null;
+  const { fuelType } = log.fillUps[place]!.record;
+  const { fillUp, full } = wordsFor(fuelType);
+  const reason = reasonText(newest, fuelType);
+  if (spans.length > 0) return `No figure for the latest ${fillUp}: ${reason.toLowerCase()}.`;
+  if (newest !== 'first' && newest !== 'partial')
+    return `${reason}. Economy needs two ${full}s in a row.`;
+  if (!outcomes.includes('first'))
+    return `Economy needs two ${full}s. With three partial ones in a row, you get an estimate.`;
+  return fuelType === 'electric'
+    ? 'Economy needs a second charge, to full or with its battery level.'
+    : 'Economy needs a second full tank. Fill right up next time to see it.';
+}
+
+function measured(log: VehicleLog, display: Display): Sign {
+  const economy = economyOf(log);
+  const [last, before] = comparableSpans(economy.spans.slice(-2)).reverse();
+  const sign = { title: 'Last economy', note: explanation(log) };
+  if (!last) return { ...sign, ground: 'sign', figure: null };
+
+  const figure = display.economy(last);
+  const rating = ratingOf(last, yieldsBefore(last, economy));
+  const better = economyUnit(display.settings.economyFormat, last.measure).per100 ? 'down' : 'up';
+  const words = wordsFor(last.end.record.fuelType);
+  const isDoubtful = rating === 'doubtful';
+  return {
+    ...sign,
+    ground: isDoubtful || rating === 'poor' ? 'signPoor' : 'sign',
     figure,
-    before ? display.economy(before) : null,
-    lessIsBetter ? 'down' : 'up',
-    'previous tank',
-  );
-  const note = explanation(economy);
+    day: last.day,
+    trend: trendBetween(
+      figure,
+      before ? display.economy(before) : null,
+      isDoubtful ? null : better,
+      `previous ${words.span}`,
+    ),
+    note:
+      sign.note ?? (isDoubtful ? `Far better than usual. Was a ${words.fillUp} not logged?` : null),
+  };
+}
+
+function estimated(legs: readonly Span[], display: Display): Sign {
+  const last = legs.at(-1)!;
+  const { fillUp } = wordsFor(last.end.record.fuelType);
+  return {
+    title: 'Recent economy',
+    ground: 'signEstimated',
+    figure: about(display.economy(totalConsumption(legs)!)),
+    day: last.day,
+    note: `${isRough(legs) ? 'A rough' : 'An'} estimate, from ${display.count(fillUpsIn(legs), `partial ${fillUp}`)}.`,
+  };
+}
+
+export function EconomySign({ log, display }: { log: VehicleLog; display: Display }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { width } = useContentSize();
+  const { estimate } = economyOf(log);
+  const { title, ground, figure, day, trend, note } = estimate
+    ? estimated(estimate.recentLegs, display)
+    : measured(log, display);
 
   return (
-    <View style={styles.sign}>
+    <View style={[styles.sign, { backgroundColor: colors[ground] }]}>
       <View style={styles.face}>
         <View style={layout.spread}>
           <Text preset="label" color="onSign" role="heading" aria-level={2}>
-            Last economy
+            {title}
           </Text>
-          {last && (
+          {day && (
             <Text preset="detail" color="onSignMuted">
-              {formatDay(last.end.day)}
+              {formatDay(day)}
             </Text>
           )}
         </View>
@@ -85,7 +138,7 @@ export function EconomySign({
 }
 
 const useStyles = themedStyles((colors) => ({
-  sign: { padding: space.xs, borderRadius: radius.lg, backgroundColor: colors.sign },
+  sign: { padding: space.xs, borderRadius: radius.lg },
   face: {
     padding: space.md,
     gap: space.xs,

@@ -4,13 +4,17 @@ import { View } from 'react-native';
 import { BigFigure, roomFor } from '@/components/BigFigure';
 import { Card, CARD_INSET } from '@/components/Card';
 import { Footnote } from '@/components/Footnote';
-import type { Figure } from '@/domain/display/display';
-import type { PeriodFigures } from '@/domain/costs/months';
-import { type Better, type Trend, trendBetween } from '@/domain/display/trend';
+import { ValueRow } from '@/components/ValueRow';
+import { isWhole } from '@/domain/costs/spend';
+import { type Display, type Figure, figureText } from '@/domain/display/display';
+import { wordsFor } from '@/domain/display/fuelWords';
+import type { MonthFigures, PeriodFigures } from '@/domain/costs/periods';
+import { type Trend, trendBetween } from '@/domain/display/trend';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay, selectMonthFigures } from '@/store/selectors';
 import { layout, size, useContentSize } from '@/styles';
-import { daysIn, monthName, shortMonthName } from '@/utils/calendar';
+import { dayOfMonth, formatShortDay, monthName, shortMonthName } from '@/utils/calendar';
+import type { DayRange } from '@/utils/dayRange';
 
 import { TrendLine } from './TrendLine';
 
@@ -39,38 +43,81 @@ function TrendCard({ title, figure, trend, footnote, testID, half }: CardProps):
   );
 }
 
+/** `1–5 Dec`, which never breaks across lines. */
+function daysName({ to }: DayRange): string {
+  const last = dayOfMonth(to);
+  return `${last > 1 ? `1\u2060–\u2060${last}` : 1}\u00a0${shortMonthName(to)}`;
+}
+
+function LastMonthCard({
+  last,
+  display,
+}: {
+  last: NonNullable<MonthFigures['last']>;
+  display: Display;
+}): ReactElement {
+  return (
+    <Card title={`All of ${monthName(last.month)}`} style={FULL_ROW}>
+      <View>
+        <ValueRow
+          label="Spent"
+          value={figureText(display.money(last.spend.total))}
+          testID="last-month-spend"
+        />
+        <ValueRow
+          label="Distance"
+          value={figureText(display.driven(last.distance))}
+          testID="last-month-distance"
+        />
+        {last.price && (
+          <ValueRow
+            label="Price"
+            value={figureText(display.costPerVolume(last.price, last.measure))}
+          />
+        )}
+      </View>
+      <Footnote>{display.leftOut(last.spend)}</Footnote>
+    </Card>
+  );
+}
+
+const FULL_ROW = { flexGrow: 1, flexBasis: '100%' } as const;
+
 export function MonthCards(): ReactElement | null {
   const display = useAppSelector(selectDisplay);
   const figures = useAppSelector(selectMonthFigures);
   if (!figures) return null;
 
-  const { month, current, before, sameDaysLastMonth } = figures;
-  const lastDay = Math.min(sameDaysLastMonth.throughDay, daysIn(sameDaysLastMonth.month));
-  const beforeName = `${lastDay > 1 ? `1\u2060–\u2060${lastDay}` : 1}\u00a0${shortMonthName(sameDaysLastMonth.month)}`;
-
+  const { month, current, before, distanceBefore, last } = figures;
   // A sum that leaves entries out would make a false trend.
-  const comparable = before.entryCount > 0 && before.spend.leftOut + current.spend.leftOut === 0;
+  const comparable = before.entryCount > 0 && isWhole(before.spend) && isWhole(current.spend);
 
   function compare(
     figureOf: (period: PeriodFigures) => Figure | null,
-    better: Better,
   ): Pick<CardProps, 'figure' | 'trend'> {
     const figure = figureOf(current);
     return {
       figure,
-      trend: trendBetween(figure, comparable ? figureOf(before) : null, better, beforeName),
+      trend: trendBetween(
+        figure,
+        comparable ? figureOf(before) : null,
+        'down',
+        daysName(before.days),
+      ),
     };
   }
-  const price = compare((period) => display.costPerVolume(period.price, period.measure), 'down');
+  const price = compare((period) => display.costPerVolume(period.price, period.measure));
+  const distance = display.driven(current.distance);
   const name = monthName(month);
+  const { fillUp } = wordsFor(current.measure === 'kWh' ? 'electric' : 'petrol');
 
   return (
     <View style={layout.columns}>
       <TrendCard
         title={`Spent in ${name}`}
         testID="month-spend"
-        {...compare(({ spend }) => display.money(spend.total), 'down')}
-        footnote={display.leftOut(current.spend.leftOut)}
+        {...compare(({ spend }) => display.money(spend.total))}
+        footnote={display.leftOut(current.spend)}
       />
       <TrendCard
         half
@@ -79,24 +126,31 @@ export function MonthCards(): ReactElement | null {
         {...price}
         footnote={
           current.priceLeftOut > 0
-            ? `Leaves out ${display.count(current.priceLeftOut, 'fill-up')} in another currency or fuel`
-            : !price.trend && (price.figure ? `In ${name}` : `No fill-ups in ${name}`)
+            ? `Leaves out ${display.count(current.priceLeftOut, 'entry', 'entries')}: free, unfinished, or in another currency or fuel`
+            : !price.trend && (price.figure ? `In ${name}` : `No ${fillUp}s in ${name}`)
         }
       />
       <TrendCard
         half
         title="Month distance"
         testID="month-distance"
-        {...compare(
-          ({ distance }) => (distance === null ? null : display.distance(distance)),
-          null,
-        )}
+        figure={distance}
+        trend={
+          distanceBefore &&
+          trendBetween(
+            distance,
+            display.driven(distanceBefore),
+            null,
+            daysName(distanceBefore.covered),
+          )
+        }
         footnote={
-          current.distance === null
-            ? `No readings in ${name}`
-            : current.distance === 0 && 'Grows with your next reading'
+          current.distance
+            ? !distanceBefore && `Up to ${formatShortDay(current.distance.covered.to)}`
+            : 'Shows with your next reading'
         }
       />
+      {last && <LastMonthCard last={last} display={display} />}
     </View>
   );
 }

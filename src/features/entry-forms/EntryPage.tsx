@@ -1,97 +1,110 @@
-import { type ComponentType, type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { Chip } from '@/components/fields/Chip';
+import { useOptionSheet } from '@/components/fields/useOptionSheet';
 import { type Deletion, FormPage } from '@/components/form/FormPage';
-import type { Form } from '@/components/form/useForm';
-import { GonePage } from '@/components/sheets/GonePage';
-import { figureText } from '@/domain/display/display';
-import { costOf } from '@/domain/garage/entries';
-import { activeLog, findLog, type Garage, type VehicleLog } from '@/domain/garage/garage';
-import { type Expense, type FillUp, type FuelType, labelOf } from '@/domain/records';
-import { useScreenDraft } from '@/store/drafts/screenDraft';
-import { useGetState } from '@/store/hooks';
-import { selectGarage } from '@/store/selectors';
-import type { RecordEditor } from '@/store/useRecordEditor';
-import { formatDay } from '@/utils/calendar';
+import { entrySummary } from '@/domain/display/entryText';
+import { wordsFor } from '@/domain/display/fuelWords';
+import type { EntryDraft } from '@/domain/forms/entryDraft';
+import { fillUpsBeside } from '@/domain/fuel/habits';
+import { allOf, amend, deleteRecord } from '@/domain/garage/changes';
+import { findLog, type Garage, isInUse } from '@/domain/garage/garage';
+import type { EntryRecord } from '@/domain/garage/lists';
+import type { FillUp } from '@/domain/records';
+import { commitUndoably } from '@/store/confirmed';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectLogs } from '@/store/selectors';
+import { themedStyles } from '@/styles';
 
-export interface EntryFormProps<Saved> {
-  log: VehicleLog;
-  original?: Saved;
-}
+import { findEntry } from './EntryRoute';
+import type { EntryForm } from './useEntryForm';
 
-function findEntry<Saved extends FillUp | Expense>(
-  garage: Garage,
-  kind: Saved['kind'],
-  id: string,
-): Saved | undefined {
-  for (const log of garage.logs) {
-    const entries = kind === 'fillUp' ? log.fillUps : log.expenses;
-    const found = entries.findLast(({ record }) => record.id === id);
-    if (found) return found.record as Saved;
-  }
-}
-
-export function withFuelType(log: VehicleLog, fuelType: FuelType): VehicleLog {
-  return { ...log, vehicle: { ...log.vehicle, fuelType } };
-}
-
-interface RouteProps<Saved extends FillUp | Expense> {
-  kind: Saved['kind'];
-  /** The entry to edit. A new one goes to the active vehicle. */
-  id?: string;
-  Fields: ComponentType<EntryFormProps<Saved>>;
-}
-
-/** Finds a form's entry and vehicle once, as it opens. */
-export function EntryRoute<Saved extends FillUp | Expense>({
-  kind,
-  id,
-  Fields,
-}: RouteProps<Saved>): ReactElement {
-  const getState = useGetState();
-  const draft = useScreenDraft();
-  const [{ log, original }] = useState(() => {
-    const garage = selectGarage(getState());
-    const found = id ? findEntry<Saved>(garage, kind, id) : undefined;
-    const chosen = found ? findLog(garage, found.vehicleId) : activeLog(garage);
-    if (!chosen) return { original: found };
-    // A draft stays with its vehicle, and in the measure of the fuel that it was typed for.
-    const { id: vehicleId, fuelType } = chosen.vehicle;
-    const fixed = draft.fix('vehicle', { vehicleId, fuelType });
-    const own = findLog(garage, fixed.vehicleId);
-    return { original: found, log: own && withFuelType(own, fixed.fuelType) };
-  });
-  if (id && !original) return <GonePage noun={labelOf(kind)} />;
-  return log ? <Fields log={log} original={original} /> : <GonePage noun="vehicle" />;
-}
-
-interface Props<Draft, Saved extends FillUp | Expense> extends EntryFormProps<Saved> {
-  kind: Saved['kind'];
-  form: Form<Draft>;
-  editor: RecordEditor<Saved>;
+interface Props<Draft, Saved> {
+  noun: string;
+  entry: EntryForm<Draft, Saved>;
+  summary?: ReactNode;
   children: ReactNode;
 }
 
-/** The page around a fill-up's or an expense's fields. */
-export function EntryPage<Draft, Saved extends FillUp | Expense>({
-  kind,
-  log,
-  original,
-  form,
-  editor,
-  children,
+/** The fill-up whose economy would be wrong if this one happened and were not in the history. */
+function dependentOf(record: EntryRecord, garage: Garage): FillUp | undefined {
+  const log = findLog(garage, record.vehicleId);
+  if (record.kind !== 'fillUp' || !log) return undefined;
+  const { previous, next } = fillUpsBeside(record, log);
+  return previous && !next?.record.missedPrevious ? next?.record : undefined;
+}
+
+/** The page around an entry's fields, with its vehicle and its deletion. */
+export function EntryPage<Draft extends EntryDraft, Saved extends EntryRecord>({
+  entry,
+  ...page
 }: Props<Draft, Saved>): ReactElement {
-  const { display } = editor.subject;
-  const describe = (entry: Saved): string =>
-    `${figureText(display.money(costOf(entry), entry.currency))} on ${formatDay(entry.date)}.`;
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const pick = useOptionSheet();
+  const { form, editor, log, display } = entry;
+  const { original } = entry.subject;
+  const { vehicleId } = form.draft;
+  const logs = useAppSelector(selectLogs).filter(
+    (each) => isInUse(each) || each.vehicle.id === form.start.vehicleId,
+  );
+  const isGone = log.vehicle.id !== vehicleId;
+
   const deletion: Deletion | undefined =
     original &&
-    ((confirm) =>
-      editor.remove(original, (garage) =>
-        confirm(describe(findEntry<Saved>(garage, kind, original.id) ?? original)),
-      ));
-  return (
-    <FormPage noun={labelOf(kind)} subtitle={log.vehicle.name} form={form} deletion={deletion}>
-      {children}
-    </FormPage>
-  );
+    (async (confirm) => {
+      let missedBy: FillUp | undefined;
+      const undo = await editor.remove(original, async (garage) => {
+        const record = findEntry<Saved>(garage, original.kind, original.id) ?? original;
+        const next = dependentOf(record, garage);
+        const what = `${entrySummary(record, display)}.`;
+        const answer = await (next
+          ? confirm(
+              `${what}\n\nDid it happen? If so, the next ${wordsFor(next.fuelType).fillUp} must count it as missed, or its economy will be too high.`,
+              'It happened: mark it missed',
+            )
+          : confirm(what));
+        if (answer === 'otherWay') missedBy = next;
+        return answer === true;
+      });
+      if (!missedBy) return undo;
+      return dispatch(
+        commitUndoably(allOf(deleteRecord(original), amend(missedBy, { missedPrevious: true }))),
+      );
+    });
+
+  const name = isGone ? 'Choose a vehicle' : log.vehicle.name;
+  const chooseVehicle = (): void =>
+    pick({
+      label: 'Vehicle',
+      options: logs.map(({ vehicle }) => ({
+        value: vehicle.id,
+        label: vehicle.name,
+        detail: vehicle.plate,
+      })),
+      value: vehicleId,
+      onChange: (id) =>
+        id === vehicleId || entry.moveTo(logs.find(({ vehicle }) => vehicle.id === id)!),
+    });
+  const header =
+    logs.length > 1 || isGone
+      ? {
+          accessory: (
+            <View style={styles.vehicle}>
+              <Chip
+                role="button"
+                name={`Vehicle: ${name}`}
+                label={name}
+                selected={false}
+                trailingIcon="expand"
+                onPress={chooseVehicle}
+              />
+            </View>
+          ),
+        }
+      : { subtitle: name };
+  return <FormPage {...page} {...header} form={form} deletion={deletion} />;
 }
+
+const useStyles = themedStyles(() => ({ vehicle: { maxWidth: '42%' } }));

@@ -1,74 +1,84 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
+import { Disclosure } from '@/components/Disclosure';
 import { ChoiceField } from '@/components/fields/ChoiceField';
-import { DateField } from '@/components/fields/DateField';
+import { SwitchRow } from '@/components/fields/SwitchRow';
 import { TextField } from '@/components/fields/TextField';
-import { useForm } from '@/components/form/useForm';
-import { useToast } from '@/components/toast/useToast';
-import { expenseDraft, readExpense } from '@/domain/forms/expenseForm';
+import { costText } from '@/domain/display/entryText';
 import { CATEGORY_LABELS } from '@/domain/display/labels';
+import { isAbroad, withVehicle } from '@/domain/forms/entryDraft';
+import { type ExpenseDraft, expenseDraft, readExpense } from '@/domain/forms/expenseForm';
 import { CATEGORY_IDS, type Expense } from '@/domain/records';
-import { useAppSelector } from '@/store/hooks';
-import { selectToday } from '@/store/selectors';
-import { useRecordEditor } from '@/store/useRecordEditor';
-import { currencySymbol } from '@/utils/currencySymbol';
-import { oneOf } from '@/utils/shape';
+import { currencySymbol } from '@/utils/currency';
+import { nullable, oneOf } from '@/utils/shape';
 
-import { lastReadingHint, NoteInput, OdometerInput } from './entryFields';
-import { type EntryFormProps, EntryPage, EntryRoute } from './EntryPage';
+import { CurrencyInputs, DateInput, NoteInput, OdometerInput } from './entryFields';
+import { EntryPage } from './EntryPage';
+import { type EntryFormProps, EntryRoute } from './EntryRoute';
+import { type EntryRules, useEntryForm } from './useEntryForm';
+
+const RULES: EntryRules<ExpenseDraft, Expense> = {
+  draftOf: expenseDraft,
+  read: readExpense,
+  movedTo: withVehicle,
+  confirmation: (record, _, display) => [
+    record.refund ? 'Refund' : 'Expense',
+    ...[costText(record, display), CATEGORY_LABELS[record.categoryId]].filter(Boolean),
+  ],
+  checks: { categoryId: nullable(oneOf(CATEGORY_IDS)) },
+};
 
 export function ExpenseForm({ id }: { id?: string }): ReactElement {
   return <EntryRoute kind="expense" id={id} Fields={ExpenseFields} />;
 }
 
 function ExpenseFields(props: EntryFormProps<Expense>): ReactElement {
-  const { log } = props;
-  const toast = useToast();
-  const today = useAppSelector(selectToday);
-  const editor = useRecordEditor(props.original);
-  const { subject } = editor;
-  const { display, original } = subject;
-  const [lastReading] = useState(() => (original ? undefined : lastReadingHint(log, display)));
-
-  const form = useForm({
-    initial: () => expenseDraft(subject),
-    keeper: editor.keeper,
-    checks: { categoryId: oneOf(CATEGORY_IDS) },
-    read: (draft) => readExpense(draft, subject, editor.entryContext(log.vehicle.id)),
-    save: (record: Expense) => editor.save(record).then(() => toast({ message: 'Expense saved' })),
-  });
+  const entry = useEntryForm(props, RULES);
+  const { form, subject } = entry;
   const { draft } = form;
-
   return (
-    <EntryPage kind="expense" form={form} editor={editor} {...props}>
-      <TextField
-        label="Amount"
-        numeric
-        unit={currencySymbol((original ?? display.settings).currency)}
-        autoFocus={!original}
-        onSubmitEditing={form.submit}
-        {...form.text('amount')}
-      />
+    <EntryPage noun="expense" entry={entry}>
+      {!draft.free && (
+        <TextField
+          label="Amount"
+          hint={draft.refund ? 'Paid back to you' : undefined}
+          numeric
+          unit={currencySymbol(draft.currency)}
+          autoFocus={!props.original}
+          onSubmitEditing={form.submit}
+          {...form.text('amount')}
+        />
+      )}
       <ChoiceField
         label="Category"
         options={CATEGORY_IDS}
         labels={CATEGORY_LABELS}
         value={draft.categoryId}
         onChange={form.set('categoryId')}
+        {...form.field('categoryId')}
       />
-      <DateField
-        label="Date"
-        mode="date"
-        value={draft.date ?? original?.date ?? today}
-        {...form.field('date')}
-        onChange={form.set('date')}
-      />
-      <OdometerInput
-        {...form.text('odometer')}
-        display={display}
-        hint={lastReading ? `Optional · ${lastReading}` : 'Optional'}
-      />
-      <NoteInput {...form.text('note')} />
+      <DateInput entry={entry} mode="date" />
+      <OdometerInput entry={entry} optional />
+      <NoteInput entry={entry} />
+      <Disclosure
+        label="More"
+        hint="Free, refund, another currency"
+        needed={draft.free || draft.refund || isAbroad(draft, subject)}
+      >
+        <SwitchRow
+          label="Free"
+          hint="Such as a service under warranty"
+          value={draft.free}
+          onChange={(free) => form.update((old) => ({ ...old, free, refund: false }))}
+        />
+        <SwitchRow
+          label="Refund"
+          hint="Money that came back to you"
+          value={draft.refund}
+          onChange={(refund) => form.update((old) => ({ ...old, refund, free: false }))}
+        />
+        <CurrencyInputs entry={entry} onCurrency={form.set('currency')} />
+      </Disclosure>
     </EntryPage>
   );
 }

@@ -1,129 +1,135 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 
-import { DateField } from '@/components/fields/DateField';
+import { ChoiceField } from '@/components/fields/ChoiceField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
-import { TextField, type TextFieldProps } from '@/components/fields/TextField';
-import { useForm } from '@/components/form/useForm';
-import { useToast } from '@/components/toast/useToast';
-import { figureText, NO_ECONOMY_LABELS } from '@/domain/display/display';
-import { fillUpDraft, fillUpPumpFields, readFillUp } from '@/domain/forms/fillUpForm';
-import { editPump, type PumpName } from '@/domain/forms/pump';
-import type { FillUp } from '@/domain/records';
-import { useGetState } from '@/store/hooks';
-import { selectDisplay, selectHistory } from '@/store/selectors';
-import type { RootState } from '@/store/store';
-import { useRecordEditor } from '@/store/useRecordEditor';
-import { figureWidth, layout, space } from '@/styles';
-import { currencySymbol } from '@/utils/currencySymbol';
-import { localTimestamp, wallTimeOf } from '@/utils/timestamp';
+import { TextField } from '@/components/fields/TextField';
+import { outcomeText, wordsFor } from '@/domain/display/fuelWords';
+import { CHARGE_PLACE_LABELS, FUEL_TYPE_LABELS } from '@/domain/display/labels';
+import {
+  type FillUpDraft,
+  fillUpDraft,
+  fillUpFor,
+  type MarketChange,
+  withMarket,
+} from '@/domain/forms/fillUpDraft';
+import { readFillUp } from '@/domain/forms/fillUpForm';
+import { economyOf } from '@/domain/fuel/economy';
+import { buysByAmount } from '@/domain/fuel/habits';
+import { CHARGE_PLACES, type FillUp, FUEL_TYPES, PUMP_NAMES } from '@/domain/records';
+import { VOLUME_UNITS } from '@/domain/records/units';
+import { nullable, oneOf } from '@/utils/shape';
+import { capitalised } from '@/utils/text';
 
-import { lastReadingHint, NoteInput, OdometerInput } from './entryFields';
-import { type EntryFormProps, EntryPage, EntryRoute, withFuelType } from './EntryPage';
+import { EconomyPreview } from './EconomyPreview';
+import { DateInput, NoteInput, OdometerInput } from './entryFields';
+import { EntryPage } from './EntryPage';
+import { type EntryFormProps, EntryRoute } from './EntryRoute';
+import { FillUpExtras } from './FillUpExtras';
+import { PumpInputs } from './PumpInputs';
+import { type EntryRules, useEntryForm } from './useEntryForm';
 
-function confirmation(state: RootState, id: string): string {
-  const history = selectHistory(state);
-  const outcome =
-    history?.outcomes[history.log.fillUps.findLastIndex(({ record }) => record.id === id)];
-  if (!outcome) return 'Fill-up saved';
-  return `Fill-up saved · ${typeof outcome === 'string' ? NO_ECONOMY_LABELS[outcome] : figureText(selectDisplay(state).economy(outcome))}`;
-}
+const RULES: EntryRules<FillUpDraft, FillUp> = {
+  draftOf: fillUpDraft,
+  read: readFillUp,
+  movedTo: fillUpFor,
+  confirmation: ({ id, fuelType }, log, display) => {
+    const outcome =
+      economyOf(log).outcomes[log.fillUps.findLastIndex(({ record }) => record.id === id)];
+    return [
+      capitalised(wordsFor(fuelType).fillUp),
+      ...(outcome ? [outcomeText(outcome, fuelType, display)] : []),
+    ];
+  },
+  checks: {
+    fuelType: oneOf(FUEL_TYPES),
+    volumeUnit: oneOf(VOLUME_UNITS),
+    computed: nullable(oneOf(PUMP_NAMES)),
+    chargePlace: nullable(oneOf(CHARGE_PLACES)),
+  },
+  bookkeeping: ['computed', 'lastPrice', 'priceTyped', 'fullTankChosen'],
+};
 
 export function FillUpForm({ id }: { id?: string }): ReactElement {
   return <EntryRoute kind="fillUp" id={id} Fields={FillUpFields} />;
 }
 
 function FillUpFields(props: EntryFormProps<FillUp>): ReactElement {
-  const { log } = props;
-  const toast = useToast();
-  const getState = useGetState();
-  const { fontScale } = useWindowDimensions();
-  const editor = useRecordEditor(props.original);
-  const { subject } = editor;
-  const { display, original } = subject;
-  const [opened] = useState(() => ({
-    date: wallTimeOf(original?.date ?? localTimestamp(Date.now())),
-    fields: fillUpPumpFields(subject, log),
-    lastReading: original ? undefined : lastReadingHint(log, display),
-  }));
-
-  const form = useForm({
-    initial: () => fillUpDraft(subject, log),
-    keeper: editor.keeper,
-    bookkeeping: ['edited', 'computed'],
-    read: (draft) => {
-      const { log: current, now } = editor.entryContext(log.vehicle.id);
-      return readFillUp(draft, subject, { log: withFuelType(current, log.vehicle.fuelType), now });
-    },
-    save: async (record: FillUp) => {
-      await editor.save(record);
-      toast({ message: confirmation(getState(), record.id) });
-    },
-  });
+  const entry = useEntryForm(props, RULES);
+  const { form, subject, log } = entry;
   const { draft } = form;
-  const showsLastPrice = !original && draft.price !== '' && draft.price === form.start.price;
-
-  const pump = (name: PumpName): Omit<TextFieldProps, 'label'> => ({
-    ...form.text(name),
-    numeric: true,
-    selectOnFocus: name === 'price' || draft.computed === name,
-    hint:
-      draft.computed === name
-        ? 'Computed'
-        : name === 'price' && showsLastPrice
-          ? 'Last price'
-          : undefined,
-    onChangeText: (text) => form.update((old) => editPump(old, name, text, opened.fields)),
-    onSubmitEditing: form.submit,
-  });
-  const symbol = currencySymbol((original ?? display.settings).currency);
-  const { unit } = opened.fields.volume;
-  const sideBySide = (suffix: string): Pick<TextFieldProps, 'unit' | 'style'> => ({
-    unit: suffix,
-    style: {
-      flexGrow: 1,
-      flexShrink: 1,
-      flexBasis:
-        figureWidth('0000.0000', 'title', fontScale) +
-        figureWidth(suffix, 'detail', fontScale) +
-        space.xl,
-    },
-  });
+  const words = wordsFor(draft.fuelType);
+  const isElectric = draft.fuelType === 'electric';
+  const { fuelType, secondFuelType } = log.vehicle;
+  const fuels = [
+    ...new Set([
+      fuelType,
+      secondFuelType ?? fuelType,
+      draft.fuelType,
+      props.original?.fuelType ?? fuelType,
+    ]),
+  ];
+  const [first] = useState(() =>
+    !props.original && buysByAmount(log) ? ('total' as const) : ('volume' as const),
+  );
+  const onMarket = (change: MarketChange): void =>
+    form.update((old) => withMarket(old, change, subject, log));
 
   return (
-    <EntryPage kind="fillUp" form={form} editor={editor} {...props}>
+    <EntryPage noun={words.fillUp} entry={entry} summary={<EconomyPreview entry={entry} />}>
       <OdometerInput
-        {...form.text('odometer')}
-        display={display}
-        hint={opened.lastReading}
-        autoFocus={!original}
-        onNext={() => form.focus('volume')}
+        entry={entry}
+        autoFocus={!props.original}
+        onNext={() => form.focus(draft.free ? 'volume' : first)}
       />
-      <TextField label="Volume" unit={unit} {...pump('volume')} />
-      <View style={layout.columns}>
-        <TextField label="Price" {...sideBySide(`${symbol}/${unit}`)} {...pump('price')} />
-        <TextField label="Total" {...sideBySide(symbol)} {...pump('total')} />
-      </View>
-      <SwitchRow
-        label="Full tank"
-        hint="Turn off for a partial fill"
-        value={draft.fullTank}
-        onChange={form.set('fullTank')}
-      />
+      {fuels.length > 1 && (
+        <ChoiceField
+          label="Fuel"
+          options={fuels}
+          labels={FUEL_TYPE_LABELS}
+          value={draft.fuelType}
+          onChange={(picked) => onMarket({ fuelType: picked })}
+        />
+      )}
+      {isElectric && (
+        <ChoiceField
+          label="Charged at"
+          hint="Each keeps its tariff"
+          options={CHARGE_PLACES}
+          labels={CHARGE_PLACE_LABELS}
+          value={draft.chargePlace}
+          onChange={(chargePlace) => onMarket({ chargePlace })}
+        />
+      )}
+      <PumpInputs entry={entry} first={first} />
+      {isElectric && (
+        <TextField
+          label="Battery level"
+          hint="After charging, optional"
+          numeric
+          unit="%"
+          onSubmitEditing={form.submit}
+          {...form.text('battery')}
+        />
+      )}
+      {!(isElectric && draft.battery !== '') && (
+        <SwitchRow
+          label={capitalised(words.full)}
+          hint={draft.fullTank ? `Turn off for a ${words.partial}` : `Off for a ${words.partial}`}
+          value={draft.fullTank}
+          onChange={(fullTank) =>
+            form.update((old) => ({ ...old, fullTank, fullTankChosen: true }))
+          }
+        />
+      )}
       <SwitchRow
         label="Missed previous"
-        hint="The fill-up before was not logged"
+        hint={`The ${words.fillUp} before was not logged`}
         value={draft.missedPrevious}
         onChange={form.set('missedPrevious')}
       />
-      <DateField
-        label="Date"
-        mode="datetime"
-        value={draft.date ?? opened.date}
-        {...form.field('date')}
-        onChange={form.set('date')}
-      />
-      <NoteInput {...form.text('note')} />
+      <DateInput entry={entry} mode="datetime" />
+      <NoteInput entry={entry} />
+      <FillUpExtras entry={entry} onMarket={onMarket} />
     </EntryPage>
   );
 }

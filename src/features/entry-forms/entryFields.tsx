@@ -1,25 +1,98 @@
 import type { ReactElement } from 'react';
 
+import { CurrencyField } from '@/components/fields/CurrencyField';
+import { DateField } from '@/components/fields/DateField';
 import { TextField, type TextFieldProps } from '@/components/fields/TextField';
-import { type Display, figureText } from '@/domain/display/display';
-import type { VehicleLog } from '@/domain/garage/garage';
+import type { Form } from '@/components/form/useForm';
+import { figureText } from '@/domain/display/display';
 import { currentOdometer } from '@/domain/distance/odometer';
+import {
+  type EntryDraft,
+  homeCurrencyOf,
+  isAbroad,
+  type PaidDraft,
+} from '@/domain/forms/entryDraft';
+import type { EntryRecord } from '@/domain/garage/lists';
+import type { Expense, FillUp } from '@/domain/records';
+import { dayOf } from '@/utils/calendar';
+import { currencySymbol } from '@/utils/currency';
+import { localTimestamp, wallTimeOf } from '@/utils/timestamp';
 
-type InputProps = Omit<TextFieldProps, 'label'>;
+import type { EntryForm } from './useEntryForm';
+
+interface Props<Draft, Saved> {
+  entry: EntryForm<Draft, Saved>;
+}
+
+/** Any entry's form, seen as the fields that they share. */
+function common<Draft extends EntryDraft>({ form }: { form: Form<Draft> }): Form<PaidDraft> {
+  return form as unknown as Form<PaidDraft>;
+}
 
 /** A new entry shows the last reading, to type the next one against. */
-export function lastReadingHint(log: VehicleLog, display: Display): string | undefined {
-  const km = currentOdometer(log);
-  return km > 0 ? `Last: ${figureText(display.distance(km))}` : undefined;
-}
-
-export function OdometerInput({
-  display,
+export function OdometerInput<Draft extends EntryDraft, Saved extends EntryRecord>({
+  entry,
+  optional,
   ...input
-}: InputProps & { display: Display }): ReactElement {
-  return <TextField label="Odometer" numeric unit={display.settings.distanceUnit} {...input} />;
+}: Props<Draft, Saved> & Partial<TextFieldProps> & { optional?: boolean }): ReactElement {
+  const { log, display, subject } = entry;
+  const km = subject.original ? 0 : currentOdometer(log);
+  const hints = [optional && 'Optional', km > 0 && `Last: ${figureText(display.distance(km))}`];
+  return (
+    <TextField
+      label="Odometer"
+      numeric
+      unit={display.settings.distanceUnit}
+      hint={hints.filter(Boolean).join(' · ') || undefined}
+      {...common(entry).text('odometer')}
+      {...input}
+    />
+  );
 }
 
-export function NoteInput(input: InputProps): ReactElement {
-  return <TextField label="Note" hint="Optional" multiline {...input} />;
+export function DateInput<Draft extends EntryDraft, Saved extends EntryRecord>({
+  entry,
+  mode,
+}: Props<Draft, Saved> & { mode: 'date' | 'datetime' }): ReactElement {
+  const form = common(entry);
+  const untouched = (mode === 'date' ? dayOf : wallTimeOf)(
+    entry.subject.original?.date ?? localTimestamp(entry.openedAt),
+  );
+  return (
+    <DateField
+      label="Date"
+      mode={mode}
+      value={form.draft.date ?? untouched}
+      onChange={form.set('date')}
+      {...form.field('date')}
+    />
+  );
+}
+
+export function NoteInput<Draft extends EntryDraft, Saved>({
+  entry,
+}: Props<Draft, Saved>): ReactElement {
+  return <TextField label="Note" hint="Optional" multiline {...common(entry).text('note')} />;
+}
+
+/** An entry's own currency, and what it came to at home. */
+export function CurrencyInputs<Draft extends PaidDraft, Saved extends FillUp | Expense>({
+  entry,
+  onCurrency,
+}: Props<Draft, Saved> & { onCurrency: (code: string) => void }): ReactElement {
+  const form = common(entry);
+  return (
+    <>
+      <CurrencyField value={form.draft.currency} onChange={onCurrency} />
+      {isAbroad(form.draft, entry.subject) && (
+        <TextField
+          label="Charged at home"
+          hint="Totals use this"
+          numeric
+          unit={currencySymbol(homeCurrencyOf(entry.subject))}
+          {...form.text('homeAmount')}
+        />
+      )}
+    </>
+  );
 }

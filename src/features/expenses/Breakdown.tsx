@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Donut, DONUT_HOLE } from '@/components/charts/Donut';
 import { Footnote } from '@/components/Footnote';
 import { ValueRow } from '@/components/ValueRow';
-import { spendByCategory, spendOf } from '@/domain/costs/costs';
+import { spendByCategory, spendOf } from '@/domain/costs/spend';
 import { type Display, figureText } from '@/domain/display/display';
 import type { ExpenseEntry } from '@/domain/garage/entries';
 import { CATEGORY_LABELS } from '@/domain/display/labels';
@@ -21,13 +21,17 @@ interface Props {
 export const Breakdown = memo(function Breakdown({ expenses, display }: Props): ReactElement {
   const styles = useStyles();
   const { currency } = display.settings;
-  const { total, leftOut } = spendOf(currency, expenses);
-  const slices = spendByCategory(expenses, currency).map(({ categoryId, total: value }) => ({
+  const spend = spendOf(currency, expenses);
+  const categories = spendByCategory(expenses, currency);
+  const spent = categories.reduce((sum, { total }) => sum + Math.max(total, 0), 0);
+  const rows = categories.map(({ categoryId, total: value }) => ({
     color: categoryId,
     value,
     label: CATEGORY_LABELS[categoryId],
-    share: formatShare(value, total ?? value, display.style),
+    share: value > 0 ? formatShare(value, spent, display.style) : undefined,
   }));
+  // A category that refunds took below 0 has a row and no slice.
+  const slices = rows.filter(({ share }) => share);
 
   return (
     <Card style={styles.card}>
@@ -35,11 +39,11 @@ export const Breakdown = memo(function Breakdown({ expenses, display }: Props): 
         slices={slices}
         summary={`Spending by category: ${slices.map(({ label, share }) => `${label} ${share}`).join(', ') || 'none'}`}
       >
-        <BigFigure figure={display.money(total)} room={DONUT_HOLE} testID="donut-total" />
-        <Footnote>{display.count(expenses.length - leftOut, 'expense')}</Footnote>
+        <BigFigure figure={display.money(spend.total)} room={DONUT_HOLE} testID="donut-total" />
+        <Footnote>{display.count(spend.counted, 'expense')}</Footnote>
       </Donut>
       <View>
-        {slices.map(({ color, value, label, share }) => (
+        {rows.map(({ color, value, label, share }) => (
           <ValueRow
             key={color}
             swatch={color}
@@ -48,7 +52,7 @@ export const Breakdown = memo(function Breakdown({ expenses, display }: Props): 
             value={figureText(display.money(value))}
           />
         ))}
-        <Footnote>{display.leftOut(leftOut)}</Footnote>
+        <Footnote>{display.leftOut(spend)}</Footnote>
       </View>
     </Card>
   );

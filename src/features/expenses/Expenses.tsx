@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { HistoryList } from '@/components/HistoryList';
@@ -20,6 +21,15 @@ import { FilterChip } from './FilterChip';
 
 const NONE: readonly ExpenseEntry[] = [];
 
+interface Filter {
+  category: CategoryId | null;
+  month: Month | null;
+  /** The last `updatedAt` of any expense when the filter was set. */
+  latestThen: number;
+}
+
+const NO_FILTER: Filter = { category: null, month: null, latestThen: Infinity };
+
 function inCategory(
   expenses: readonly ExpenseEntry[],
   category: CategoryId | null,
@@ -33,8 +43,7 @@ export function Expenses(): ReactElement {
   const styles = useStyles();
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
-  const [category, setCategory] = useState<CategoryId | null>(null);
-  const [month, setMonth] = useState<Month | null>(null);
+  const [{ category, month, latestThen }, setFilter] = useState(NO_FILTER);
 
   const all = history?.log.expenses ?? NONE;
   const months = useMemo(() => groupByMonth(all), [all]);
@@ -43,9 +52,15 @@ export function Expenses(): ReactElement {
     [all, months, month, category],
   );
 
-  function clearFilters(): void {
-    setCategory(null);
-    setMonth(null);
+  const hidden = useMemo(() => {
+    const isNew = ({ record }: ExpenseEntry): boolean => record.updatedAt > latestThen;
+    return all.filter(isNew).length - shown.filter(isNew).length;
+  }, [all, shown, latestThen]);
+
+  const clearFilters = (): void => setFilter(NO_FILTER);
+  function filter(change: Partial<Filter>): void {
+    const latest = all.reduce((last, { record }) => Math.max(last, record.updatedAt), 0);
+    setFilter((old) => ({ ...old, ...change, latestThen: latest }));
   }
 
   return (
@@ -58,7 +73,7 @@ export function Expenses(): ReactElement {
             values={CATEGORY_IDS}
             labelOf={(id) => CATEGORY_LABELS[id]}
             value={category}
-            onChange={setCategory}
+            onChange={(picked) => filter({ category: picked })}
           />
           <FilterChip
             title="Month"
@@ -66,9 +81,16 @@ export function Expenses(): ReactElement {
             values={[...months.keys()].reverse()}
             labelOf={formatMonth}
             value={month}
-            onChange={setMonth}
+            onChange={(picked) => filter({ month: picked })}
           />
         </View>
+      )}
+      {hidden > 0 && (
+        <Banner
+          text={`The filter hides ${display.count(hidden, 'expense')} saved since you set it.`}
+        >
+          <Button label="Show all" kind="secondary" onPress={clearFilters} />
+        </Banner>
       )}
       <HistoryList
         // A new filter starts at the top.

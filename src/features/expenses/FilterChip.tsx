@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/fields/Chip';
-import { type Option, OptionList } from '@/components/fields/OptionList';
-import { BottomSheet } from '@/components/sheets/BottomSheet';
-import { useSheets } from '@/components/sheets/SheetHost';
+import type { Option } from '@/components/fields/OptionList';
+import { useOptionSheet } from '@/components/fields/useOptionSheet';
 
 interface Props<T> {
   title: string;
@@ -24,26 +23,14 @@ export function FilterChip<T>({
   value,
   onChange,
 }: Props<T>): ReactElement {
-  const sheets = useSheets();
+  const pick = useOptionSheet();
 
   function open(): void {
     const options: Option<T | null>[] = [
       { value: null, label: everything },
       ...values.map((each) => ({ value: each, label: labelOf(each) })),
     ];
-    sheets.open((close) => (
-      <BottomSheet title={title} onClose={close}>
-        <OptionList
-          label={title}
-          options={options}
-          value={value}
-          onChange={(picked) => {
-            close();
-            onChange(picked);
-          }}
-        />
-      </BottomSheet>
-    ));
+    pick({ label: title, options, value, onChange });
   }
 
   return (

@@ -5,53 +5,98 @@ import type { RowPlace } from '@/components/HistoryList';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { type Display, figureText } from '@/domain/display/display';
+import { costText, homeCostText } from '@/domain/display/entryText';
+import { CHARGE_PLACE_LABELS, FUEL_TYPE_LABELS } from '@/domain/display/labels';
+import { missingFrom } from '@/domain/forms/fillUpQuestions';
 import type { FillUpEntry } from '@/domain/garage/entries';
-import type { FillUp } from '@/domain/records';
-import { layout } from '@/styles';
+import { type ColorName, layout } from '@/styles';
 import { formatShortDay } from '@/utils/calendar';
+import { listOf } from '@/utils/text';
 
 interface Props extends RowPlace {
   entry: FillUpEntry;
   /** The figure, or the reason for none. */
   economy: string;
-  tone: 'figure' | 'reason' | 'fault';
+  hasFigure: boolean;
+  color: ColorName;
+  /** Since the fill-up before. */
+  distance: number | null;
+  /** For a vehicle that has had more than one. */
+  namesFuel: boolean;
   display: Display;
-  onPress: (record: FillUp) => void;
+  onPress: (id: string) => void;
 }
 
-const TONES = {
-  figure: { preset: 'strong', color: 'accent' },
-  reason: { preset: 'detail', color: 'muted' },
-  fault: { preset: 'detail', color: 'bad' },
-} as const;
+function purchaseText(
+  { record, volume, measure }: FillUpEntry,
+  namesFuel: boolean,
+  base: Display,
+): string {
+  const display = base.withUnits(record);
+  const { unitPrice, chargePlace, batteryPercent } = record;
+  const amounts = [
+    volume !== null && figureText(display.volume(volume, measure)),
+    unitPrice && figureText(display.pumpPrice(unitPrice, record)),
+  ];
+  return [
+    namesFuel && FUEL_TYPE_LABELS[record.fuelType],
+    chargePlace && CHARGE_PLACE_LABELS[chargePlace],
+    amounts.filter(Boolean).join(' at '),
+    batteryPercent && `to ${display.number(batteryPercent)}%`,
+    homeCostText(record, display),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 export const FillUpRow = memo(function FillUpRow({
   entry,
   economy,
-  tone,
+  hasFigure,
+  color,
+  distance,
+  namesFuel,
   display,
   onPress,
   ...place
 }: Props): ReactElement {
-  const { record } = entry;
+  const { record, km, cost } = entry;
+  const missing = missingFrom(record);
+  const purchase = purchaseText(entry, namesFuel, display);
   return (
-    <ListRow testID="fill-up-row" onPress={() => onPress(record)} {...place}>
+    <ListRow testID="fill-up-row" onPress={() => onPress(record.id)} {...place}>
       <View style={layout.fill}>
         <View style={layout.spread}>
           <Text preset="strong">{formatShortDay(entry.day)}</Text>
-          <Text testID="row-economy" {...TONES[tone]}>
+          <Text testID="row-economy" preset={hasFigure ? 'strong' : 'detail'} color={color}>
             {economy}
           </Text>
         </View>
         <View style={layout.spread}>
-          <Text preset="detail" testID="row-odometer">
-            {figureText(display.distance(entry.km))}
-          </Text>
-          <Text preset="detail">{figureText(display.money(entry.cost, record.currency))}</Text>
+          <View style={layout.row}>
+            {km !== null && (
+              <Text preset="detail" testID="row-odometer">
+                {figureText(display.distance(km))}
+              </Text>
+            )}
+            {distance !== null && (
+              <Text preset="detail" color="muted" testID="row-distance">
+                {`+${figureText(display.distance(distance))}`}
+              </Text>
+            )}
+          </View>
+          {cost !== null && <Text preset="detail">{costText(record, display)}</Text>}
         </View>
-        <Text preset="detail" color="muted" numberOfLines={1}>
-          {`${figureText(display.volume(entry.volume, entry.measure))} at ${figureText(display.pumpPrice(record))}`}
-        </Text>
+        {purchase !== '' && (
+          <Text preset="detail" color="muted">
+            {purchase}
+          </Text>
+        )}
+        {missing.length > 0 && (
+          <Text preset="detail" color="poor">
+            {`To finish: add the ${listOf(missing, 'and')}`}
+          </Text>
+        )}
         {record.note !== '' && (
           <Text preset="detail" color="muted" numberOfLines={1}>
             {record.note}

@@ -2,50 +2,94 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { HistoryList } from '@/components/HistoryList';
+import { HistoryList, type RowPlace } from '@/components/HistoryList';
 import { useNavigate } from '@/components/useNavigate';
-import { figureText, NO_ECONOMY_LABELS } from '@/domain/display/display';
-import type { FillUp } from '@/domain/records';
+import { outcomeText, wordsFor } from '@/domain/display/fuelWords';
+import { distanceSinceLast } from '@/domain/distance/distance';
+import { ratingOf } from '@/domain/fuel/consumption';
+import { placeOf, yieldsBefore } from '@/domain/fuel/economy';
+import type { FillUpEntry, ReadingEntry } from '@/domain/garage/entries';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay, selectHistory } from '@/store/selectors';
-import { groupByMonth } from '@/utils/grouping';
+import { RATING_COLORS } from '@/styles';
+import { monthRange, within } from '@/utils/dayRange';
+import { insertSorted } from '@/utils/sorted';
 
 import { FillUpRow } from './FillUpRow';
+import { ReadingRow } from './ReadingRow';
+
+type Item = FillUpEntry | ReadingEntry;
+
+const isReading = (item: Item): item is ReadingEntry => item.record.kind === 'reading';
 
 export function FillUps(): ReactElement | null {
   const navigate = useNavigate();
-  const edit = useCallback(({ id }: FillUp) => navigate.open('FillUp', { id }), [navigate]);
+  const editFillUp = useCallback((id: string) => navigate.open('FillUp', { id }), [navigate]);
+  const editReading = useCallback((id: string) => navigate.open('Reading', { id }), [navigate]);
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
-  const fillUps = history?.log.fillUps;
-  const months = useMemo(() => groupByMonth(fillUps ?? []), [fillUps]);
+  const { fillUps, readings } = history?.log ?? {};
+  const items = useMemo(
+    () =>
+      insertSorted<Item>(
+        fillUps ?? [],
+        readings ?? [],
+        (a, b) => a.instant - b.instant || (a.km ?? 0) - (b.km ?? 0),
+      ),
+    [fillUps, readings],
+  );
   if (!history) return null;
+  const { log, outcomes, outOfOrder } = history;
+  const { fuelType, secondFuelType } = log.vehicle;
+  const { fillUp } = wordsFor(fuelType);
+
+  const renderRow = (entry: Item, place: RowPlace): ReactElement => {
+    if (isReading(entry))
+      return (
+        <ReadingRow
+          entry={entry}
+          outOfOrder={outOfOrder.has(entry)}
+          display={display}
+          onPress={editReading}
+          {...place}
+        />
+      );
+    const index = placeOf(entry, log);
+    const outcome = outcomes[index]!;
+    const hasFigure = typeof outcome !== 'string';
+    return (
+      <FillUpRow
+        entry={entry}
+        economy={outcomeText(outcome, entry.record.fuelType, display)}
+        hasFigure={hasFigure}
+        color={
+          hasFigure
+            ? RATING_COLORS[ratingOf(outcome, yieldsBefore(outcome, history))]
+            : outcome === 'outOfOrder'
+              ? 'bad'
+              : 'muted'
+        }
+        distance={distanceSinceLast(index, log)}
+        namesFuel={secondFuelType !== undefined || entry.record.fuelType !== fuelType}
+        display={display}
+        onPress={editFillUp}
+        {...place}
+      />
+    );
+  };
 
   return (
     <HistoryList
-      entries={history.log.fillUps}
-      summarise={(month) => display.spending(months.get(month) ?? [])}
-      renderRow={(entry, place, index) => {
-        const outcome = history.outcomes[index]!;
-        const hasFigure = typeof outcome !== 'string';
-        return (
-          <FillUpRow
-            entry={entry}
-            economy={hasFigure ? figureText(display.economy(outcome)) : NO_ECONOMY_LABELS[outcome]}
-            tone={hasFigure ? 'figure' : outcome === 'outOfOrder' ? 'fault' : 'reason'}
-            display={display}
-            onPress={edit}
-            {...place}
-          />
-        );
-      }}
+      entries={items}
+      summarise={(month) => display.spending(within(monthRange(month), log.fillUps))}
+      renderRow={renderRow}
       empty={
         <EmptyState
-          icon="fuel"
-          title="No fill-ups yet"
-          message="Each fill-up you log is listed here with its economy."
+          icon={fuelType === 'electric' ? 'charge' : 'fuel'}
+          title={`No ${fillUp}s yet`}
+          message={`Each ${fillUp} you log is listed here with its economy.`}
         >
-          <Button label="Add fill-up" onPress={() => navigate.open('FillUp')} />
+          <Button label={`Add ${fillUp}`} onPress={() => navigate.open('FillUp')} />
         </EmptyState>
       }
     />

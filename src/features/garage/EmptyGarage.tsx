@@ -27,7 +27,7 @@ export function EmptyGarage({ children }: { children?: ReactNode }): ReactElemen
         <EmptyState
           icon="garage"
           title="Your garage is empty"
-          message="Add a vehicle to log its fill-ups and learn what it really costs. To change units or bring back an export, open Settings."
+          message="Add a vehicle to log its fill-ups and learn what it really costs. To bring back an export, open Settings."
         />
       </ScrollPage>
       <ActionBar>

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/sheets/Page';
+import { Text } from '@/components/Text';
 import { useNavigate } from '@/components/useNavigate';
 import { useTask } from '@/components/useTask';
 import { changeLocal } from '@/domain/garage/changes';
-import type { VehicleLog } from '@/domain/garage/garage';
+import { isInUse, type VehicleLog } from '@/domain/garage/garage';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { commit } from '@/store/persistence';
 import { selectActiveLog, selectLogs } from '@/store/selectors';
@@ -21,6 +22,7 @@ export function GaragePage(): ReactElement {
   const dispatch = useAppDispatch();
   const logs = useAppSelector(selectLogs);
   const active = useAppSelector(selectActiveLog);
+  const sold = logs.filter((log) => !isInUse(log));
   const task = useTask();
 
   async function activate(log: VehicleLog): Promise<void> {
@@ -31,7 +33,7 @@ export function GaragePage(): ReactElement {
   return (
     <Page title="Garage">
       <FlatList
-        data={logs}
+        data={[...logs.filter(isInUse), ...sold]}
         keyExtractor={(log) => log.vehicle.id}
         contentContainerStyle={[layout.content, layout.stack]}
         ListFooterComponent={
@@ -44,12 +46,19 @@ export function GaragePage(): ReactElement {
           ) : null
         }
         renderItem={({ item }) => (
-          <VehicleRow
-            log={item}
-            active={item === active}
-            onPress={() => task.run('The vehicle was not switched.', () => activate(item))}
-            onEdit={() => navigate.open('Vehicle', { id: item.vehicle.id })}
-          />
+          <View style={layout.stack}>
+            {item === sold[0] && (
+              <Text preset="label" color="muted" role="heading" aria-level={2}>
+                Sold
+              </Text>
+            )}
+            <VehicleRow
+              log={item}
+              active={item === active}
+              onPress={() => task.run('The vehicle was not switched.', () => activate(item))}
+              onEdit={() => navigate.open('Vehicle', { id: item.vehicle.id })}
+            />
+          </View>
         )}
       />
       <ActionBar>

@@ -10,8 +10,9 @@ import type { VehicleLog } from '@/domain/garage/garage';
 import { FUEL_TYPE_LABELS, VEHICLE_TYPE_LABELS } from '@/domain/display/labels';
 import { currentOdometer } from '@/domain/distance/odometer';
 import { useAppSelector } from '@/store/hooks';
-import { selectDisplay } from '@/store/selectors';
+import { selectSettingsDisplay } from '@/store/selectors';
 import { layout, radius, space, stroke, themedStyles } from '@/styles';
+import { formatDay } from '@/utils/calendar';
 
 interface Props {
   log: VehicleLog;
@@ -22,8 +23,16 @@ interface Props {
 
 export function VehicleRow({ log, active, onPress, onEdit }: Props): ReactElement {
   const styles = useStyles();
-  const display = useAppSelector(selectDisplay);
-  const { name, type, fuelType } = log.vehicle;
+  const display = useAppSelector(selectSettingsDisplay).withUnits(log.vehicle);
+  const { name, type, fuelType, secondFuelType, plate, saleDate } = log.vehicle;
+  const fuels =
+    FUEL_TYPE_LABELS[fuelType] + (secondFuelType ? ` and ${FUEL_TYPE_LABELS[secondFuelType]}` : '');
+  const km = currentOdometer(log);
+  const state = saleDate
+    ? `Sold on ${formatDay(saleDate)}`
+    : km > 0
+      ? figureText(display.distance(km))
+      : 'No reading yet';
   return (
     <View style={[styles.card, active && styles.active]}>
       <ListRow onPress={onPress} style={styles.main}>
@@ -35,12 +44,11 @@ export function VehicleRow({ log, active, onPress, onEdit }: Props): ReactElemen
           <Text preset="strong" numberOfLines={2}>
             {name}
           </Text>
-          <Text
-            preset="detail"
-            color="muted"
-          >{`${VEHICLE_TYPE_LABELS[type]} · ${FUEL_TYPE_LABELS[fuelType]}`}</Text>
+          <Text preset="detail" color="muted">
+            {[VEHICLE_TYPE_LABELS[type], fuels, plate].filter(Boolean).join(' · ')}
+          </Text>
           <Text preset="detail">
-            {figureText(display.distance(currentOdometer(log)))}
+            {state}
             {active && (
               <Text preset="label" color="accent">
                 {' · Active'}

@@ -9,7 +9,7 @@ import { figureText } from '@/domain/display/display';
 import { currentOdometer } from '@/domain/distance/odometer';
 import type { VehicleLog } from '@/domain/garage/garage';
 import { useAppSelector } from '@/store/hooks';
-import { selectDisplay } from '@/store/selectors';
+import { selectSettingsDisplay } from '@/store/selectors';
 import { layout } from '@/styles';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function VehicleChoice({ label, logs, value, onChange }: Props): ReactElement {
-  const display = useAppSelector(selectDisplay);
+  const display = useAppSelector(selectSettingsDisplay);
   return (
     <Field label={label}>
       <View role="radiogroup" aria-label={label}>
@@ -36,7 +36,7 @@ export function VehicleChoice({ label, logs, value, onChange }: Props): ReactEle
             <View style={layout.fill}>
               <Text preset={log === value ? 'strong' : 'body'}>{log.vehicle.name}</Text>
               <Text preset="detail" color="muted">
-                {`${figureText(display.distance(currentOdometer(log)))} · ${display.count(log.fillUps.length, 'fill-up')}`}
+                {`${figureText(display.withUnits(log.vehicle).distance(currentOdometer(log)))} · ${display.count(log.fillUps.length, 'fill-up')}`}
               </Text>
             </View>
             {log === value && <Icon name="check" color="accent" />}

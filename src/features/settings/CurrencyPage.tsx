@@ -1,32 +1,24 @@
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { OptionList } from '@/components/fields/OptionList';
-import { TextField } from '@/components/fields/TextField';
+import { CurrencyList } from '@/components/fields/CurrencyList';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/sheets/Page';
 import { useAsk } from '@/components/sheets/useAsk';
-import { Text } from '@/components/Text';
 import { useNavigate } from '@/components/useNavigate';
 import { useTask } from '@/components/useTask';
-import { changeCurrency, entriesInCurrentCurrency } from '@/domain/garage/changes';
+import { changeCurrency, entriesInCurrentCurrency } from '@/domain/garage/relabel';
 import type { Garage } from '@/domain/garage/garage';
 import { commitConfirmed } from '@/store/confirmed';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { commit } from '@/store/persistence';
 import { selectDisplay } from '@/store/selectors';
-import { layout, space, themedStyles } from '@/styles';
-
-import { searchCurrencies } from './currencies';
 
 export function CurrencyPage(): ReactElement {
   const navigate = useNavigate();
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const display = useAppSelector(selectDisplay);
   const ask = useAsk();
   const task = useTask();
-  const [query, setQuery] = useState('');
   const current = display.settings.currency;
 
   /** Undefined if the driver cancels. */
@@ -60,27 +52,12 @@ export function CurrencyPage(): ReactElement {
 
   return (
     <Page title="Currency">
-      <View style={[layout.content, layout.stack, styles.search]}>
-        <TextField
-          label="Search"
-          placeholder="Currency, code or country"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
-        <Notice message={task.failure} />
-      </View>
-      <OptionList
-        label="Currencies"
-        options={searchCurrencies(query, current)}
+      <CurrencyList
         value={current}
         onChange={(code) => task.run('The currency was not changed.', () => choose(code))}
-        empty={<Text color="muted">No currency matches. Try its three-letter code.</Text>}
-      />
+      >
+        <Notice message={task.failure} />
+      </CurrencyList>
     </Page>
   );
 }
-
-const useStyles = themedStyles(() => ({
-  search: { paddingBottom: space.md },
-}));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ChoiceField } from '@/components/fields/ChoiceField';
+import { Footnote } from '@/components/Footnote';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
@@ -15,18 +16,22 @@ import type { Settings } from '@/domain/records/settings';
 import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from '@/domain/records/units';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { commit } from '@/store/persistence';
-import { selectSettings } from '@/store/selectors';
+import { selectLogs, selectSettings } from '@/store/selectors';
 import { layout } from '@/styles';
+import { currencyName } from '@/utils/currencySearch';
 import { messageOf } from '@/utils/errors';
+import { listOf } from '@/utils/text';
 
 import { AccountCard } from './account/AccountCard';
-import { currencyName } from './currencies';
 import { DataCard } from './DataCard';
 
 export function SettingsPage(): ReactElement {
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
   const settings = useAppSelector(selectSettings);
+  const withOwnUnits = useAppSelector(selectLogs).flatMap(({ vehicle }) =>
+    vehicle.distanceUnit ? vehicle.name : [],
+  );
   const [failure, setFailure] = useState<string | null>(null);
   // Choices on their way to storage, so that a tap shows at once. Quick taps queue; none is dropped.
   const [pending, setPending] = useState<Partial<Settings>[]>([]);
@@ -70,6 +75,10 @@ export function SettingsPage(): ReactElement {
             value={shown.economyFormat}
             onChange={(economyFormat) => change({ economyFormat })}
           />
+          <Footnote>
+            {withOwnUnits.length > 0 &&
+              `Not for ${listOf(withOwnUnits, 'or')}, whose own units are set in the Garage.`}
+          </Footnote>
         </Card>
         <DataCard />
         <AccountCard />

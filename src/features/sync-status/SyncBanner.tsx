@@ -1,11 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useInFront } from '@/components/sheets/Layer';
-import { Text } from '@/components/Text';
 import { useNavigate } from '@/components/useNavigate';
 import { changeLocal } from '@/domain/garage/changes';
 import { likeNamed, pairKey } from '@/domain/garage/mergeVehicles';
@@ -21,27 +19,6 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { commit } from '@/store/persistence';
 import { selectLocal, selectLogs } from '@/store/selectors';
 import { signInShown } from '@/store/syncSlice';
-import { layout, size, space, themedStyles } from '@/styles';
-
-function Banner({ text, children }: { text?: string; children?: ReactNode }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={[layout.content, styles.room]}>
-      <Card style={styles.card}>
-        {text ? (
-          <View style={[layout.spread, styles.line]}>
-            <Text preset="detail" aria-live="polite" style={styles.text}>
-              {text}
-            </Text>
-            <View style={layout.row}>{children}</View>
-          </View>
-        ) : (
-          children
-        )}
-      </Card>
-    </View>
-  );
-}
 
 /** The one thing about the account that most needs saying on Home, if any does. */
 export function SyncBanner(): ReactElement | null {
@@ -109,10 +86,3 @@ export function SyncBanner(): ReactElement | null {
     </Banner>
   ) : null;
 }
-
-const useStyles = themedStyles(() => ({
-  room: { paddingBottom: space.sm },
-  card: { paddingVertical: space.md },
-  line: { justifyContent: 'flex-end', rowGap: space.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: size.column + size.touch },
-}));

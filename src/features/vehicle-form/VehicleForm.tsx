@@ -3,25 +3,50 @@ import { type ReactElement, useState } from 'react';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { TextField } from '@/components/fields/TextField';
 import { FormPage } from '@/components/form/FormPage';
+import type { Checks } from '@/components/form/revive';
 import { useForm } from '@/components/form/useForm';
 import { GonePage } from '@/components/sheets/GonePage';
 import { useNavigate } from '@/components/useNavigate';
 import type { Display } from '@/domain/display/display';
-import { capacityField, readVehicle, vehicleDraft, withFuelType } from '@/domain/forms/vehicleForm';
+import type { Acceptance } from '@/domain/forms/form';
+import { wordsFor } from '@/domain/display/fuelWords';
+import {
+  type VehicleDraft,
+  vehicleDraft,
+  vehicleFields,
+  withVehicleUnits,
+} from '@/domain/forms/vehicleDraft';
+import { readVehicle } from '@/domain/forms/vehicleForm';
 import { findLog, type VehicleLog } from '@/domain/garage/garage';
 import { FUEL_TYPE_LABELS, VEHICLE_TYPE_LABELS } from '@/domain/display/labels';
-import { FUEL_TYPES, type Vehicle, VEHICLE_TYPES } from '@/domain/records';
+import { ENTRY_KINDS, entriesOfKind } from '@/domain/garage/lists';
+import { FUEL_TYPES, labelOf, type Vehicle, VEHICLE_TYPES } from '@/domain/records';
+import { measureOf } from '@/domain/records/units';
 import { useGetState } from '@/store/hooks';
 import { selectGarage, selectLogs } from '@/store/selectors';
 import { useRecordEditor } from '@/store/useRecordEditor';
-import { oneOf } from '@/utils/shape';
+import { nullable, oneOf } from '@/utils/shape';
+import { capitalised, listOf } from '@/utils/text';
 
-function deleteWarning({ vehicle, fillUps, expenses }: VehicleLog, display: Display): string {
-  const total = fillUps.length + expenses.length;
-  if (total === 0) return `${vehicle.name} has no entries.`;
-  const parts = `${display.count(fillUps.length, 'fill-up')} and ${display.count(expenses.length, 'expense')}`;
-  return `${vehicle.name} will be deleted with its ${display.count(total, 'entry', 'entries')} (${parts}).`;
+import { FirstUnits } from './FirstUnits';
+import { VehicleExtras } from './VehicleExtras';
+
+function deleteWarning(log: VehicleLog, display: Display): string {
+  const counts = ENTRY_KINDS.map((kind) => ({
+    kind,
+    count: entriesOfKind(log, kind).length,
+  })).filter(({ count }) => count > 0);
+  const total = counts.reduce((sum, { count }) => sum + count, 0);
+  if (total === 0) return `${log.vehicle.name} has no entries.`;
+  const parts = counts.map(({ kind, count }) => `${display.number(count)} ${labelOf(kind, count)}`);
+  return `${log.vehicle.name} will be deleted with its ${display.count(total, 'entry', 'entries')} (${listOf(parts, 'and')}).`;
 }
+
+const CHECKS: Checks<VehicleDraft> = {
+  type: oneOf(VEHICLE_TYPES),
+  fuelType: oneOf(FUEL_TYPES),
+  secondFuelType: nullable(oneOf(FUEL_TYPES)),
+};
 
 /** Edits the vehicle with this id, or else makes a new one. */
 export function VehicleForm({ id }: { id?: string }): ReactElement {
@@ -39,9 +64,9 @@ function VehicleFields({ log }: { log?: VehicleLog }): ReactElement {
   const form = useForm({
     initial: () => vehicleDraft(subject),
     keeper: editor.keeper,
-    checks: { type: oneOf(VEHICLE_TYPES), fuelType: oneOf(FUEL_TYPES) },
-    read: (draft) => readVehicle(draft, subject, Date.now()),
-    save: (record: Vehicle) => editor.save(record),
+    checks: CHECKS,
+    read: (draft) => readVehicle(draft, subject, selectGarage(getState()), Date.now()),
+    save: (accepted: Acceptance<VehicleDraft, Vehicle>) => editor.save(accepted),
     leave: () => {
       // The first vehicle leads to its Dashboard, and deleting the last to the empty Garage.
       const { length } = selectLogs(getState());
@@ -50,6 +75,10 @@ function VehicleFields({ log }: { log?: VehicleLog }): ReactElement {
     },
   });
   const { draft } = form;
+  const [isFirst] = useState(() => selectLogs(getState()).length === 0);
+  const measure = measureOf(draft.fuelType);
+  const onUnits = (units: Partial<VehicleDraft>): void =>
+    form.update((old) => withVehicleUnits(old, units, subject));
 
   return (
     <FormPage
@@ -58,8 +87,10 @@ function VehicleFields({ log }: { log?: VehicleLog }): ReactElement {
       deletion={
         log &&
         ((confirm) =>
-          editor.remove(log.vehicle, (garage) =>
-            confirm(deleteWarning(findLog(garage, subject.id) ?? log, display)),
+          editor.remove(
+            log.vehicle,
+            async (garage) =>
+              (await confirm(deleteWarning(findLog(garage, subject.id) ?? log, display))) === true,
           ))
       }
     >
@@ -74,10 +105,11 @@ function VehicleFields({ log }: { log?: VehicleLog }): ReactElement {
         label="Starting odometer"
         hint="Optional"
         numeric
-        unit={display.settings.distanceUnit}
+        unit={draft.distanceUnit}
         onSubmitEditing={form.submit}
         {...form.text('startOdometer')}
       />
+      {isFirst && <FirstUnits draft={draft} onChange={onUnits} />}
       <ChoiceField
         label="Type"
         options={VEHICLE_TYPES}
@@ -90,16 +122,19 @@ function VehicleFields({ log }: { log?: VehicleLog }): ReactElement {
         options={FUEL_TYPES}
         labels={FUEL_TYPE_LABELS}
         value={draft.fuelType}
-        onChange={(fuelType) => form.update((old) => withFuelType(old, fuelType))}
+        onChange={form.set('fuelType')}
       />
       <TextField
-        label="Tank capacity"
+        label={`${capitalised(wordsFor(draft.fuelType).tank)} capacity`}
         hint="Optional"
         numeric
-        unit={capacityField(display, draft.fuelType).unit}
+        unit={vehicleFields(draft, display).capacity.unit}
         onSubmitEditing={form.submit}
-        {...form.text('tankCapacity')}
+        value={draft.capacities[measure]}
+        onChangeText={(text) => form.set('capacities')({ ...draft.capacities, [measure]: text })}
+        {...form.field('capacities')}
       />
+      <VehicleExtras form={form} subject={subject} onUnits={isFirst ? undefined : onUnits} />
     </FormPage>
   );
 }

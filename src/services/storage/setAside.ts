@@ -1,12 +1,10 @@
 import { type Damaged, type Field, kindNamed, KINDS, labelOf } from '@/domain/records';
 import { dayOf, formatDay, isDay } from '@/utils/calendar';
 import { checksum } from '@/utils/checksum';
+import { ALL_DAYS } from '@/utils/dayRange';
 import { capitalised, truncate } from '@/utils/text';
 
 import type { PageEntry } from './storeIndex';
-
-/** Any day, for a loss that cannot be placed. */
-const ALL_DAYS = ['1900-01-01', '2999-12-31'];
 
 /** The id follows from the damage, so that finding it again adds nothing. */
 function damaged(
@@ -23,7 +21,8 @@ function damaged(
 }
 
 function daysOf(page: PageEntry): Pick<Damaged, 'fromDay' | 'toDay'> {
-  const [fromDay, toDay] = page.days ?? (page.count === undefined ? ALL_DAYS : []);
+  const [fromDay, toDay] =
+    page.days ?? (page.count === undefined ? [ALL_DAYS.from, ALL_DAYS.to] : []);
   return { fromDay, toDay };
 }
 

@@ -11,3 +11,11 @@ export function currencySymbol(code: string): string {
   }
   return symbol;
 }
+
+/** From ISO 4217. Engines disagree on these, and every device must round alike. */
+const NO_PLACES = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_PLACES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+
+export function currencyPlaces(code: string): number {
+  return NO_PLACES.includes(code) ? 0 : THREE_PLACES.includes(code) ? 3 : 2;
+}

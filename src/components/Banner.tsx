@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { layout, size, space, themedStyles } from '@/styles';
+
+import { Card } from './Card';
+import { Text } from './Text';
+
+/** Something that needs saying above a screen's content, with its buttons. */
+export function Banner({ text, children }: { text?: string; children?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[layout.content, styles.room]}>
+      <Card style={styles.card}>
+        {text ? (
+          <View style={[layout.spread, styles.line]}>
+            <Text preset="detail" aria-live="polite" style={styles.text}>
+              {text}
+            </Text>
+            <View style={layout.row}>{children}</View>
+          </View>
+        ) : (
+          children
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  room: { paddingBottom: space.sm },
+  card: { paddingVertical: space.md },
+  line: { justifyContent: 'flex-end', rowGap: space.sm },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: size.column + size.touch },
+}));

@@ -1,0 +1,54 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { layout, radius, size, space, themedStyles } from '@/styles';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  /** What is inside, shown while it is closed. */
+  hint?: string;
+  /** Opens it, for content that is in use or has an error. */
+  needed?: boolean;
+  children: ReactNode;
+}
+
+/** Folds away what is rarely needed. */
+export function Disclosure({ label, hint, needed = false, children }: Props): ReactElement {
+  const styles = useStyles();
+  const [state, setState] = useState({ open: needed, needed });
+  if (needed !== state.needed) setState({ open: state.open || needed, needed });
+  const { open } = state;
+  return (
+    <View style={layout.stack}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-expanded={open}
+        onPress={() => setState({ open: !open, needed })}
+        style={({ pressed }) => [layout.row, styles.row, pressed && styles.pressed]}
+      >
+        <Text preset="label" color="accent" style={hint ? undefined : layout.shrink}>
+          {label}
+        </Text>
+        <Text preset="detail" color="muted" numberOfLines={1} style={layout.fill}>
+          {open ? '' : hint}
+        </Text>
+        <Icon name={open ? 'collapse' : 'expand'} color="accent" />
+      </Pressable>
+      {open && children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    minHeight: size.touch,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+  },
+  pressed: { backgroundColor: colors.pressed },
+}));

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { layout } from '@/styles';
+import { currencyName } from '@/utils/currencySearch';
+
+import { Icon } from '../Icon';
+import { Page } from '../sheets/Page';
+import { useSheets } from '../sheets/SheetHost';
+import { Text } from '../Text';
+import { CurrencyList } from './CurrencyList';
+import { Field, useInputBox } from './Field';
+
+interface Props {
+  value: string;
+  onChange: (code: string) => void;
+}
+
+export function CurrencyField({ value, onChange }: Props): ReactElement {
+  const sheets = useSheets();
+  const box = useInputBox(false, false);
+  const shown = `${currencyName(value)} (${value})`;
+  const open = (): void =>
+    sheets.open((close) => (
+      <Page title="Currency" onClose={close}>
+        <CurrencyList
+          value={value}
+          onChange={(code) => {
+            close();
+            onChange(code);
+          }}
+        />
+      </Page>
+    ));
+  return (
+    <Field label="Currency">
+      <Pressable role="button" aria-label={`Currency: ${shown}`} onPress={open} style={box}>
+        <Text style={layout.fill}>{shown}</Text>
+        <Icon name="forward" color="muted" />
+      </Pressable>
+    </Field>
+  );
+}

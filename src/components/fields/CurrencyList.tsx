@@ -1,0 +1,50 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { layout, space, themedStyles } from '@/styles';
+import { searchCurrencies } from '@/utils/currencySearch';
+
+import { Text } from '../Text';
+import { OptionList } from './OptionList';
+import { TextField } from './TextField';
+
+interface Props {
+  value: string;
+  onChange: (code: string) => void;
+  /** Shown under the search field. */
+  children?: ReactNode;
+}
+
+export function CurrencyList({ value, onChange, children }: Props): ReactElement {
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <View style={[layout.content, layout.stack, styles.search]}>
+        <TextField
+          label="Search"
+          placeholder="Currency, symbol or country"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+        />
+        {children}
+      </View>
+      <OptionList
+        label="Currencies"
+        options={searchCurrencies(query, value).map(({ code, name }) => ({
+          value: code,
+          label: name,
+          detail: code,
+        }))}
+        value={value}
+        onChange={onChange}
+        empty={<Text color="muted">No currency matches. Try its three-letter code.</Text>}
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  search: { paddingBottom: space.md },
+}));

@@ -1,0 +1,28 @@
+import { formatDay } from '@/utils/calendar';
+
+import { costOf, scaled, signedCost } from '../garage/entries';
+import type { EntryRecord } from '../garage/lists';
+import type { Expense, FillUp } from '../records';
+import { type Display, figureText } from './display';
+
+/** In the entry's own currency. */
+export function costText(record: FillUp | Expense, display: Display): string {
+  const cost = costOf(record);
+  if (cost === null) return homeCostText(record, display) ? '' : 'No cost';
+  return cost === 0 ? 'Free' : figureText(display.money(cost, record.currency));
+}
+
+export function homeCostText(record: FillUp | Expense, display: Display): string | null {
+  const { homeAmount, homeCurrency } = record;
+  if (!homeAmount) return null;
+  return `Charged ${figureText(display.money(signedCost(homeAmount, record), homeCurrency))}`;
+}
+
+/** Enough to tell an entry from its neighbours: `₹3,000.00 on 9 Mar 2026` */
+export function entrySummary(record: EntryRecord, display: Display): string {
+  const what =
+    record.kind === 'reading'
+      ? figureText(display.distance(scaled(record.odometerKm)))
+      : costText(record, display) || homeCostText(record, display);
+  return `${what} on ${formatDay(record.date)}`;
+}

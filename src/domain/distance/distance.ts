@@ -1,0 +1,115 @@
+import type { Day } from '@/utils/calendar';
+import { addDays, type DayRange, daysBetween } from '@/utils/dayRange';
+import { oncePer } from '@/utils/memo';
+import { compareText, firstIndexWhere } from '@/utils/sorted';
+
+import type { VehicleLog } from '../garage/garage';
+import { classifyReadings, firstReading, LARGE_JUMP, startingOdometer } from './odometer';
+
+export interface Point {
+  day: Day;
+  km: number;
+}
+
+/** The readings that distance rests on, as lists that are each in order. */
+interface Timeline {
+  lists: readonly (readonly Point[])[];
+  first: Point;
+  last: Point;
+}
+
+const byTime = (a: Point, b: Point): number => compareText(a.day, b.day) || a.km - b.km;
+
+function startPoint(log: VehicleLog): Point[] {
+  const km = startingOdometer(log.vehicle);
+  const first = firstReading(log);
+  if (km === null || !first || first.km < km || first.km - km > LARGE_JUMP) return [];
+  const { addedOn } = log.vehicle;
+  return [{ km, day: addedOn && addedOn < first.day ? addedOn : first.day }];
+}
+
+/** Null until there are readings with some distance between them. */
+export const timelineOf = oncePer((log: VehicleLog): Timeline | null => {
+  const lists = [...classifyReadings(log).trusted, startPoint(log)];
+  const ends = lists.flatMap((list) => (list[0] ? [list[0], list.at(-1)!] : [])).sort(byTime);
+  const [first, last] = [ends[0], ends.at(-1)];
+  return first && last && last.km > first.km ? { lists, first, last } : null;
+});
+
+/** The odometer as a day ended. Distance is shared evenly among the days between two readings. */
+function odometerAfter(
+  day: Day,
+  { lists, first, last }: Timeline,
+): { km: number; shared: boolean } {
+  let before: Point | undefined;
+  let after: Point | undefined;
+  for (const list of lists) {
+    const place = firstIndexWhere(list, (point) => point.day > day);
+    const [earlier, later] = [list[place - 1], list[place]];
+    if (earlier && (!before || byTime(earlier, before) > 0)) before = earlier;
+    if (later && (!after || byTime(later, after) < 0)) after = later;
+  }
+  if (!before || !after) return { km: (before ? last : first).km, shared: false };
+  const share = daysBetween(before.day, day) / daysBetween(before.day, after.day);
+  const part = Math.round((after.km - before.km) * share);
+  return { km: before.km + part, shared: part !== 0 };
+}
+
+export interface Distance {
+  /** In `MEASURE_SCALE`. */
+  km: number;
+  /** The odometer at its start. */
+  fromKm: number;
+  /** Whether part of it is a share of the distance between two readings. */
+  shared: boolean;
+  /** The days of the period that readings cover. */
+  covered: DayRange;
+}
+
+/** Null where readings cover none of the period. */
+export function distanceIn({ from, to }: DayRange, log: VehicleLog): Distance | null {
+  const timeline = timelineOf(log);
+  if (!timeline || to < timeline.first.day || from > timeline.last.day) return null;
+  const { first, last } = timeline;
+  const start = odometerAfter(addDays(from, -1), timeline);
+  const end = odometerAfter(to, timeline);
+  const km = Math.max(end.km - start.km, 0);
+  // A period that only ends on the first reading has none of the driving that follows it.
+  if (km === 0 && to === first.day) return null;
+  return {
+    km,
+    fromKm: start.km,
+    shared: start.shared || end.shared,
+    covered: { from: from > first.day ? from : first.day, to: to < last.day ? to : last.day },
+  };
+}
+
+/** Fewer days of readings say little of a vehicle's habits, and older ones may no longer hold. */
+const HABIT_DAYS = { least: 7, most: 180 };
+
+/** How far the vehicle has lately gone in a day, in `MEASURE_SCALE`. */
+export function dailyDistance(log: VehicleLog): number | null {
+  const timeline = timelineOf(log);
+  if (!timeline) return null;
+  const { first, last } = timeline;
+  const days = Math.min(daysBetween(first.day, last.day), HABIT_DAYS.most);
+  if (days < HABIT_DAYS.least) return null;
+  return (last.km - odometerAfter(addDays(last.day, -days), timeline).km) / days;
+}
+
+/** From the last fill-up of the same fuel that has a reading, to the one at `place`. */
+export function distanceSinceLast(place: number, log: VehicleLog): number | null {
+  const { outOfOrder } = classifyReadings(log);
+  const entry = log.fillUps[place]!;
+  if (entry.km === null || outOfOrder.has(entry)) return null;
+  for (let index = place - 1; index >= 0; index--) {
+    const other = log.fillUps[index]!;
+    if (
+      other.km !== null &&
+      !outOfOrder.has(other) &&
+      other.record.fuelType === entry.record.fuelType
+    )
+      return entry.km - other.km || null;
+  }
+  return null;
+}

@@ -1,0 +1,125 @@
+// What the forms of all entries share.
+import { formatDay } from '@/utils/calendar';
+
+import type { Display } from '../display/display';
+import type { VehicleLog } from '../garage/garage';
+import type { Expense, FillUp } from '../records';
+import type { EntryRecord } from '../garage/lists';
+import { moneyIn, ODOMETER } from '../records/quantities';
+import type { DistanceUnit } from '../records/units';
+import type { FormSubject, Question, Read } from './form';
+import { NumberField } from './numberField';
+
+export interface EntryDraft {
+  vehicleId: string;
+  /** Kept with the text that it gives a meaning to. */
+  distanceUnit: DistanceUnit;
+  /** Null until the driver picks one. */
+  date: string | null;
+  odometer: string;
+  note: string;
+}
+
+export function odometerField(display: Display): NumberField {
+  return new NumberField('odometer reading', ODOMETER, display, display.settings.distanceUnit);
+}
+
+/** The units in which a form is typed and speaks. */
+export function displayOf(
+  draft: EntryDraft,
+  { display }: FormSubject<unknown>,
+  log: VehicleLog,
+): Display {
+  return display.withUnits(log.vehicle).withUnits(draft);
+}
+
+export function entryDraft(
+  { original, display }: FormSubject<EntryRecord>,
+  log: VehicleLog,
+): EntryDraft {
+  const own = display.withUnits(log.vehicle);
+  return {
+    vehicleId: log.vehicle.id,
+    distanceUnit: own.settings.distanceUnit,
+    date: null,
+    odometer: odometerField(own).textOf(original?.odometerKm),
+    note: original?.note ?? '',
+  };
+}
+
+/** What was typed stays as typed, and is read in the other vehicle's units. */
+export function withVehicle<Draft extends EntryDraft>(
+  draft: Draft,
+  { display }: FormSubject<unknown>,
+  { vehicle }: VehicleLog,
+): Draft {
+  const { distanceUnit } = display.withUnits(vehicle).settings;
+  return { ...draft, vehicleId: vehicle.id, distanceUnit };
+}
+
+export function afterSale<Draft>(
+  record: EntryRecord,
+  { original }: FormSubject<EntryRecord>,
+  { vehicle }: VehicleLog,
+): Question<Draft>[] {
+  const { saleDate, name } = vehicle;
+  const unmoved = original?.date === record.date && original.vehicleId === record.vehicleId;
+  if (!saleDate || unmoved || record.date.slice(0, 10) <= saleDate) return [];
+  return [
+    {
+      topic: 'sold',
+      title: 'This vehicle is sold',
+      detail: `${name} was sold on ${formatDay(saleDate)}.`,
+    },
+  ];
+}
+
+/** An entry that is paid for. */
+export interface PaidDraft extends EntryDraft {
+  currency: string;
+  free: boolean;
+  /** What it came to in the driver's own currency. */
+  homeAmount: string;
+}
+
+type Paid = FormSubject<FillUp | Expense>;
+
+export function homeCurrencyOf({ original, display }: Paid): string {
+  return original?.homeCurrency ?? display.settings.currency;
+}
+
+function homeField(subject: Paid): NumberField {
+  return new NumberField('amount charged', moneyIn(homeCurrencyOf(subject)), subject.display);
+}
+
+export function paidDraft(subject: Paid, log: VehicleLog): PaidDraft {
+  const { original, display } = subject;
+  return {
+    ...entryDraft(subject, log),
+    currency: (original ?? display.settings).currency,
+    free: original?.free ?? false,
+    homeAmount: homeField(subject).textOf(original?.homeAmount),
+  };
+}
+
+export function isAbroad({ currency, free }: PaidDraft, subject: Paid): boolean {
+  return !free && currency !== homeCurrencyOf(subject);
+}
+
+export function readHomeAmount(draft: PaidDraft, subject: Paid): Read<string | undefined> {
+  const text = isAbroad(draft, subject) ? draft.homeAmount : '';
+  return homeField(subject).readOptional(text, subject.original?.homeAmount);
+}
+
+export function paymentOf(
+  draft: PaidDraft,
+  subject: Paid,
+  homeAmount: string | undefined,
+): Pick<Expense, 'currency' | 'free' | 'homeAmount' | 'homeCurrency'> {
+  return {
+    currency: draft.currency,
+    free: draft.free || undefined,
+    homeAmount,
+    homeCurrency: homeAmount && homeCurrencyOf(subject),
+  };
+}

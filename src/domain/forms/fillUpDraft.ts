@@ -1,0 +1,122 @@
+import type { Display } from '../display/display';
+import { lastOfFuel, lastPrice, neverFills } from '../fuel/habits';
+import type { VehicleLog } from '../garage/garage';
+import type { ChargePlace, FillUp, FuelType } from '../records';
+import { ODOMETER, PERCENT } from '../records/quantities';
+import type { VolumeUnit } from '../records/units';
+import { displayOf, type PaidDraft, paidDraft, withVehicle } from './entryDraft';
+import type { FormSubject } from './form';
+import { NumberField } from './numberField';
+import { type PumpDraft, type PumpFields, pumpFields, settlePump } from './pump';
+
+export interface FillUpDraft extends PaidDraft, PumpDraft {
+  fuelType: FuelType;
+  volumeUnit: VolumeUnit;
+  fullTank: boolean;
+  /** Whether the driver has set it, and not just left it. */
+  fullTankChosen: boolean;
+  missedPrevious: boolean;
+  secondFuelDistance: string;
+  chargePlace: ChargePlace | null;
+  battery: string;
+  /** The next fill-up's Missed previous was for this one. */
+  clearsNextMissed: boolean;
+}
+
+export type FillUpSubject = FormSubject<FillUp>;
+
+export function pumpFieldsOf(
+  draft: FillUpDraft,
+  subject: FillUpSubject,
+  log: VehicleLog,
+): PumpFields {
+  return pumpFields(displayOf(draft, subject, log), draft.fuelType, draft.currency);
+}
+
+export function batteryField(display: Display): NumberField {
+  return new NumberField('battery level', PERCENT, display);
+}
+
+export function secondFuelField(display: Display): NumberField {
+  return new NumberField('distance', ODOMETER, display, display.settings.distanceUnit);
+}
+
+export type MarketChange = Partial<
+  Pick<FillUpDraft, 'fuelType' | 'currency' | 'volumeUnit' | 'chargePlace'>
+>;
+
+/** Changes what was bought or where. Typed numbers stay, and the last price follows. */
+export function withMarket(
+  draft: FillUpDraft,
+  change: MarketChange,
+  subject: FillUpSubject,
+  log: VehicleLog,
+): FillUpDraft {
+  const next = { ...draft, ...change };
+  const { fuelType, currency } = next;
+  if (fuelType !== 'electric') next.chargePlace = null;
+  else if (!subject.original) next.chargePlace ??= lastOfFuel(log, fuelType)?.chargePlace ?? null;
+
+  const fields = pumpFieldsOf(next, subject, log);
+  if (!subject.original) {
+    const market = { fuelType, currency, chargePlace: next.chargePlace ?? undefined };
+    next.lastPrice = fields.price.textOf(lastPrice(log, market));
+    if (!next.fullTankChosen) next.fullTank = !neverFills(log, fuelType);
+  }
+  return settlePump(next, fields);
+}
+
+export function fillUpFor(
+  draft: FillUpDraft,
+  subject: FillUpSubject,
+  log: VehicleLog,
+): FillUpDraft {
+  const { fuelType: main, secondFuelType } = log.vehicle;
+  const fuelType = draft.fuelType === secondFuelType ? secondFuelType : main;
+  const volumeUnit =
+    subject.original?.volumeUnit ?? subject.display.withUnits(log.vehicle).settings.volumeUnit;
+  return withMarket(withVehicle(draft, subject, log), { fuelType, volumeUnit }, subject, log);
+}
+
+export function fillUpDraft(subject: FillUpSubject, log: VehicleLog): FillUpDraft {
+  const { original } = subject;
+  const display = subject.display.withUnits(log.vehicle).withUnits(original ?? {});
+  const paid = paidDraft(subject, log);
+  const { fuelType } = original ?? log.vehicle;
+  const fields = pumpFields(display, fuelType, paid.currency);
+  const price = fields.price.textOf(original?.unitPrice);
+  const computed = original?.computed === 'none' ? undefined : original?.computed;
+  const draft: FillUpDraft = {
+    ...paid,
+    fuelType,
+    volumeUnit: display.settings.volumeUnit,
+    volume: fields.volume.textOf(original?.volume),
+    price,
+    total: fields.total.textOf(original?.total),
+    computed: computed ?? null,
+    lastPrice: original?.priceCarried ? price : '',
+    priceTyped: price !== '' && computed !== 'price' && !original?.priceCarried,
+    fullTank: original?.fullTank ?? true,
+    fullTankChosen: original !== undefined,
+    missedPrevious: original?.missedPrevious ?? false,
+    secondFuelDistance: secondFuelField(display).textOf(original?.secondFuelKm),
+    chargePlace: original?.chargePlace ?? null,
+    battery: batteryField(display).textOf(original?.batteryPercent),
+    clearsNextMissed: false,
+  };
+  return original ? draft : withMarket(draft, {}, subject, log);
+}
+
+/** A draft that could be read, with all that its questions are about. */
+export interface FilledForm {
+  record: FillUp;
+  draft: FillUpDraft;
+  subject: FillUpSubject;
+  log: VehicleLog;
+  display: Display;
+}
+
+/** Whether a fill-up is new, or any of these fields was edited. */
+export function hasChanged({ record, subject }: FilledForm, ...names: (keyof FillUp)[]): boolean {
+  return names.some((name) => !subject.original || record[name] !== subject.original[name]);
+}

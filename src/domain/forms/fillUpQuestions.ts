@@ -1,0 +1,122 @@
+// Questions about how a fill-up fits its vehicle's history.
+import { formatDay } from '@/utils/calendar';
+import { median } from '@/utils/median';
+import { listOf } from '@/utils/text';
+
+import { figureText } from '../display/display';
+import { wordsFor } from '../display/fuelWords';
+import { BELIEVABLE, yieldOf } from '../fuel/consumption';
+import { fillUpsBeside } from '../fuel/habits';
+import { previewOf } from '../fuel/preview';
+import { fillUpEntry, scaled } from '../garage/entries';
+import type { FillUp } from '../records';
+import { type FilledForm, type FillUpDraft, hasChanged } from './fillUpDraft';
+import { type Question, setting } from './form';
+import { withoutReading } from './odometerCheck';
+
+type Asked = Question<FillUpDraft> | null;
+
+const LEAST_SPANS = 3;
+
+/** What a fill-up still lacks, as in "no reading". */
+export function missingFrom(record: FillUp): string[] {
+  const { odometerKm, volume, total, free, homeAmount, fuelType } = record;
+  return [
+    ...(odometerKm ? [] : ['reading']),
+    ...(volume ? [] : [wordsFor(fuelType).volume]),
+    ...(total || free || homeAmount ? [] : ['cost']),
+  ];
+}
+
+function incomplete({ record, subject }: FilledForm): Asked {
+  const known = subject.original ? missingFrom(subject.original) : [];
+  const missing = missingFrom(record);
+  if (missing.every((what) => known.includes(what))) return null;
+  return {
+    topic: 'incomplete',
+    title: `Save with no ${listOf(missing, 'or')}?`,
+    detail: `This ${wordsFor(record.fuelType).fillUp} has no ${listOf(missing, 'or')}. You can finish it later, and until then the figures that need it leave it out.`,
+  };
+}
+
+function overCapacity(form: FilledForm): Asked {
+  const { record, log, display } = form;
+  const { volume, measure } = fillUpEntry(record);
+  const { tankCapacity, fuelType } = log.vehicle;
+  if (!volume || !tankCapacity || fuelType !== record.fuelType) return null;
+  if (!hasChanged(form, 'volume', 'vehicleId') || volume * 10 <= scaled(tankCapacity) * 11)
+    return null;
+  const much = (amount: number): string => figureText(display.volume(amount, measure));
+  const { tank } = wordsFor(fuelType);
+  return {
+    topic: 'capacity',
+    title: `More than the ${tank} holds`,
+    detail: `${much(volume)} is more than the ${tank} capacity of ${much(scaled(tankCapacity))}.`,
+  };
+}
+
+function repeated(form: FilledForm): Asked {
+  const { record, log } = form;
+  const { km, volume, day } = fillUpEntry(record);
+  if (km === null || !hasChanged(form, 'volume', 'odometerKm', 'vehicleId')) return null;
+  const { fillUp, volume: volumeWord } = wordsFor(record.fuelType);
+  const atReading = log.fillUps.filter((other) => other.km === km && other.record.id !== record.id);
+  const earlier =
+    hasChanged(form, 'odometerKm', 'vehicleId') && atReading.findLast((other) => other.day < day);
+  const twin = atReading.find((other) => other.volume === volume);
+  const other = twin ?? earlier;
+  if (!other) return null;
+  return {
+    topic: 'repeated',
+    title: twin ? 'This looks like a duplicate' : 'The same reading as before',
+    detail: `Your ${fillUp} on ${formatDay(other.day)} has the same odometer${twin ? ` and ${volumeWord}` : ''}.`,
+    fixes: earlier ? [withoutReading()] : [],
+  };
+}
+
+function oddEconomy(form: FilledForm): Asked {
+  const { record, log, display } = form;
+  if (!hasChanged(form, 'volume', 'odometerKm', 'vehicleId', 'batteryPercent')) return null;
+  const { outcome, yields } = previewOf(record, log);
+  if (typeof outcome === 'string' || yields.length < LEAST_SPANS) return null;
+  const share = yieldOf(outcome) / median(yields);
+  if (share >= BELIEVABLE.least && share <= BELIEVABLE.most) return null;
+
+  const words = wordsFor(record.fuelType);
+  const usual = display.economy({ ...outcome, distance: outcome.volume * median(yields) });
+  const figures = `This gives ${figureText(display.economy(outcome))}, and you usually get ${figureText(usual)}.`;
+  const partial = record.batteryPercent
+    ? []
+    : [
+        setting<FillUpDraft>(`It was a ${words.partial}`, {
+          fullTank: false,
+          fullTankChosen: true,
+        }),
+      ];
+  return share > 1
+    ? {
+        topic: 'economy',
+        title: `Was a ${words.fillUp} not logged?`,
+        detail: figures,
+        fixes: [setting<FillUpDraft>('Set Missed previous', { missedPrevious: true }), ...partial],
+      }
+    : { topic: 'economy', title: 'Far below your usual economy', detail: figures, fixes: partial };
+}
+
+function forgotten({ record, subject, log }: FilledForm): Asked {
+  const next = subject.original ? undefined : fillUpsBeside(record, log).next;
+  if (!next?.record.missedPrevious) return null;
+  const { fillUp } = wordsFor(record.fuelType);
+  return {
+    topic: 'forgotten',
+    title: `Is this the missed ${fillUp}?`,
+    detail: `Your ${fillUp} on ${formatDay(next.day)} has Missed previous set. If no other is missing, clearing it brings back its economy.`,
+    fixes: [setting<FillUpDraft>('Clear Missed previous', { clearsNextMissed: true })],
+  };
+}
+
+export function fillUpQuestions(form: FilledForm): Question<FillUpDraft>[] {
+  return [incomplete, overCapacity, repeated, oddEconomy, forgotten].flatMap(
+    (ask) => ask(form) ?? [],
+  );
+}

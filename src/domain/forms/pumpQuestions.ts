@@ -1,0 +1,119 @@
+// Questions about a fill-up's volume, price and total.
+import { Decimal, toScaled } from '@/utils/decimal';
+
+import { type Display, figureText } from '../display/display';
+import { wordsFor } from '../display/fuelWords';
+import { placeOf } from '../fuel/economy';
+import { alwaysFills, lastPrice } from '../fuel/habits';
+import { fillUpEntry } from '../garage/entries';
+import { PUMP_NAMES, type PumpName } from '../records';
+import { MONEY_SCALE } from '../records/quantities';
+import { type FilledForm, type FillUpDraft, hasChanged, pumpFieldsOf } from './fillUpDraft';
+import { type Fix, type Question, setting } from './form';
+import { type Difference, differenceIn, editPump, recompute } from './pump';
+
+type Asked = Question<FillUpDraft> | null;
+
+const STORED = { volume: 'volume', price: 'unitPrice', total: 'total' } as const;
+const LARGE_DIFFERENCE = 0.2;
+/** What a slip of the decimal sign divides by, the likeliest first. */
+const SLIPS = [100, 1_000, 10, 0.01, 0.001, 0.1];
+
+/** `₹5.00 off`, or `₹5.00 in fees` */
+export function differenceText({ off }: Difference, currency: string, display: Display): string {
+  const amount = display.money(toScaled(off.abs().toFixed(), MONEY_SCALE), currency);
+  return `${figureText(amount)} ${off.isPositive() ? 'off' : 'in fees'}`;
+}
+
+function disagreement(form: FilledForm): Asked {
+  const { draft, subject, log, display, record } = form;
+  const fields = pumpFieldsOf(draft, subject, log);
+  const difference = differenceIn(draft, fields);
+  const untouched = PUMP_NAMES.filter((name) => !hasChanged(form, STORED[name]));
+  if (!difference || untouched.length === PUMP_NAMES.length) return null;
+
+  const nameOf = (name: PumpName): string =>
+    name === 'volume' ? wordsFor(record.fuelType).volume : name;
+  const workOut = (name: PumpName, label: string): Fix<FillUpDraft> => ({
+    label,
+    apply: (old) => recompute(old, name, fields),
+  });
+  const [first, second] = untouched;
+  // A record from 0.1.0 or from a file does not say which of its numbers was computed.
+  if (subject.original && !subject.original.computed && first) {
+    return {
+      topic: 'difference',
+      title: 'Which number is right?',
+      detail: `The ${nameOf('volume')}, price and total no longer agree. Any two give the third.`,
+      fixes: second
+        ? [
+            workOut(first, `Keep the ${nameOf(second)}`),
+            workOut(second, `Keep the ${nameOf(first)}`),
+          ]
+        : [workOut(first, `Work out the ${nameOf(first)}`)],
+    };
+  }
+  if (difference.share <= LARGE_DIFFERENCE) return null;
+  return {
+    topic: 'difference',
+    title: 'The numbers do not agree',
+    detail: `The total would mean ${differenceText(difference, record.currency, display)}.`,
+    fixes: (['total', 'price'] as const).map((name) => workOut(name, `Work out the ${name}`)),
+  };
+}
+
+function isNear(price: number, last: string): boolean {
+  return price <= 2 * Number(last) && price >= Number(last) / 2;
+}
+
+function oddPrice(form: FilledForm): Asked {
+  const { record, draft, subject, log, display } = form;
+  const { unitPrice, currency } = record;
+  if (!unitPrice || !hasChanged(form, 'unitPrice', 'currency')) return null;
+  const last = lastPrice(log, record, placeOf(fillUpEntry(record), log));
+  if (!last || isNear(Number(unitPrice), last)) return null;
+
+  const shown = (price: string): string => figureText(display.pumpPrice(price, record));
+  const slip = SLIPS.find((factor) => isNear(Number(unitPrice) / factor, last));
+  const fixes: Fix<FillUpDraft>[] = [];
+  if (slip) {
+    // A computed price is off because the total is.
+    const name = draft.computed === 'price' ? 'total' : 'price';
+    const fields = pumpFieldsOf(draft, subject, log);
+    const text = fields[name].spell(fields[name].typed(draft[name]).value!.div(slip));
+    const meant =
+      name === 'price' ? shown(new Decimal(unitPrice).div(slip).toFixed()) : `${text} as the total`;
+    const label =
+      slip === 100 && currency === 'GBP' ? `Read it as pence: ${meant}` : `Use ${meant}`;
+    fixes.push({ label, apply: (old) => editPump(old, name, text, fields) });
+  }
+  const detail = `${shown(unitPrice)} is far from your last price, ${shown(last)}.`;
+  return { topic: 'price', title: 'Is the price right?', detail, fixes };
+}
+
+/** Such as 500, 2,350 or 25: what a driver asks for, and a full tank rarely comes to. */
+function isRound(total: number): boolean {
+  return total % (total < 10 ? 1 : total < 200 ? 5 : 50) === 0;
+}
+
+function roundTotal({ record, draft, log, display }: FilledForm): Asked {
+  const { total, computed, fullTank, fuelType, batteryPercent } = record;
+  const wasLeftOn = fullTank && !draft.fullTankChosen && batteryPercent === undefined;
+  if (computed !== 'volume' || !wasLeftOn || !isRound(Number(total)) || alwaysFills(log, fuelType))
+    return null;
+  const words = wordsFor(fuelType);
+  const amount = figureText(display.money(fillUpEntry(record).cost, record.currency));
+  return {
+    topic: 'full',
+    title: `Is the ${words.tank} full?`,
+    detail: `${amount} is a round amount, which rarely fills a ${words.tank}. Economy depends on it.`,
+    fixes: [
+      setting<FillUpDraft>(`It was a ${words.partial}`, { fullTank: false, fullTankChosen: true }),
+      setting<FillUpDraft>(`It was a ${words.full}`, { fullTankChosen: true }),
+    ],
+  };
+}
+
+export function pumpQuestions(form: FilledForm): Question<FillUpDraft>[] {
+  return [disagreement(form), oddPrice(form), roundTotal(form)].filter((each) => each !== null);
+}

@@ -1,0 +1,68 @@
+// What a vehicle's latest fill-ups say of the next one.
+import { fillUpEntry, type FillUpEntry } from '../garage/entries';
+import type { VehicleLog } from '../garage/garage';
+import type { FillUp, FuelType } from '../records';
+import { placeOf } from './economy';
+
+const HABIT = 3;
+
+/** Newest first. */
+function latest({ fillUps }: VehicleLog, fuelType: FuelType, count: number): FillUp[] {
+  const found: FillUp[] = [];
+  for (let index = fillUps.length - 1; index >= 0 && found.length < count; index--) {
+    const { record } = fillUps[index]!;
+    if (record.fuelType === fuelType) found.push(record);
+  }
+  return found;
+}
+
+function lastThreeAre(fullTank: boolean, log: VehicleLog, fuelType: FuelType): boolean {
+  return latest(log, fuelType, HABIT).filter((each) => each.fullTank === fullTank).length === HABIT;
+}
+
+export const alwaysFills = (log: VehicleLog, fuel: FuelType): boolean =>
+  lastThreeAre(true, log, fuel);
+export const neverFills = (log: VehicleLog, fuel: FuelType): boolean =>
+  lastThreeAre(false, log, fuel);
+
+export function buysByAmount(log: VehicleLog): boolean {
+  const recent = latest(log, log.vehicle.fuelType, 2 * HABIT - 1);
+  return 2 * recent.filter(({ computed }) => computed === 'volume').length > recent.length;
+}
+
+export function lastOfFuel(log: VehicleLog, fuelType: FuelType): FillUp | undefined {
+  return latest(log, fuelType, 1)[0];
+}
+
+/** Prices compare within one fuel and currency, and for a charge within one place. */
+export type Market = Pick<FillUp, 'fuelType' | 'currency' | 'chargePlace'>;
+
+/** The last price paid in a market, among the fill-ups before the place `before`. */
+export function lastPrice(
+  { fillUps }: VehicleLog,
+  market: Market & { id?: string },
+  before = fillUps.length,
+): string | undefined {
+  for (let index = before - 1; index >= 0; index--) {
+    const { id, fuelType, currency, chargePlace, unitPrice } = fillUps[index]!.record;
+    const same =
+      fuelType === market.fuelType &&
+      currency === market.currency &&
+      chargePlace === market.chargePlace;
+    if (same && unitPrice && id !== market.id) return unitPrice;
+  }
+}
+
+/** The fill-ups of the same fuel on either side of one. */
+export function fillUpsBeside(
+  record: FillUp,
+  log: VehicleLog,
+): { previous?: FillUpEntry; next?: FillUpEntry } {
+  const place = placeOf(fillUpEntry(record), log);
+  const isPeer = (other: FillUpEntry): boolean =>
+    other.record.fuelType === record.fuelType && other.record.id !== record.id;
+  return {
+    previous: log.fillUps.slice(0, place).findLast(isPeer),
+    next: log.fillUps.slice(place).find(isPeer),
+  };
+}

@@ -1,0 +1,11 @@
+import { id, note, number, timestamp } from './fields';
+import { defineKind } from './kind';
+import { ODOMETER } from './quantities';
+
+/** An entry that only updates the odometer. */
+export const reading = defineKind({
+  label: 'reading',
+  scope: 'entry',
+  fields: { vehicleId: id, date: timestamp, odometerKm: number(ODOMETER), note },
+  together: [],
+});

@@ -1,0 +1,48 @@
+import { type ComponentType, type ReactElement, useState } from 'react';
+
+import { GonePage } from '@/components/sheets/GonePage';
+import { activeLog, findLog, type Garage, type VehicleLog } from '@/domain/garage/garage';
+import { type EntryRecord, entriesOfKind } from '@/domain/garage/lists';
+import { labelOf } from '@/domain/records';
+import { useGetState } from '@/store/hooks';
+import { selectGarage } from '@/store/selectors';
+
+export interface EntryFormProps<Saved> {
+  /** The vehicle that the form opens on. */
+  log: VehicleLog;
+  original?: Saved;
+}
+
+export function findEntry<Saved extends EntryRecord>(
+  garage: Garage,
+  kind: Saved['kind'],
+  id: string,
+): Saved | undefined {
+  for (const log of garage.logs) {
+    const found = entriesOfKind(log, kind).findLast(({ record }) => record.id === id);
+    if (found) return found.record as Saved;
+  }
+}
+
+interface Props<Saved extends EntryRecord> {
+  kind: Saved['kind'];
+  /** The entry to edit. A new one goes to the active vehicle. */
+  id?: string;
+  Fields: ComponentType<EntryFormProps<Saved>>;
+}
+
+/** Finds a form's entry and vehicle once, as it opens. */
+export function EntryRoute<Saved extends EntryRecord>({
+  kind,
+  id,
+  Fields,
+}: Props<Saved>): ReactElement {
+  const getState = useGetState();
+  const [{ log, original }] = useState(() => {
+    const garage = selectGarage(getState());
+    const found = id ? findEntry<Saved>(garage, kind, id) : undefined;
+    return { original: found, log: found ? findLog(garage, found.vehicleId) : activeLog(garage) };
+  });
+  if (id && !original) return <GonePage noun={labelOf(kind)} />;
+  return log ? <Fields log={log} original={original} /> : <GonePage noun="vehicle" />;
+}

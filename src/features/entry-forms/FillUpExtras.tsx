@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import { Disclosure } from '@/components/Disclosure';
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { TextField } from '@/components/fields/TextField';
+import { wordsFor } from '@/domain/display/fuelWords';
+import { FUEL_TYPE_LABELS } from '@/domain/display/labels';
+import { isAbroad } from '@/domain/forms/entryDraft';
+import type { FillUpDraft, MarketChange } from '@/domain/forms/fillUpDraft';
+import type { FillUp } from '@/domain/records';
+import { measureOf, VOLUME_UNITS } from '@/domain/records/units';
+
+import { CurrencyInputs } from './entryFields';
+import type { EntryForm } from './useEntryForm';
+
+interface Props {
+  entry: EntryForm<FillUpDraft, FillUp>;
+  onMarket: (change: MarketChange) => void;
+}
+
+/** The fields that few fill-ups need. */
+export function FillUpExtras({ entry, onMarket }: Props): ReactElement {
+  const { form, subject, log } = entry;
+  const { draft } = form;
+  const { secondFuelType } = log.vehicle;
+  const second = secondFuelType ? FUEL_TYPE_LABELS[secondFuelType] : 'second fuel';
+  const words = wordsFor(draft.fuelType);
+  const hasOwnUnit =
+    draft.volumeUnit !== subject.display.withUnits(log.vehicle).settings.volumeUnit;
+  return (
+    <Disclosure
+      label="More"
+      hint={secondFuelType ? `Distance on ${second}, free, abroad` : `Free ${words.fuel}, abroad`}
+      needed={
+        draft.free || isAbroad(draft, subject) || hasOwnUnit || draft.secondFuelDistance !== ''
+      }
+    >
+      {(secondFuelType || form.start.secondFuelDistance !== '') && (
+        <TextField
+          label={`Distance on ${second}`}
+          hint="Since the last entry"
+          numeric
+          unit={draft.distanceUnit}
+          {...form.text('secondFuelDistance')}
+        />
+      )}
+      <SwitchRow
+        label="Free"
+        hint={`This ${words.fillUp} cost nothing`}
+        value={draft.free}
+        onChange={form.set('free')}
+      />
+      <CurrencyInputs entry={entry} onCurrency={(currency) => onMarket({ currency })} />
+      {measureOf(draft.fuelType) === 'L' && (
+        <ChoiceField
+          label="Pump unit"
+          options={VOLUME_UNITS}
+          value={draft.volumeUnit}
+          onChange={(volumeUnit) => onMarket({ volumeUnit })}
+        />
+      )}
+    </Disclosure>
+  );
+}

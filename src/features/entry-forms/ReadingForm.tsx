@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { figureText } from '@/domain/display/display';
+import { type EntryDraft, entryDraft, withVehicle } from '@/domain/forms/entryDraft';
+import { readReading } from '@/domain/forms/readingForm';
+import { scaled } from '@/domain/garage/entries';
+import type { OdometerReading } from '@/domain/records';
+
+import { DateInput, NoteInput, OdometerInput } from './entryFields';
+import { EntryPage } from './EntryPage';
+import { type EntryFormProps, EntryRoute } from './EntryRoute';
+import { type EntryRules, useEntryForm } from './useEntryForm';
+
+const RULES: EntryRules<EntryDraft, OdometerReading> = {
+  draftOf: entryDraft,
+  read: readReading,
+  movedTo: withVehicle,
+  confirmation: ({ odometerKm }, _, display) => [
+    'Reading',
+    figureText(display.distance(scaled(odometerKm))),
+  ],
+};
+
+export function ReadingForm({ id }: { id?: string }): ReactElement {
+  return <EntryRoute kind="reading" id={id} Fields={ReadingFields} />;
+}
+
+function ReadingFields(props: EntryFormProps<OdometerReading>): ReactElement {
+  const entry = useEntryForm(props, RULES);
+  return (
+    <EntryPage noun="reading" entry={entry}>
+      <OdometerInput
+        entry={entry}
+        autoFocus={!props.original}
+        onSubmitEditing={entry.form.submit}
+      />
+      <DateInput entry={entry} mode="datetime" />
+      <NoteInput entry={entry} />
+    </EntryPage>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+
+import type { Checks } from '@/components/form/revive';
+import { type Form, useForm } from '@/components/form/useForm';
+import { useToast } from '@/components/toast/useToast';
+import type { Display } from '@/domain/display/display';
+import { displayOf, type EntryDraft } from '@/domain/forms/entryDraft';
+import type { Acceptance, EntryContext, FormResult, FormSubject } from '@/domain/forms/form';
+import { findLog, type VehicleLog } from '@/domain/garage/garage';
+import type { EntryRecord } from '@/domain/garage/lists';
+import { DISTANCE_UNITS } from '@/domain/records/units';
+import { useGetState } from '@/store/hooks';
+import { selectActiveLog, selectGarage } from '@/store/selectors';
+import { type RecordEditor, useRecordEditor } from '@/store/useRecordEditor';
+import { oneOf } from '@/utils/shape';
+
+import type { EntryFormProps } from './EntryRoute';
+
+/** What one kind of entry brings to its form. */
+export interface EntryRules<Draft, Saved> {
+  draftOf: (subject: FormSubject<Saved>, log: VehicleLog) => Draft;
+  read: (
+    draft: Draft,
+    subject: FormSubject<Saved>,
+    context: EntryContext,
+  ) => FormResult<Draft, Saved>;
+  /** The draft, moved to another vehicle. */
+  movedTo: (draft: Draft, subject: FormSubject<Saved>, log: VehicleLog) => Draft;
+  /** What was saved, and then what to say of it. */
+  confirmation: (
+    record: Saved,
+    log: VehicleLog,
+    display: Display,
+  ) => [what: string, ...details: string[]];
+  checks?: Checks<Draft>;
+  bookkeeping?: (keyof Draft)[];
+}
+
+export interface EntryForm<Draft, Saved> {
+  form: Form<Draft>;
+  editor: RecordEditor<Saved>;
+  subject: FormSubject<Saved>;
+  /** The vehicle that is chosen now, and the units that the form is in. */
+  log: VehicleLog;
+  display: Display;
+  openedAt: number;
+  moveTo: (log: VehicleLog) => void;
+}
+
+export function useEntryForm<Draft extends EntryDraft, Saved extends EntryRecord>(
+  props: EntryFormProps<Saved>,
+  rules: EntryRules<Draft, Saved>,
+): EntryForm<Draft, Saved> {
+  const toast = useToast();
+  const getState = useGetState();
+  const editor = useRecordEditor(props.original);
+  const { subject } = editor;
+  const [openedAt] = useState(Date.now);
+
+  const form = useForm({
+    initial: () => rules.draftOf(subject, props.log),
+    keeper: editor.keeper,
+    checks: { distanceUnit: oneOf(DISTANCE_UNITS), ...rules.checks } as Checks<Draft>,
+    bookkeeping: rules.bookkeeping,
+    read: (draft) => rules.read(draft, subject, editor.entryContext(draft.vehicleId)),
+    save: async (accepted: Acceptance<Draft, Saved>) => {
+      await editor.save(accepted);
+      const { log } = editor.entryContext(accepted.record.vehicleId);
+      const [what, ...details] = rules.confirmation(
+        accepted.record,
+        log,
+        subject.display.withUnits(log.vehicle),
+      );
+      const where = log === selectActiveLog(getState()) ? '' : ` to ${log.vehicle.name}`;
+      toast({ message: [`${what} saved${where}`, ...details].join(' · ') });
+    },
+  });
+
+  // If its vehicle is gone, saving says so, and the driver can choose another.
+  const log = findLog(selectGarage(getState()), form.draft.vehicleId) ?? props.log;
+  return {
+    form,
+    editor,
+    subject,
+    log,
+    display: displayOf(form.draft, subject, log),
+    openedAt,
+    moveTo: (other) => form.update((draft) => rules.movedTo(draft, subject, other)),
+  };
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useNavigate } from '@/components/useNavigate';
+import { straysOf } from '@/domain/garage/garage';
+import { entryRecordsIn } from '@/domain/garage/lists';
+import { selectCatchingUp } from '@/store/account/selectors';
+import { useAppSelector } from '@/store/hooks';
+import { selectDisplay, selectGarage } from '@/store/selectors';
+
+/** Draws nothing unless there are damaged records, or entries with no vehicle. */
+export function SetAsideBanner(): ReactElement | null {
+  const navigate = useNavigate();
+  const garage = useAppSelector(selectGarage);
+  const display = useAppSelector(selectDisplay);
+  // While a sync is under way, their vehicle may still be coming.
+  const awaited = useAppSelector(selectCatchingUp);
+  const { damaged } = garage.records;
+  const strays = awaited
+    ? 0
+    : straysOf(garage).flatMap(([, lists]) => entryRecordsIn(lists)).length;
+  if (!damaged[0] && strays === 0) return null;
+
+  const more = damaged.length > 1 ? `, and ${display.number(damaged.length - 1)} more` : '';
+  const text = damaged[0]
+    ? `Damaged, and set aside: ${damaged[0].name}${more}.`
+    : `${display.count(strays, 'entry has', 'entries have')} no vehicle.`;
+  return (
+    <Banner text={text}>
+      <Button label="Review" kind="secondary" onPress={() => navigate.open('SetAside')} />
+    </Banner>
+  );
+}

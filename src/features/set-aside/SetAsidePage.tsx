@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { ScrollPage } from '@/components/ScrollPage';
+import { Page } from '@/components/sheets/Page';
+import { useToast } from '@/components/toast/useToast';
+import { useTask } from '@/components/useTask';
+import type { ChangeBuilder } from '@/domain/garage/changes';
+import { straysOf } from '@/domain/garage/garage';
+import { commitUndoably } from '@/store/confirmed';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectGarage } from '@/store/selectors';
+
+import { DamagedCard } from './DamagedCard';
+import { StraysCard } from './StraysCard';
+
+/** More are shown as these are dealt with. */
+const MOST_SHOWN = 30;
+
+/** What the app holds and counts in no figure: damaged records, and entries with no vehicle. */
+export function SetAsidePage(): ReactElement {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const task = useTask();
+  const garage = useAppSelector(selectGarage);
+  const { damaged } = garage.records;
+  const strays = straysOf(garage);
+
+  const settle = (build: ChangeBuilder, message: string): void =>
+    void task.run('Nothing was changed.', async () =>
+      toast({ message, undo: await dispatch(commitUndoably(build)) }),
+    );
+
+  return (
+    <Page title="Set aside">
+      <ScrollPage>
+        <Notice message={task.failure} />
+        {damaged.slice(0, MOST_SHOWN).map((record) => (
+          <DamagedCard key={record.id} record={record} onSettle={settle} />
+        ))}
+        {strays.slice(0, MOST_SHOWN).map(([vehicleId, entries]) => (
+          <StraysCard key={vehicleId} vehicleId={vehicleId} entries={entries} onSettle={settle} />
+        ))}
+        {damaged.length + strays.length === 0 && (
+          <EmptyState
+            icon="check"
+            title="Nothing is set aside"
+            message="Every entry is in its vehicle’s history."
+          />
+        )}
+      </ScrollPage>
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Disclosure } from '@/components/Disclosure';
+import { CurrencyField } from '@/components/fields/CurrencyField';
+import type { VehicleDraft } from '@/domain/forms/vehicleDraft';
+import { settingsOfRegion } from '@/domain/records/regions';
+import type { Settings } from '@/domain/records/settings';
+import { economyUnit, fuelUnit, measureOf } from '@/domain/records/units';
+import { deviceRegion } from '@/services/locale';
+import { space, themedStyles } from '@/styles';
+import { currencySymbol } from '@/utils/currency';
+
+import { UnitChoices } from './UnitChoices';
+
+interface Props {
+  draft: VehicleDraft;
+  onChange: (units: Partial<VehicleDraft>) => void;
+}
+
+/** The first vehicle's units, which become the settings. */
+export function FirstUnits({ draft, onChange }: Props): ReactElement {
+  const styles = useStyles();
+  const [regional] = useState(() => settingsOfRegion(deviceRegion()));
+  const measure = measureOf(draft.fuelType);
+  const summaryOf = ({ currency, distanceUnit, volumeUnit, economyFormat }: Settings): string =>
+    [
+      currencySymbol(currency),
+      distanceUnit,
+      fuelUnit(measure, volumeUnit),
+      economyUnit(economyFormat, measure).label,
+    ].join(', ');
+  return (
+    <Card style={styles.card}>
+      <Disclosure label="Units" hint={summaryOf(draft)}>
+        <CurrencyField value={draft.currency} onChange={(currency) => onChange({ currency })} />
+        <UnitChoices draft={draft} onChange={onChange} />
+      </Disclosure>
+      {regional && summaryOf(regional) !== summaryOf(draft) && (
+        <Button
+          label={`Use ${summaryOf(regional)}`}
+          kind="secondary"
+          onPress={() => onChange(regional)}
+          style={styles.offer}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  card: { paddingVertical: space.xs },
+  offer: { marginBottom: space.md },
+}));

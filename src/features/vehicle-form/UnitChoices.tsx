@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import type { VehicleDraft } from '@/domain/forms/vehicleDraft';
+import {
+  DISTANCE_UNITS,
+  ECONOMY_FORMATS,
+  economyUnit,
+  measureOf,
+  VOLUME_UNITS,
+} from '@/domain/records/units';
+
+interface Props {
+  draft: VehicleDraft;
+  onChange: (units: Partial<VehicleDraft>) => void;
+}
+
+export function UnitChoices({ draft, onChange }: Props): ReactElement {
+  const measure = measureOf(draft.fuelType);
+  const labelOf = (format: VehicleDraft['economyFormat']): string =>
+    economyUnit(format, measure).label;
+  // In kg or kWh, the two kinds of mpg are one.
+  const formats = ECONOMY_FORMATS.filter(
+    (format) =>
+      format ===
+      [draft.economyFormat, ...ECONOMY_FORMATS].find((each) => labelOf(each) === labelOf(format)),
+  );
+  return (
+    <>
+      <ChoiceField
+        label="Distance"
+        options={DISTANCE_UNITS}
+        value={draft.distanceUnit}
+        onChange={(distanceUnit) => onChange({ distanceUnit })}
+      />
+      {[draft.fuelType, draft.secondFuelType].some((fuel) => fuel && measureOf(fuel) === 'L') && (
+        <ChoiceField
+          label="Fuel"
+          options={VOLUME_UNITS}
+          value={draft.volumeUnit}
+          onChange={(volumeUnit) => onChange({ volumeUnit })}
+        />
+      )}
+      <ChoiceField
+        label="Economy"
+        options={formats}
+        labels={Object.fromEntries(formats.map((format) => [format, labelOf(format)]))}
+        value={draft.economyFormat}
+        onChange={(economyFormat) => onChange({ economyFormat })}
+      />
+    </>
+  );
+}

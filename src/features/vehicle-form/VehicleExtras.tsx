@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+
+import { Disclosure } from '@/components/Disclosure';
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { DateField } from '@/components/fields/DateField';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { TextField } from '@/components/fields/TextField';
+import type { Form } from '@/components/form/useForm';
+import { FUEL_TYPE_LABELS } from '@/domain/display/labels';
+import type { VehicleDraft, VehicleSubject } from '@/domain/forms/vehicleDraft';
+import { FUEL_TYPES } from '@/domain/records';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
+import { currencySymbol } from '@/utils/currency';
+
+import { UnitChoices } from './UnitChoices';
+
+interface Props {
+  form: Form<VehicleDraft>;
+  subject: VehicleSubject;
+  /** Absent for the first vehicle, whose units are the settings. */
+  onUnits?: (units: Partial<VehicleDraft>) => void;
+}
+
+const FOLDED = ['plate', 'purchaseDate', 'purchasePrice', 'saleDate', 'salePrice'] as const;
+
+/** The fields that few vehicles need. */
+export function VehicleExtras({ form, subject, onUnits }: Props): ReactElement {
+  const today = useAppSelector(selectToday);
+  const { draft } = form;
+  const { original, display } = subject;
+  const { distanceUnit, volumeUnit, economyFormat } = display.settings;
+  const price = { hint: 'Optional', numeric: true, unit: currencySymbol(draft.currency) };
+  const second = draft.secondFuelType === draft.fuelType ? null : draft.secondFuelType;
+  return (
+    <Disclosure
+      label="More"
+      hint={original ? 'Plate, second fuel, units, purchase, sale' : 'Plate, second fuel, purchase'}
+      needed={draft.sold || FOLDED.some((name) => form.errors[name])}
+    >
+      <TextField label="Plate" hint="Optional" autoCorrect={false} {...form.text('plate')} />
+      <ChoiceField
+        label="Second fuel"
+        options={['none', ...FUEL_TYPES.filter((fuel) => fuel !== draft.fuelType)] as const}
+        labels={{ none: 'None', ...FUEL_TYPE_LABELS }}
+        namePrefix="Second fuel: "
+        value={second ?? 'none'}
+        onChange={(picked) => form.set('secondFuelType')(picked === 'none' ? null : picked)}
+      />
+      {onUnits && (
+        <SwitchRow
+          label="Own units"
+          hint="Otherwise it follows Settings"
+          value={draft.ownUnits}
+          onChange={(ownUnits) => onUnits({ ownUnits, distanceUnit, volumeUnit, economyFormat })}
+        />
+      )}
+      {onUnits && draft.ownUnits && <UnitChoices draft={draft} onChange={onUnits} />}
+      <TextField label="Purchase price" {...price} {...form.text('purchasePrice')} />
+      <DateField
+        label="Purchase date"
+        hint="Optional"
+        mode="date"
+        value={draft.purchaseDate}
+        onChange={form.set('purchaseDate')}
+        {...form.field('purchaseDate')}
+      />
+      {original && (
+        <SwitchRow
+          label="Sold"
+          hint="Archives it, with its history"
+          value={draft.sold}
+          onChange={form.set('sold')}
+        />
+      )}
+      {draft.sold && (
+        <>
+          <TextField label="Sale price" {...price} {...form.text('salePrice')} />
+          <DateField
+            label="Sale date"
+            mode="date"
+            value={draft.saleDate ?? original?.saleDate ?? today}
+            onChange={form.set('saleDate')}
+            {...form.field('saleDate')}
+          />
+        </>
+      )}
+    </Disclosure>
+  );
+}

@@ -1,0 +1,38 @@
+import { type Day, daysIn, type Month, twoDigits } from './calendar';
+import { firstIndexWhere } from './sorted';
+import { MS_PER_DAY } from './timestamp';
+
+/** Both days are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export const ALL_DAYS: DayRange = { from: '1900-01-01', to: '2999-12-31' };
+
+export function addDays(day: Day, count: number): Day {
+  return new Date(Date.parse(day) + count * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function daysBetween(earlier: Day, later: Day): number {
+  return (Date.parse(later) - Date.parse(earlier)) / MS_PER_DAY;
+}
+
+/** A month, or its first days. */
+export function monthRange(month: Month, throughDay = 31): DayRange {
+  return { from: `${month}-01`, to: `${month}-${twoDigits(Math.min(throughDay, daysIn(month)))}` };
+}
+
+/** Time zones can put a later moment up to two calendar days before an earlier one. */
+const ZONE_SLACK = 2;
+
+/** The items that fall in a range, from a list in order of time. */
+export function within<T extends { day: Day }>({ from, to }: DayRange, items: readonly T[]): T[] {
+  const [early, late] = [addDays(from, -ZONE_SLACK), addDays(to, ZONE_SLACK)];
+  return items
+    .slice(
+      firstIndexWhere(items, ({ day }) => day >= early),
+      firstIndexWhere(items, ({ day }) => day > late),
+    )
+    .filter(({ day }) => day >= from && day <= to);
+}
