@@ -13,6 +13,7 @@ import {
   createElement,
   memo,
   type ReactElement,
+  useEffect,
   useMemo,
   useState,
 } from 'react';
@@ -27,11 +28,15 @@ import type { Drafts } from '@/store/drafts/drafts';
 import { ScreenDraft, ScreenDraftContext } from '@/store/drafts/screenDraft';
 import { layout, useTheme } from '@/styles';
 
+import { loadLaterScreens } from './later';
 import { HOME, linkTo, type Place, stackOf } from './links';
 import { type RouteName, ROUTES } from './routes';
 import { StackKeeper } from './StackKeeper';
 
 const Stack = createNativeStackNavigator();
+
+/** Lets the first screen be drawn. */
+const LOAD_AFTER_MS = 100;
 
 const OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
@@ -89,6 +94,11 @@ export function Navigator({ drafts, links, ready }: Props): ReactElement {
     const unsaved = drafts.all().map(({ link }) => link);
     return { routes: ready ? stackOf(links, unsaved) : [HOME] };
   });
+  // If this fails, a screen tries again as it opens.
+  useEffect(() => {
+    const timer = setTimeout(() => void loadLaterScreens().catch(() => {}), LOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.background } };

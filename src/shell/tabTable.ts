@@ -2,8 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components/Icon';
 import { Dashboard } from '@/features/dashboard/Dashboard';
-import { Expenses } from '@/features/expenses/Expenses';
-import { FillUps } from '@/features/fill-ups/FillUps';
+
+import { later } from './later';
 
 interface Tab<Key> {
   /** Also its link. */
@@ -17,8 +17,8 @@ const tabs = <const Key extends string>(...all: Tab<Key>[]): Tab<Key>[] => all;
 
 export const TABS = tabs(
   { key: 'dashboard', title: 'Dashboard', iconName: 'dashboard', screen: () => Dashboard },
-  { key: 'fill-ups', title: 'Fill-ups', iconName: 'fuel', screen: () => FillUps },
-  { key: 'expenses', title: 'Expenses', iconName: 'expense', screen: () => Expenses },
+  { key: 'fill-ups', title: 'Fill-ups', iconName: 'fuel', screen: later('FillUps') },
+  { key: 'expenses', title: 'Expenses', iconName: 'expense', screen: later('Expenses') },
 );
 
 export type TabKey = (typeof TABS)[number]['key'];

@@ -1,0 +1,31 @@
+import { type ComponentType, createElement, type ReactElement, useEffect, useState } from 'react';
+
+import type * as LaterScreens from './laterScreens';
+
+type Screens = typeof LaterScreens;
+
+let screens: Screens | undefined;
+
+/** Called once the first screen is drawn, so that the others are there before they are tapped. */
+export async function loadLaterScreens(): Promise<Screens> {
+  return (screens ??= await import('./laterScreens'));
+}
+
+/** A screen from `laterScreens.ts`, for the table of routes or of tabs. */
+export function later<Name extends keyof Screens>(name: Name): () => Screens[Name] {
+  function Later(props: object): ReactElement | null {
+    const [{ loaded, error }, setState] = useState<{ loaded?: Screens; error?: unknown }>({
+      loaded: screens,
+    });
+    useEffect(() => {
+      if (loaded) return;
+      loadLaterScreens().then(
+        (all) => setState({ loaded: all }),
+        (failure: unknown) => setState({ error: failure }),
+      );
+    }, [loaded]);
+    if (error) throw error;
+    return loaded ? createElement(loaded[name] as ComponentType, props) : null;
+  }
+  return () => Later as Screens[Name];
+}

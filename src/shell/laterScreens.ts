@@ -1,0 +1,16 @@
+// The screens that start-up does not wait for. On the web they are a script of their own. It is one
+// script, since the bundler would load at once whatever several had in common.
+export { ExpenseForm } from '@/features/entry-forms/ExpenseForm';
+export { FillUpForm } from '@/features/entry-forms/FillUpForm';
+export { ReadingForm } from '@/features/entry-forms/ReadingForm';
+export { Expenses } from '@/features/expenses/Expenses';
+export { FillUps } from '@/features/fill-ups/FillUps';
+export { GaragePage } from '@/features/garage/GaragePage';
+export { ImportPage } from '@/features/import/ImportPage';
+export { MergePage } from '@/features/merge/MergePage';
+export { SetAsidePage } from '@/features/set-aside/SetAsidePage';
+export { CurrencyPage } from '@/features/settings/CurrencyPage';
+export { SettingsPage } from '@/features/settings/SettingsPage';
+export { ServerPage } from '@/features/sign-in/ServerPage';
+export { SignInPage } from '@/features/sign-in/SignInPage';
+export { VehicleForm } from '@/features/vehicle-form/VehicleForm';
