@@ -31,6 +31,12 @@ test('keeps a fill-up typed on both once, with both notes', () => {
   ]);
 });
 
+test('does not take two unknown volumes for the same one', () => {
+  const unknown = { volume: undefined, unitPrice: undefined };
+  const entries = [F(1000, 30, unknown), F(1000, 5, ofTwin(unknown))];
+  expect(merged(entries).fillUps).toHaveLength(2);
+});
+
 test('pairs expenses one to one, so that two equal tolls in a day stay two', () => {
   const { expenses } = merged([
     E('tolls', 100),

@@ -45,7 +45,7 @@ function marksOf(record: StoredRecord): string[] {
     // The second may have been typed days later, and with the total in place of the volume.
     const place = odometerKm ?? dayOf(date as string);
     return [
-      mark(place, fuelType, volume),
+      ...(Number(volume) ? [mark(place, fuelType, volume)] : []),
       ...(Number(total) ? [mark(place, total, currency)] : []),
     ];
   }
