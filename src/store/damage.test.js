@@ -3,7 +3,7 @@ import { disk } from '@tests/support/storage';
 import { start } from '@tests/support/store';
 import * as fc from 'fast-check';
 
-import { workOutEconomy } from '@/domain/fuel/economy';
+import { economyOf } from '@/domain/fuel/economy';
 import { changeLocal, saveRecord } from '@/domain/garage/changes';
 import { discardDamaged } from '@/domain/garage/damage';
 import { straysOf } from '@/domain/garage/garage';
@@ -16,7 +16,7 @@ const all = (records) => () => ({ records });
 const pageKeys = () => JSON.parse(disk.data.garage.index).pages.map(({ key }) => key);
 const damagedIn = (app) => app.garage().records.damaged;
 const economies = (app) =>
-  workOutEconomy(app.garage().logs[0]).outcomes.map((each) =>
+  economyOf(app.garage().logs[0]).outcomes.map((each) =>
     typeof each === 'string' ? each : displayWith().economy(each).value,
   );
 

@@ -44,6 +44,9 @@ test('a vehicle needs a name, and CNG is in kg whatever the volume unit', async 
   type({ 'Tank capacity': 12 });
   await choose('CNG');
   expect(field('Tank capacity')).toHaveDisplayValue('');
+  await choose('Petrol');
+  expect(field('Tank capacity')).toHaveDisplayValue('12');
+  await choose('CNG');
   await tap('Save');
   expect(screen.getByText('Give the vehicle a name.')).toBeVisible();
   type({ Name: 'Auto' });

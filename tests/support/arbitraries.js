@@ -2,7 +2,10 @@ import * as fc from 'fast-check';
 
 import { CATEGORY_IDS, FUEL_TYPES, VEHICLE_TYPES } from '@/domain/records';
 import { DISTANCE_UNITS, ECONOMY_FORMATS, VOLUME_UNITS } from '@/domain/records/units';
+import { addDays } from '@/utils/dayRange';
 import { Decimal } from '@/utils/decimal';
+
+import { E, F, on } from './records';
 
 const oneOf = (values) => fc.constantFrom(...values);
 const rarely = fc.integer({ min: 0, max: 7 }).map((n) => n === 0);
@@ -19,6 +22,11 @@ const converted = (typed, factor) =>
   );
 const money = fc.integer({ min: 1, max: 1e9 }).map((n) => (n / 100).toFixed(2));
 const km = converted(decimal(900_000, 3), '1.609344');
+
+const rare = (arbitrary) =>
+  fc.tuple(rarely, arbitrary).map(([is, value]) => (is ? value : undefined));
+const usual = (arbitrary) => fc.option(arbitrary, { freq: 10, nil: undefined });
+const mark = rare(fc.constant(true));
 
 const AWKWARD = [
   '=',
@@ -77,17 +85,27 @@ const record = (kind, fields) =>
   );
 
 const entries = (vehicleId) => {
-  const shared = { vehicleId, currency: oneOf(['INR', 'INR', 'INR', 'EUR']), note: text };
+  const shared = {
+    vehicleId,
+    currency: oneOf(['INR', 'INR', 'INR', 'EUR']),
+    note: text,
+    free: mark,
+    homeAmount: rare(money),
+    homeCurrency: rare(oneOf(['INR'])),
+  };
   return fc.array(
     fc.oneof(
       record('fillUp', {
         ...shared,
         date: timestamp,
-        odometerKm: fc.oneof(km, oneOf(['1000', '1450'])),
+        odometerKm: usual(fc.oneof(km, oneOf(['1000', '1450']))),
         fuelType: oneOf(['petrol', 'petrol', 'petrol', 'diesel', 'cng']),
-        volume: converted(decimal(200, 3), '3.785411'),
+        volume: usual(converted(decimal(200, 3), '3.785411')),
         unitPrice: decimal(500, 4),
-        total: money,
+        total: usual(money),
+        computed: rare(oneOf(['volume', 'none'])),
+        secondFuelKm: rare(decimal(300, 1)),
+        batteryPercent: rare(decimal(100, 1)),
         fullTank: rarely.map((rare) => !rare),
         missedPrevious: rarely,
       }),
@@ -95,9 +113,11 @@ const entries = (vehicleId) => {
         ...shared,
         date: day,
         categoryId: oneOf(CATEGORY_IDS),
-        amount: money,
+        amount: usual(money),
+        refund: mark,
         odometerKm: fc.option(km, { freq: 2, nil: undefined }),
       }),
+      record('reading', { vehicleId, date: timestamp, odometerKm: km, note: text }),
     ),
     { maxLength: 25, size: 'max' },
   );
@@ -115,7 +135,11 @@ export const anyRecords = fc
       type: oneOf(VEHICLE_TYPES),
       fuelType: oneOf(FUEL_TYPES),
       tankCapacity: fc.option(decimal(2_000, 3), { nil: undefined }),
-      startOdometerKm: km,
+      startOdometerKm: usual(km),
+      plate: rare(oneOf(['MH 12 AB 1234', '007'])),
+      distanceUnit: rare(oneOf(DISTANCE_UNITS)),
+      saleDate: rare(day),
+      salePrice: rare(money),
     }),
     { minLength: 1, maxLength: 3, selector: ({ id }) => id },
   )
@@ -128,7 +152,7 @@ export const anyRecords = fc
   });
 
 export const anyUnits = fc.record({
-  currency: oneOf(['INR', 'EUR', 'JPY']),
+  currency: oneOf(['INR', 'EUR', 'JPY', 'KWD']),
   distanceUnit: oneOf(DISTANCE_UNITS),
   volumeUnit: oneOf(VOLUME_UNITS),
   economyFormat: oneOf(ECONOMY_FORMATS),
@@ -138,3 +162,28 @@ export const withShuffle = (lists) =>
   lists.chain((list) =>
     fc.tuple(fc.constant(list), fc.shuffledSubarray(list, { minLength: list.length })),
   );
+
+/** A history in order, in rupees: tanks on later and later days, and expenses among them. */
+export const orderlyEntries = fc
+  .array(
+    fc.record({
+      days: fc.integer({ min: 0, max: 50 }),
+      driven: fc.integer({ min: 1, max: 900 }),
+      volume: fc.integer({ min: 1, max: 60 }),
+      fullTank: fc.boolean(),
+      missedPrevious: rarely,
+      toll: rare(fc.integer({ min: 1, max: 5_000 })),
+    }),
+    { minLength: 2, maxLength: 30, size: 'max' },
+  )
+  .map((stops) => {
+    let [date, odometer] = ['2024-01-15', 1_000];
+    return stops.flatMap(({ days, driven, volume, toll, ...flags }) => {
+      date = addDays(date, days);
+      odometer += driven;
+      return [
+        F(odometer, volume, { ...on(date), ...flags }),
+        ...(toll ? [E('tolls', toll, date)] : []),
+      ];
+    });
+  });

@@ -11,6 +11,7 @@ export const ZONES = [
 ];
 export const ENGLISH = { decimalSign: '.', groupSign: ',', lakhs: false };
 export const GERMAN = { decimalSign: ',', groupSign: '.', lakhs: false };
+export const INDIAN = { ...ENGLISH, lakhs: true };
 export const US_UNITS = { distanceUnit: 'mi', volumeUnit: 'US gal', economyFormat: 'mpg (US)' };
 export const NOW = Date.parse('2026-06-15T12:00:00Z');
 
@@ -63,6 +64,15 @@ export const E = (categoryId, amount, date = '2026-03-10', more) => ({
   currency: 'INR',
   note: '',
   ...more,
+});
+
+export const R = (km, day) => ({
+  kind: 'reading',
+  ...common(),
+  vehicleId: 'car',
+  ...on(day),
+  odometerKm: String(km),
+  note: '',
 });
 
 export const settingsRecord = (settings) => ({

@@ -1,9 +1,11 @@
 import { anyUnits, decimal } from '@tests/support/arbitraries';
+import { fill } from '@tests/support/forms';
 import {
   displayWith,
   E,
   F,
   GERMAN,
+  INDIAN,
   logOf,
   NOW,
   on,
@@ -13,20 +15,8 @@ import {
 } from '@tests/support/records';
 import * as fc from 'fast-check';
 
+import { previewOf } from '../fuel/preview';
 import { isStoredRecord } from '../records';
-import { fillUpDraft, fillUpPumpFields, readFillUp } from './fillUpForm';
-import { editPump } from './pump';
-
-/** Opens the form, types the values in order, and saves. */
-function fill(typed, { log = logOf([]), display = displayWith(), original } = {}) {
-  const subject = { id: original?.id ?? 'new', original, display };
-  const fields = fillUpPumpFields(subject, log);
-  let draft = fillUpDraft(subject, log);
-  for (const [name, value] of Array.isArray(typed) ? typed : Object.entries(typed)) {
-    draft = name in fields ? editPump(draft, name, value, fields) : { ...draft, [name]: value };
-  }
-  return { draft, ...readFillUp(draft, subject, { log, now: NOW }) };
-}
 
 const USUAL = { odometer: '12450', volume: '30', price: '100' };
 const german = { display: displayWith({}, GERMAN) };
@@ -47,15 +37,102 @@ describe('volume, price and total', () => {
     });
   });
 
-  test('the two edited last compute the third', () => {
-    expect(fill({ ...USUAL, total: '3100' }).draft).toMatchObject({
-      volume: '31',
-      computed: 'volume',
+  test('all three are kept as typed, and the difference is a discount', () => {
+    const log = logOf([F(1000)]);
+    const { record, asked } = fill(
+      { odometer: '1600', volume: '40', price: '1.85', total: '69' },
+      { log: logOf([]) },
+    );
+    expect(record).toMatchObject({
+      volume: '40',
+      unitPrice: '1.85',
+      total: '69.00',
+      computed: 'none',
     });
-    expect(fill({ odometer: '1', price: '100', volume: '30', total: '3100' }).draft).toMatchObject({
-      price: '103.3333',
+    expect(asked).toEqual([]);
+    expect(previewOf(record, log).outcome).toMatchObject({ distance: 600e9, volume: 40e9 });
+  });
+
+  test('a difference above a fifth is asked about', () => {
+    expect(fill({ ...USUAL, total: '2400' }).asked).toEqual([]);
+    const form = fill({ ...USUAL, total: '300' });
+    expect(form.questions[0].detail).toBe('The total would mean ₹2,700.00 off.');
+    expect(form.answer('Work out the total').record).toMatchObject({
+      total: '3000.00',
+      computed: 'total',
+    });
+  });
+
+  test('a corrected volume keeps the typed total, and a corrected total the typed price', () => {
+    const log = logOf([F(1000, 30, { unitPrice: '110' })]);
+    const byVolume = fill({ odometer: '1400', volume: '25.8', total: '2,950' }, { log }).record;
+    expect(fill({ volume: '28.5' }, { log, original: byVolume }).record).toMatchObject({
+      total: '2950.00',
+      unitPrice: '103.51',
+    });
+    const byAmount = fill({ odometer: '1400', price: '100', total: '2,300' }).record;
+    expect(fill({ total: '3,200' }, { original: byAmount }).record).toMatchObject({
+      volume: '32',
+      unitPrice: '100',
+    });
+  });
+
+  test('a price from last time gives way to a total, also in a later edit', () => {
+    const log = logOf([F(1000)]);
+    const { record } = fill({ odometer: '1400', volume: '30' }, { log });
+    expect(record).toMatchObject({ total: '3000.00', computed: 'total', priceCarried: true });
+    expect(fill({ total: '3090' }, { log, original: record }).record).toMatchObject({
+      volume: '30',
+      unitPrice: '103',
       computed: 'price',
+      priceCarried: undefined,
     });
+  });
+
+  test('no number that was typed is ever changed, whatever is typed after it or on reopening', () => {
+    const typing = fc.tuple(
+      fc.constantFrom('volume', 'price', 'total'),
+      fc.oneof(decimal(900, 2), fc.constant('')),
+    );
+    const session = fc.array(typing, { maxLength: 6 });
+    fc.assert(
+      fc.property(session, session, fc.boolean(), (first, second, hasLastPrice) => {
+        const log = logOf(hasLastPrice ? [F(1000)] : []);
+        const check = ({ record }, typed) => {
+          const saved = { volume: record.volume, price: record.unitPrice, total: record.total };
+          for (const [name, text] of Object.entries(Object.fromEntries(typed)))
+            if (text !== '') expect(Number(saved[name])).toBe(Number(text));
+        };
+        const made = fill([['odometer', '1400'], ...first], { log });
+        fc.pre(made.record !== undefined);
+        check(made, first);
+        const edited = fill(second, { log, original: made.record });
+        fc.pre(edited.record !== undefined);
+        check(edited, [...first, ...second]);
+      }),
+      { numRuns: 1_000 },
+    );
+  });
+
+  test.each([
+    ['KWD', { volume: '41.5', total: '4.358' }, '4.358'],
+    ['JPY', { volume: '35.5', price: '1,299' }, '46115.00'],
+    ['CLP', { volume: '35.5', price: '1.299' }, '46115.00'],
+    ['CLP', { volume: '30', total: '38.970' }, '38970.00'],
+  ])('%s has its own places: %j', (currency, typed, total) => {
+    const { record } = fill({ odometer: '1', ...typed }, { display: displayWith({ currency }) });
+    expect(record.total).toBe(total);
+  });
+
+  test('a total of 38.970 in pesos is the same on a German device', () => {
+    const display = displayWith({ currency: 'CLP' }, GERMAN);
+    for (const total of ['38.970', '38,970'])
+      expect(fill({ odometer: '1', volume: '30', total }, { display }).record.total).toBe(
+        '38970.00',
+      );
+    expect(fill({ odometer: '1', total: '38,97' }, { display }).errors.total).toMatch(
+      'no decimal places',
+    );
   });
 
   test('the last price is filled in, so one number is enough', () => {
@@ -66,37 +143,36 @@ describe('volume, price and total', () => {
   });
 
   test('erasing a number takes its result with it', () => {
-    const { draft, errors } = fill([
+    const { draft, asked } = fill([
       ['odometer', '1'],
       ['price', '100'],
       ['volume', '3'],
       ['volume', ''],
     ]);
     expect(draft).toMatchObject({ price: '100', total: '' });
-    expect(errors).toEqual({ volume: 'Enter the volume.' });
+    expect(asked).toEqual(['incomplete']);
   });
 
   test('a result that was erased is computed again on saving', () => {
     expect(fill({ ...USUAL, total: '' }).record.total).toBe('3000.00');
   });
 
-  test('correcting a saved total leaves the volume alone', () => {
-    const original = F(1000);
-    expect(fill({ total: '3030' }, { original, log: logOf([original]) }).record).toMatchObject({
-      volume: '30',
-      unitPrice: '101',
+  test('editing a record from 0.1.0 asks which number to keep', () => {
+    const original = F(1000, 25.8, { unitPrice: '114.3411', total: '2950.00' });
+    const form = fill({ volume: '28.5' }, { original });
+    expect(form.buttons).toEqual(['Keep the total', 'Keep the price']);
+    expect(form.answer('Keep the total').record).toMatchObject({
+      total: '2950.00',
+      unitPrice: '103.51',
+      computed: 'price',
     });
-  });
-
-  test('correcting a fill-up bought by amount keeps the price or the total', () => {
-    const original = F(1000, 4.785, { unitPrice: '104.5', total: '500.00' });
-    expect(fill({ total: '600' }, { original }).record).toMatchObject({
-      volume: '5.742',
-      unitPrice: '104.5',
+    expect(form.answer('Keep the price').record).toMatchObject({
+      total: '3258.72',
+      computed: 'total',
     });
-    expect(fill({ price: '100' }, { original }).record).toMatchObject({
-      volume: '5',
-      total: '500.00',
+    expect(fill({ note: 'x' }, { original })).toMatchObject({
+      asked: [],
+      record: { computed: undefined },
     });
   });
 
@@ -124,16 +200,29 @@ describe('typed numbers', () => {
       odometerKm: '12450',
       volume: '4.785',
     });
-    expect(fill({ ...USUAL, price: '1,799' }).errors).toEqual({
-      price: 'Is this 1.799 or 1799? Type the one you mean.',
-    });
+    const unclear = fill({ ...USUAL, price: '1.799' }, german);
+    expect([unclear.errors, unclear.buttons]).toEqual([
+      { price: 'Is the price 1,799 or 1799?' },
+      ['1,799', '1799'],
+    ]);
+    expect(unclear.answer('1,799').record).toMatchObject({ unitPrice: '1.799', total: '53.97' });
+  });
+
+  test.each([
+    ['1,00', ['1.00', '100.00']],
+    ['1,5000', ['1.50', '15000.00']],
+    ['1.500', ['1.50', '1500.00']],
+    ['1,500', []],
+    ['1,00,000', []],
+  ])('the amount %s on an Indian device offers %j', (total, buttons) => {
+    const display = displayWith({}, INDIAN);
+    expect(fill({ odometer: '1', volume: '30', total }, { display }).buttons).toEqual(buttons);
   });
 
   test.each([
     ['odometer', 'abc', 'plain number'],
     ['odometer', '1e3', 'plain number'],
     ['odometer', '-5', 'below 0'],
-    ['odometer', '', 'Enter the'],
     ['volume', '-5', 'above 0'],
     ['volume', '0', 'above 0'],
     ['volume', '0.0001', 'above 0'],
@@ -176,7 +265,7 @@ describe('typed numbers', () => {
         decimal(200, 3),
         decimal(900, 4),
         (units, others, odometer, volume, price) => {
-          fc.pre(volume * price >= 0.01);
+          fc.pre(volume * price >= 1 && !(units.currency === 'JPY' && /\.\d{3}$/.test(price)));
           const { record } = fill({ odometer, volume, price }, { display: displayWith(units) });
           expect(isStoredRecord(record)).toBe(true);
           expect(fill({}, { display: displayWith(units), original: record }).draft).toMatchObject({
@@ -229,12 +318,12 @@ describe.each(ZONES)('dates, with the phone in %s', (zone) => {
     const at = (odometer) =>
       fill({ ...USUAL, volume: '5', odometer, date: '2026-03-15T12:00' }, { log });
     expect(at('1449').errors.odometer).toBe(
-      'Odometer is lower than your previous entry.\n10 Mar 2026: 1,450 km',
+      'Odometer is lower than your previous entry.\nFill-up on 10 Mar 2026 at 12:00: 1,450 km',
     );
     expect(at('1901').errors.odometer).toBe(
-      'Odometer is higher than your next entry.\n20 Mar 2026: 1,900 km',
+      'Odometer is higher than your next entry.\nFill-up on 20 Mar 2026 at 12:00: 1,900 km',
     );
-    expect([at('1450').questions, at('1900').questions]).toEqual([[], []]);
+    expect([at('1450').errors, at('1900').errors]).toEqual([undefined, undefined]);
   });
 
   test('an entry is not its own neighbour', () => {

@@ -1,18 +1,18 @@
 import { anyEntries } from '@tests/support/arbitraries';
-import { displayWith, E, F, logOf, M, P } from '@tests/support/records';
+import { displayWith, E, F, logOf, M, P, vehicle } from '@tests/support/records';
 import * as fc from 'fast-check';
 
 import { figureText } from '../display/display';
-import { comparableSpans, totalConsumption, workOutEconomy } from './economy';
+import { ratingOf, totalConsumption } from './consumption';
+import { comparableSpans, economyOf as economyOfLog, yieldsBefore } from './economy';
+import { isRough } from './estimate';
+import { previewOf } from './preview';
 
-function economyOf(entries) {
-  const log = logOf(entries);
-  return workOutEconomy(log);
-}
+const economyOf = (entries, car) => economyOfLog(logOf(entries, vehicle(car)));
 
-function shown(entries, economyFormat = 'km/l') {
+function shown(entries, economyFormat = 'km/l', car = undefined) {
   const display = displayWith({ economyFormat });
-  const { outcomes, spans } = economyOf(entries);
+  const { outcomes, spans } = economyOf(entries, car);
   const total = totalConsumption(comparableSpans(spans));
   return {
     rows: outcomes.map((outcome) =>
@@ -22,6 +22,9 @@ function shown(entries, economyFormat = 'km/l') {
   };
 }
 
+const NO_READING = { odometerKm: undefined };
+const NO_VOLUME = { volume: undefined };
+const FREE = { free: true, total: undefined, unitPrice: undefined };
 const CNG = { fuelType: 'cng' };
 
 test.each([
@@ -76,10 +79,28 @@ test.each([
   ],
   ['CNG is in kg', [F(1000, 8, CNG), F(1200, 8, CNG)], ['first', '25.0'], '25.0 km/kg'],
   [
-    'litres and kg never meet',
-    [F(1000), F(1450), F(1600, 8, CNG), F(1800, 8, CNG)],
-    ['first', '15.0', 'mixedFuel', '25.0'],
-    '25.0 km/kg',
+    'free fuel counts',
+    [F(1000), F(1450, 30, FREE), F(1900)],
+    ['first', '15.0', '15.0'],
+    '15.0 km/l',
+  ],
+  [
+    'fuel with no reading counts in the next full tank',
+    [F(1000), F(0, 10, NO_READING), F(1600)],
+    ['first', 'noReading', '15.0'],
+    '15.0 km/l',
+  ],
+  [
+    'an unknown volume voids its span and starts the next',
+    [F(1000), F(1300, 1, NO_VOLUME), F(1750)],
+    ['first', 'noVolume', '15.0'],
+    '15.0 km/l',
+  ],
+  [
+    'an unknown partial volume voids the tank that follows',
+    [F(1000), P(1300, 1, NO_VOLUME), F(1750)],
+    ['first', 'noVolume', 'nearNoVolume'],
+    '—',
   ],
   [
     'a low reading voids the spans beside it',
@@ -173,5 +194,130 @@ test('no readings, in any order, give a span without distance or fuel', () => {
         economyOf(entries).spans.filter(({ distance, volume }) => !(distance > 0 && volume > 0)),
       ).toEqual([]);
     }),
+  );
+});
+
+describe('two fuels', () => {
+  const car = { fuelType: 'lpg', secondFuelType: 'petrol' };
+  const lpg = (km, volume, more) => F(km, volume, { fuelType: 'lpg', ...more });
+  const rows = (entries) => shown(entries, 'km/l', car).rows;
+
+  test('never blend, and neither voids the other', () => {
+    expect(rows([lpg(1000), F(1100, 5), lpg(1300, 30)])).toEqual(['first', 'secondFuel', '10.0']);
+    expect(rows([lpg(1000), F(1100, 5, { ...M, ...NO_VOLUME }), lpg(1300, 30)])[2]).toBe('10.0');
+  });
+
+  test('the main one leaves out the distance on the other, which has an economy only over that', () => {
+    const entries = [F(1000, 5), lpg(1000), lpg(1300, 30, { secondFuelKm: '60' }), F(1310, 5)];
+    expect(rows(entries)).toEqual(['first', 'first', '8.0', '12.0']);
+    expect(rows([lpg(1000), F(1100, 5), F(1200, 5)])).toEqual([
+      'first',
+      'secondFuel',
+      'secondFuel',
+    ]);
+    expect(rows([lpg(1000), lpg(1300, 30, { secondFuelKm: '300' })])[1]).toBe('noDistance');
+  });
+
+  test('a vehicle that was converted keeps the figures of its first fuel', () => {
+    expect(shown([F(1000), F(1450), F(1600, 8, CNG), F(1800, 8, CNG)], 'km/l', CNG)).toEqual({
+      rows: ['first', '15.0', 'first', '25.0'],
+      average: '25.0 km/kg',
+    });
+  });
+});
+
+describe('battery levels', () => {
+  const charge = (km, kWh, level) =>
+    F(km, kWh, { fuelType: 'electric', batteryPercent: String(level), fullTank: level === 100 });
+  const charges = [charge(1000, 20, 80), charge(1200, 42, 100), charge(1400, 18, 80)];
+
+  test('take the rise in the battery from what was added', () => {
+    expect(shown(charges, 'L/100km', { fuelType: 'electric', tankCapacity: '60' })).toEqual({
+      rows: ['first', '15.0', '15.0'],
+      average: '15.0 kWh/100km',
+    });
+  });
+
+  test('give no figure without a capacity, or where they cannot be right', () => {
+    expect(shown(charges, 'km/l', { fuelType: 'electric' }).rows).toEqual([
+      'noCapacity',
+      'first',
+      'noCapacity',
+    ]);
+    const impossible = [charge(1000, 20, 20), charge(1200, 10, 100)];
+    expect(shown(impossible, 'km/l', { fuelType: 'electric', tankCapacity: '60' }).rows[1]).toBe(
+      'oddLevels',
+    );
+  });
+});
+
+describe('a tank that is never filled', () => {
+  const value = (legs) => displayWith().economy(totalConsumption(legs)).value;
+  const estimate = (entries) => economyOf(entries).estimate;
+
+  test('gives a rough estimate from the third fill-up, and rows get no figure', () => {
+    const entries = [P(1000, 10), P(1150, 10), P(1300, 99)];
+    expect(estimate(entries.slice(0, 2))).toBeNull();
+    expect([value(estimate(entries).legs), isRough(estimate(entries).legs)]).toEqual([
+      '15.0',
+      true,
+    ]);
+    expect(shown(entries).rows).toEqual(['partial', 'partial', 'partial']);
+    expect(estimate([...entries, F(1450)])).toBeNull();
+  });
+
+  test('leaves out what is missed or unknown, and counts fuel with no reading', () => {
+    const entries = [
+      P(1000, 10),
+      P(0, 10, NO_READING),
+      P(1300, 10),
+      P(2000, 10, M),
+      P(2150, 1, NO_VOLUME),
+      P(2900, 10),
+      P(3050, 10),
+    ];
+    expect(totalConsumption(estimate(entries).legs)).toMatchObject({
+      distance: 600e9,
+      volume: 40e9,
+    });
+  });
+
+  test('has a recent figure over the last ten fill-ups, which is no longer rough', () => {
+    const slow = Array.from({ length: 5 }, (_, index) => P(100 * index, 10));
+    const { legs, recentLegs } = estimate([
+      ...slow,
+      ...Array.from({ length: 10 }, (_, index) => P(500 + 200 * index, 10)),
+    ]);
+    expect([value(legs), value(recentLegs), isRough(recentLegs)]).toEqual(['16.4', '20.0', false]);
+  });
+});
+
+test('a poor tank, and one too good to be true, are not rated good', () => {
+  const economy = economyOf([F(0), F(450), F(900), F(1330), F(1700), F(3000)]);
+  expect(economy.spans.map((span) => ratingOf(span, yieldsBefore(span, economy)))).toEqual([
+    'usual',
+    'good',
+    'usual',
+    'poor',
+    'doubtful',
+  ]);
+});
+
+test('the economy shown before Save is the one shown after it, however long the history', () => {
+  const stop = fc.record({ driven: fc.integer({ min: 0, max: 600 }), fullTank: fc.boolean() });
+  fc.assert(
+    fc.property(
+      fc.array(stop, { minLength: 1, maxLength: 80, size: 'max' }),
+      fc.nat(),
+      (stops, pick) => {
+        let km = 0;
+        const entries = stops.map(({ driven, fullTank }) => F((km += driven), 20, { fullTank }));
+        const at = pick % entries.length;
+        const before = previewOf(entries[at], logOf(entries.toSpliced(at, 1))).outcome;
+        const after = economyOf(entries).outcomes[at];
+        const gist = (outcome) => (outcome.end ? [outcome.distance, outcome.volume] : outcome);
+        expect(gist(before)).toEqual(gist(after));
+      },
+    ),
   );
 });

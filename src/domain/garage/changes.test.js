@@ -2,8 +2,9 @@ import { anyRecords, withShuffle } from '@tests/support/arbitraries';
 import { contextOf, E, F, garageWith, NOW, vehicle } from '@tests/support/records';
 import * as fc from 'fast-check';
 
-import { changeCurrency, deleteRecord, moveEntries, saveRecord, undoChange } from './changes';
+import { deleteRecord, moveEntries, saveRecord, undoChange } from './changes';
 import { applyChange, straysOf } from './garage';
+import { changeCurrency } from './relabel';
 
 test('updatedAt rises even when the clock has gone back', () => {
   const fillUp = F(1000, 30, { updatedAt: NOW + 5_000 });
