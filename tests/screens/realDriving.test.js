@@ -264,7 +264,8 @@ test('a sold vehicle is archived with its history and its prices', async () => {
   await tap('Close');
   expect(screen.getByRole('heading', { name: 'Van' })).toBeVisible();
   await tap('Garage');
-  await tap(/^Blue hatchback.*MH 12 AB 1234.*Sold on 20 Mar 2026/);
+  expect(button(/^Blue hatchback/)).toHaveTextContent(/MH 12 AB 1234.*Sold on 20 Mar 2026/);
+  await tap(/^Blue hatchback/);
   expect(figure('total-cost')).toHaveTextContent('₹2,12,000.00');
   expect(button('Add fill-up')).toBeNull();
 });

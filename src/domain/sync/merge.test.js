@@ -22,7 +22,8 @@ describe('a change', () => {
 
   test('has every field that moves with one that differs', () => {
     const { payload } = edit(expense, { amount: '120.00' }, 5);
-    expect(payload).toEqual({ updatedAt: T + 5, amount: '120.00', currency: 'INR' });
+    const unset = { free: null, refund: null, homeAmount: null, homeCurrency: null };
+    expect(payload).toEqual({ updatedAt: T + 5, amount: '120.00', currency: 'INR', ...unset });
   });
 
   test('that deletes has none of the record in it', () => {
