@@ -7,6 +7,9 @@ import { economyOf } from '@/domain/fuel/economy';
 import { changeLocal, saveRecord } from '@/domain/garage/changes';
 import { discardDamaged } from '@/domain/garage/damage';
 import { straysOf } from '@/domain/garage/garage';
+import { keyFor } from '@/services/storage/keys';
+import { paginate } from '@/services/storage/pages';
+import { readIndex, writeIndex } from '@/services/storage/storeIndex';
 
 import { seededRecords } from '../../bench/garages';
 
@@ -130,6 +133,18 @@ test.each([
   disk.quota = Infinity;
   await app.write(saveRecord(F(3000)));
   expect((await start()).garage().logs[0].fillUps).toHaveLength(5);
+});
+
+test('records that earlier rules let through are checked again, and set aside if they fail', async () => {
+  const index = readIndex(disk.data.garage.index);
+  const [{ text }] = paginate([vehicle(), F(1000, 30, { batteryPercent: 'high' })]);
+  const key = keyFor('page', index.revision, 0, text);
+  disk.data.garage = {
+    [key]: text,
+    index: writeIndex({ ...index, pages: [{ key }], checkedBy: 1 }),
+  };
+  await (await start()).write(changeLocal({}));
+  expect(damagedIn(await start())).toMatchObject([{ storedText: expect.stringContaining('high') }]);
 });
 
 test('a page that is misread once is read again', async () => {

@@ -14,6 +14,14 @@ export function firstIndexWhere<T>(sorted: readonly T[], isPast: (item: T) => bo
   return low;
 }
 
+/** Most lists come in order, and Hermes takes no less time to sort those. */
+function inOrder<T>(items: readonly T[], compare: (a: T, b: T) => number): T[] {
+  const isSorted = items.every(
+    (item, index) => index === 0 || compare(items[index - 1]!, item) <= 0,
+  );
+  return isSorted ? items.slice() : items.slice().sort(compare);
+}
+
 /** A new sorted list with the additions in their places, found without comparing every item. */
 export function insertSorted<T>(
   sorted: readonly T[],
@@ -26,9 +34,10 @@ export function insertSorted<T>(
     copy.splice(place, 0, additions[0]!);
     return copy;
   }
+  if (sorted.length === 0) return inOrder(additions, compare);
   const merged: T[] = [];
   let next = 0;
-  for (const addition of additions.slice().sort(compare)) {
+  for (const addition of inOrder(additions, compare)) {
     const place = firstIndexWhere(sorted, (item) => compare(item, addition) > 0);
     while (next < place) merged.push(sorted[next++] as T);
     merged.push(addition);

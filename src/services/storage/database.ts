@@ -12,7 +12,7 @@ import type { Page } from './pages';
 import { type Contents, readStore, type Spare } from './read';
 import { RevisionWriter } from './revisionWriter';
 import { writeFailure } from './storageFull';
-import { type Index, STORE_VERSION, writeIndex } from './storeIndex';
+import { type Index, RULES, STORE_VERSION, writeIndex } from './storeIndex';
 
 /** Identifies one state of one store. */
 export interface Version {
@@ -123,7 +123,11 @@ export class Database {
       await writer.flush();
       const local = { ...old.local, ...change.local };
       const entries = pages.map(({ entry }) => entry!);
-      await this.commit({ ...old, revision: old.revision + 1, pages: entries, local }, pages);
+      const checkedBy = pages.some(({ stale }) => stale) ? undefined : RULES;
+      await this.commit(
+        { ...old, revision: old.revision + 1, pages: entries, checkedBy, local },
+        pages,
+      );
     } catch (error) {
       await this.sweep().catch(() => {});
       throw writeFailure(error);

@@ -63,12 +63,15 @@ export interface PageContents {
   unreadable: string[];
 }
 
-/** For a page that matches its checksum. Null if a record in it is not valid all the same. */
-export function readIntactPage(text: string): StoredRecord[] | null {
+/**
+ * For a page that matches its checksum. Null if a record in it is not valid all the same, which
+ * cannot be where today's rules `checked` them as they were written.
+ */
+export function readIntactPage(text: string, checked: boolean): StoredRecord[] | null {
   const items = parseJson(text);
   if (!Array.isArray(items)) return null;
-  const records = items.filter((_, index) => index % 2 === 1);
-  return records.every(isStoredRecord) ? records : null;
+  const records = (items as StoredRecord[]).filter((_, index) => index % 2 === 1);
+  return checked || records.every(isStoredRecord) ? records : null;
 }
 
 export function salvagePage(text: string): PageContents {

@@ -5,7 +5,7 @@ import { readIndex1, readPage1 } from './format1';
 import { isFormat1Key, isIntact, isPageKey, readKeys, revisionOf, type Source } from './keys';
 import { type Page, readIntactPage, salvagePage } from './pages';
 import { setAsideLoss, setAsideRecord, setAsideSettings } from './setAside';
-import { type Index, type PageEntry, readIndex, STORE_VERSION } from './storeIndex';
+import { type Index, type PageEntry, readIndex, RULES, STORE_VERSION } from './storeIndex';
 
 export interface Contents {
   index: Index;
@@ -14,6 +14,13 @@ export interface Contents {
 
 /** Finds another copy of a key that is damaged. */
 export type Spare = (key: string) => Promise<string | null>;
+
+interface Reading {
+  source: Source;
+  spare?: Spare;
+  /** Whether today's rules passed every record as it was written. */
+  checked: boolean;
+}
 
 function decode(entry: PageEntry, text: string | null): Page {
   const { records, unreadable } = !text
@@ -30,12 +37,11 @@ function decode(entry: PageEntry, text: string | null): Page {
 async function readPage(
   entry: PageEntry,
   text: string | null,
-  source: Source,
-  spare?: Spare,
+  { source, spare, checked }: Reading,
 ): Promise<Page> {
   const { key } = entry;
   const intact = (copy: string | null | undefined): StoredRecord[] | null =>
-    !isFormat1Key(key) && isIntact(key, copy) ? readIntactPage(copy) : null;
+    !isFormat1Key(key) && isIntact(key, copy) ? readIntactPage(copy, checked) : null;
   const records = intact(text);
   if (records) return { entry, records };
   if (text && isFormat1Key(key)) return decode(entry, text);
@@ -46,18 +52,14 @@ async function readPage(
   return copy ? { entry, records: copy, stale: true } : decode(entry, again);
 }
 
-async function readPages(
-  entries: readonly PageEntry[],
-  source: Source,
-  spare?: Spare,
-): Promise<Page[]> {
+async function readPages(entries: readonly PageEntry[], reading: Reading): Promise<Page[]> {
   const texts = await readKeys(
-    source,
+    reading.source,
     entries.map(({ key }) => key),
   );
   const pages: Page[] = [];
   for (const [at, entry] of entries.entries())
-    pages.push(await readPage(entry, texts[at]!, source, spare));
+    pages.push(await readPage(entry, texts[at]!, reading));
   return pages;
 }
 
@@ -65,13 +67,11 @@ async function readPages(
 async function rebuild(
   keys: string[],
   indexText: string | null,
-  source: Source,
-  spare?: Spare,
+  reading: Reading,
 ): Promise<Contents> {
   const pages = await readPages(
     keys.map((key) => ({ key })),
-    source,
-    spare,
+    reading,
   );
   const latest = new Map<string, StoredRecord>();
   for (const record of pages.flatMap((page) => page.records)) {
@@ -102,16 +102,17 @@ export async function readStore(
   spare?: Spare,
 ): Promise<Contents | null> {
   const index = readIndex(indexText);
-  if (index) return { index, pages: await readPages(index.pages, source, spare) };
+  const reading = { source, spare, checked: index?.checkedBy === RULES };
+  if (index) return { index, pages: await readPages(index.pages, reading) };
 
   const old = readIndex1(indexText);
   if (old) {
     const settings: Page = { entry: null, records: [old.settings], stale: true };
     return old.index.revision === 0
       ? null
-      : { index: old.index, pages: [settings, ...(await readPages(old.index.pages, source))] };
+      : { index: old.index, pages: [settings, ...(await readPages(old.index.pages, reading))] };
   }
 
   const keys = (await source.getAllKeys()).filter(isPageKey).sort();
-  return keys.length === 0 && indexText === null ? null : rebuild(keys, indexText, source, spare);
+  return keys.length === 0 && indexText === null ? null : rebuild(keys, indexText, reading);
 }

@@ -1,4 +1,4 @@
-import { isId } from '@/domain/records';
+import { isId, KINDS } from '@/domain/records';
 import { isLocalSettings } from '@/domain/records/settings';
 import { checksum } from '@/utils/checksum';
 import { parseJson } from '@/utils/json';
@@ -15,6 +15,9 @@ import {
 
 export const STORE_VERSION = 2;
 
+/** Changes with the table of kinds, as when a field that was unknown becomes known. */
+export const RULES = checksum(JSON.stringify(KINDS));
+
 /** Enough to say what is missing if the page itself is lost. */
 const isPageEntry = shape({
   key: isText,
@@ -29,6 +32,8 @@ const isIndex = shape({
   /** Rises with each write. At 0, nothing has been saved yet. */
   revision: isInteger,
   pages: arrayOf(isPageEntry),
+  /** The `RULES` that every record has passed, if all have. */
+  checkedBy: maybe(isInteger),
   local: isLocalSettings,
 });
 
