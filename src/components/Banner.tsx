@@ -31,5 +31,5 @@ const useStyles = themedStyles(() => ({
   room: { paddingBottom: space.sm },
   card: { paddingVertical: space.md },
   line: { justifyContent: 'flex-end', rowGap: space.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: size.column + size.touch },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: size.column },
 }));

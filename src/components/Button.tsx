@@ -8,6 +8,7 @@ import {
   radius,
   size,
   space,
+  stroke,
   themedStyles,
   useTheme,
 } from '@/styles';
@@ -17,7 +18,15 @@ import { useTapShield } from './TapShield';
 import { Text } from './Text';
 
 export type ButtonKind =
-  'primary' | 'secondary' | 'danger' | 'plain' | 'quiet' | 'plainDanger' | 'inverse';
+  | 'primary'
+  | 'secondary'
+  | 'danger'
+  | 'outlined'
+  | 'plain'
+  | 'link'
+  | 'quiet'
+  | 'plainDanger'
+  | 'inverse';
 
 const KINDS: Record<ButtonKind, { ink: ColorName; fill?: ColorName; pressed: ColorName }> = {
   primary: { ink: 'onAccent', fill: 'accent', pressed: 'accentPressed' },
@@ -26,6 +35,8 @@ const KINDS: Record<ButtonKind, { ink: ColorName; fill?: ColorName; pressed: Col
   plainDanger: { ink: 'bad', pressed: 'badSoft' },
   inverse: { ink: 'inverseAccent', pressed: 'inversePressed' },
   quiet: { ink: 'muted', pressed: 'pressed' },
+  outlined: { ink: 'text', pressed: 'pressed' },
+  link: { ink: 'accent', pressed: 'accentSoft' },
   plain: { ink: 'text', pressed: 'pressed' },
 };
 
@@ -67,6 +78,7 @@ export function Button({
         styles.button,
         iconOnly ? styles.round : styles.wide,
         { backgroundColor: pressed ? colors[pressedFill] : fill && colors[fill] },
+        kind === 'outlined' && styles.outlined,
         disabled && styles.disabled,
         style,
       ]}
@@ -86,7 +98,8 @@ export function Button({
   );
 }
 
-const useStyles = themedStyles(() => ({
+const useStyles = themedStyles((colors) => ({
+  outlined: { borderWidth: stroke.thin, borderColor: colors.outline },
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   wide: {
     minHeight: size.field,

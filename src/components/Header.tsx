@@ -1,37 +1,70 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { layout, size, space, themedStyles } from '@/styles';
+import { layout, radius, size, space, themedStyles } from '@/styles';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
-interface Props {
+export interface HeaderProps {
   title: string;
   subtitle?: string;
+  /** Makes the subtitle a choice, which a tap on the titles opens. */
+  picker?: { name: string; open: () => void };
   /** Buttons, at the right. */
   children?: ReactNode;
 }
 
-export function Header({ title, subtitle, children }: Props): ReactElement {
+export function Header({ title, subtitle, picker, children }: HeaderProps): ReactElement {
   const styles = useStyles();
-  return (
-    <View style={[layout.content, styles.header]}>
-      <View style={layout.fill}>
-        <Text preset="title" role="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle && (
-          <Text preset="detail" color="muted" numberOfLines={1}>
+  const titles = (
+    <>
+      <Text preset="title" role="heading" numberOfLines={1}>
+        {title}
+      </Text>
+      {subtitle && (
+        <View style={styles.subtitle}>
+          <Text
+            preset={picker ? 'label' : 'detail'}
+            color={picker ? 'accent' : 'muted'}
+            numberOfLines={1}
+            style={layout.shrink}
+          >
             {subtitle}
           </Text>
-        )}
-      </View>
+          {picker && <Icon name="expand" color="accent" size={size.iconSmall} />}
+        </View>
+      )}
+    </>
+  );
+  return (
+    <View style={[layout.content, styles.header]}>
+      {picker ? (
+        <Pressable
+          role="button"
+          aria-label={`${picker.name}: ${subtitle}`}
+          onPress={picker.open}
+          style={({ pressed }) => [layout.fill, styles.picker, pressed && styles.pressed]}
+        >
+          {titles}
+        </Pressable>
+      ) : (
+        <View style={layout.fill}>{titles}</View>
+      )}
       {children}
     </View>
   );
 }
 
-const useStyles = themedStyles(() => ({
+const useStyles = themedStyles((colors) => ({
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  picker: {
+    minHeight: size.touch,
+    marginLeft: -space.sm,
+    paddingLeft: space.sm,
+    borderRadius: radius.md,
+  },
+  pressed: { backgroundColor: colors.pressed },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

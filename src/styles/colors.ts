@@ -81,5 +81,5 @@ export const RATING_COLORS = {
   good: 'good',
   usual: 'text',
   poor: 'poor',
-  doubtful: 'poor',
+  doubtful: 'muted',
 } as const satisfies Record<string, ColorName>;

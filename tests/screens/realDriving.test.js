@@ -115,7 +115,7 @@ test('a price in pence and a forgotten fill-up are each put right with a tap', a
   });
   await fillUp({ Odometer: 5000, Volume: 41.2, Price: 149.9 });
   await tap('Read it as pence: £1.499/L');
-  expect(screen.getByText('Was a fill-up not logged?')).toBeVisible();
+  expect(screen.getByText('Did you miss a fill-up?')).toBeVisible();
   await tap('Set Missed previous');
   await tab('Fill-ups');
   expect(rows()[0]).toHaveTextContent(/Missed fill-up.*£61\.76/);
@@ -130,7 +130,7 @@ test('a tank that is poor or too good to be true is not green', async () => {
   ]);
   await tab('Fill-ups');
   const [doubtful, poor, good] = screen.getAllByTestId('row-economy');
-  expect(doubtful).toHaveStyle({ color: light.poor });
+  expect(doubtful).toHaveStyle({ color: light.muted });
   expect(poor).toHaveStyle({ color: light.poor });
   expect(good).toHaveStyle({ color: light.good });
 });
@@ -161,11 +161,11 @@ test('a fill-up abroad keeps its three places, and totals use what was charged a
   await tap('More');
   await pickCurrency('kuwait', /Kuwaiti Dinar/);
   await choose('US gal');
-  type({ Odometer: 12900, Volume: 8, Total: '4.358', 'Charged at home': 1200 });
+  type({ Odometer: 12900, Volume: 8, Total: '4.358', 'Amount in INR': 1200 });
   await tap('Save');
   expect(figure('total-cost')).toHaveTextContent('₹7,200.00');
   await tab('Fill-ups');
-  expect(rows()[0]).toHaveTextContent(/KWD.4\.358.*8 US gal.*Charged ₹1,200\.00/);
+  expect(rows()[0]).toHaveTextContent(/KWD.4\.358.*8 US gal.*₹1,200\.00 paid/);
 });
 
 test('an electric car has charges, tariffs and battery levels', async () => {
@@ -191,7 +191,7 @@ test('an unfinished fill-up asks first, says what it lacks, and can be finished 
   await launchWithTwoTanks();
   await fillUp({ Odometer: 12900, Price: '', Volume: 30 });
   await tap('Save anyway');
-  expect(screen.getAllByText('Leaves out 1 entry with no cost')).toHaveLength(2);
+  expect(screen.getAllByText('Leaves out 1 entry of unknown cost')).toHaveLength(2);
   await tab('Fill-ups');
   await press(within(rows()[0]).getByText('To finish: add the cost'));
   await tap('More');
@@ -218,7 +218,7 @@ test('deleting a fill-up that happened marks the next as missed, and Undo takes 
   await tab('Fill-ups');
   await press(rows()[1]);
   await tap('Delete');
-  await tap('It happened: mark it missed');
+  await tap('Delete, mark missed');
   expect(economies()).toEqual(['Missed fill-up', '15.0 km/l', 'First full tank']);
   await tap('Undo');
   expect(economies()).toEqual(['15.0 km/l', '15.0 km/l', '15.0 km/l', 'First full tank']);

@@ -17,7 +17,7 @@ async function launchWithDamage(good, bad, more = []) {
 
 test('a damaged fill-up is named, the rest opens, and no figure runs through it', async () => {
   await launchWithDamage('"1450"', '"1451"');
-  expect(screen.getByText('Damaged, and set aside: Fill-up of 2 Mar 2026.')).toBeVisible();
+  expect(screen.getByText('Damaged: Fill-up of 2 Mar 2026.')).toBeVisible();
   expect(figure('total-cost')).toHaveTextContent('₹6,000.00');
   await tab('Fill-ups');
   expect(economies()).toEqual(['After a damaged record', 'First full tank']);

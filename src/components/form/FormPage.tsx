@@ -48,7 +48,7 @@ export function FormPage<Draft>({
       const answers: Ask<true | 'otherWay'>['answers'] = [
         { label: `Delete ${noun}`, value: true, kind: 'danger' },
       ];
-      if (otherWay) answers.push({ label: otherWay, value: 'otherWay', kind: 'danger' });
+      if (otherWay) answers.push({ label: otherWay, value: 'otherWay', kind: 'secondary' });
       return (await ask({ title: `Delete this ${noun}?`, message, answers })) ?? false;
     });
     if (!undo) return;

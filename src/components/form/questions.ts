@@ -31,15 +31,12 @@ function dialogFor<Draft>(questions: Question<Draft>[], canSave: boolean): Ask<A
   const answers: Ask<Answer<Draft>>['answers'] = fixes
     .filter(({ fix }, at) => fixes.findIndex((other) => other.fix.label === fix.label) === at)
     .map((value) => ({ label: value.fix.label, value, kind: 'secondary' }));
-  const hasFixes = answers.length > 0;
-  if (canSave)
-    answers.push({ label: 'Save anyway', value: 'anyway', kind: hasFixes ? 'plain' : 'secondary' });
+  if (canSave) answers.push({ label: 'Save anyway', value: 'anyway', kind: 'outlined' });
   return {
     title: questions.length === 1 ? questions[0]!.title : 'Check before saving',
     message: questions.map(({ detail }) => detail).join('\n\n'),
     answers,
     cancel: 'Go back',
-    cancelKind: hasFixes ? 'plain' : 'primary',
   };
 }
 

@@ -5,32 +5,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, themedStyles } from '@/styles';
 
 import { Button } from '../Button';
-import { Header } from '../Header';
+import { Header, type HeaderProps } from '../Header';
 import { Screen } from '../Screen';
 import { ToastContext } from '../toast/useToast';
 import { useNavigate } from '../useNavigate';
 import { Dialog } from './Dialog';
 
-export interface SheetProps {
-  title: string;
-  subtitle?: string;
-  /** A control beside Close. */
-  accessory?: ReactNode;
+export interface SheetProps extends Omit<HeaderProps, 'children'> {
   onClose: () => void;
   children: ReactNode;
 }
 
 export type PageProps = Omit<SheetProps, 'onClose'>;
 
-export function SheetHeader({
-  title,
-  subtitle,
-  accessory,
-  onClose,
-}: Omit<SheetProps, 'children'>): ReactElement {
+export function SheetHeader({ onClose, ...header }: Omit<SheetProps, 'children'>): ReactElement {
   return (
-    <Header title={title} subtitle={subtitle}>
-      {accessory}
+    <Header {...header}>
       <Button label="Close" icon="close" iconOnly kind="plain" onPress={onClose} />
     </Header>
   );

@@ -14,7 +14,6 @@ export interface Ask<Answer> {
   answers: { label: string; value: Answer; kind?: ButtonKind }[];
   /** The button that answers nothing. */
   cancel?: string;
-  cancelKind?: ButtonKind;
 }
 
 interface QuestionProps<Answer> extends Ask<Answer> {
@@ -26,7 +25,6 @@ function Question<Answer>({
   message,
   answers,
   cancel = 'Cancel',
-  cancelKind = 'plain',
   onAnswer,
 }: QuestionProps<Answer>): ReactElement {
   const styles = useStyles();
@@ -42,7 +40,7 @@ function Question<Answer>({
           {answers.map(({ label, value, kind }) => (
             <Button key={label} label={label} kind={kind} onPress={() => onAnswer(value)} />
           ))}
-          <Button label={cancel} kind={cancelKind} onPress={dismiss} />
+          <Button label={cancel} kind="plain" onPress={dismiss} />
         </View>
       </ScrollView>
     </Overlay>

@@ -238,7 +238,7 @@ describe('totals', () => {
       logOf([F(1000), F(1450, 30, NO_COST), E('tolls', 7, '2026-03-01', { currency: 'EUR' })]),
     );
     expect([money(all), money(expenses)]).toEqual(['₹3,000.00', '—']);
-    expect(display.leftOut(all)).toBe('Leaves out 1 entry not in INR and 1 entry with no cost');
+    expect(display.leftOut(all)).toBe('Leaves out 1 entry not in INR and 1 entry of unknown cost');
   });
 
   test('use the amount charged at home', () => {

@@ -55,7 +55,7 @@ export class Display {
     const entries = (count: number): string => this.count(count, 'entry', 'entries');
     const parts = [
       ...(foreign > 0 ? [`${entries(foreign)} not in ${this.settings.currency}`] : []),
-      ...(unknown > 0 ? [`${entries(unknown)} with no cost`] : []),
+      ...(unknown > 0 ? [`${entries(unknown)} of unknown cost`] : []),
     ];
     return parts.length > 0 ? `Leaves out ${listOf(parts, 'and')}` : null;
   }

@@ -8,14 +8,14 @@ import { type Display, figureText } from './display';
 /** In the entry's own currency. */
 export function costText(record: FillUp | Expense, display: Display): string {
   const cost = costOf(record);
-  if (cost === null) return homeCostText(record, display) ? '' : 'No cost';
+  if (cost === null) return homeCostText(record, display) ? '' : 'Cost to add';
   return cost === 0 ? 'Free' : figureText(display.money(cost, record.currency));
 }
 
 export function homeCostText(record: FillUp | Expense, display: Display): string | null {
   const { homeAmount, homeCurrency } = record;
   if (!homeAmount) return null;
-  return `Charged ${figureText(display.money(signedCost(homeAmount, record), homeCurrency))}`;
+  return `${figureText(display.money(signedCost(homeAmount, record), homeCurrency))} paid`;
 }
 
 /** Enough to tell an entry from its neighbours: `₹3,000.00 on 9 Mar 2026` */

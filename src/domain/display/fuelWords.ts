@@ -1,6 +1,7 @@
 import type { NoEconomyReason, Outcome } from '../fuel/track';
 import type { FuelType } from '../records';
 import { type Display, figureText } from './display';
+import { FUEL_TYPE_LABELS } from './labels';
 
 /** The words that differ between filling a tank and charging a battery. */
 export interface FuelWords {
@@ -55,7 +56,7 @@ export function reasonText(reason: NoEconomyReason, fuelType: FuelType): string 
     nearNoVolume: `Earlier ${words.volume} unknown`,
     noCapacity: 'Needs battery capacity',
     oddLevels: 'Battery levels don’t add up',
-    secondFuel: 'Second fuel',
+    secondFuel: `Needs distance on ${FUEL_TYPE_LABELS[fuelType]}`,
     noDistance: 'No distance on this fuel',
   };
   return texts[reason];

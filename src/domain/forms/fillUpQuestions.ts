@@ -96,7 +96,7 @@ function oddEconomy(form: FilledForm): Asked {
   return share > 1
     ? {
         topic: 'economy',
-        title: `Was a ${words.fillUp} not logged?`,
+        title: `Did you miss a ${words.fillUp}?`,
         detail: figures,
         fixes: [setting<FillUpDraft>('Set Missed previous', { missedPrevious: true }), ...partial],
       }

@@ -6,7 +6,7 @@ import { Card, CARD_INSET } from '@/components/Card';
 import { Disclosure } from '@/components/Disclosure';
 import { Footnote } from '@/components/Footnote';
 import { ValueRow } from '@/components/ValueRow';
-import type { CostPerDistance } from '@/domain/costs/rates';
+import type { CostPerDistance, Rate } from '@/domain/costs/rates';
 import type { Spend } from '@/domain/costs/spend';
 import { about, type Display, figureText } from '@/domain/display/display';
 import { type FuelWords, wordsFor } from '@/domain/display/fuelWords';
@@ -28,31 +28,30 @@ interface WorkingProps {
 
 function Working({ rates: { fuel, expenses, plain }, words, display }: WorkingProps): ReactElement {
   const unit = display.distanceName;
-  const over = ({ cost, per }: { cost: number; per: number }): string =>
-    `${figureText(display.money(cost))} over ${figureText(display.distance(per))}`;
-  return (
+  const line = (label: string, rate: Rate | null, testID: string, how = ''): ReactElement => (
     <View>
-      <Footnote>{`Cost per ${unit} is ${words.fuel} per ${unit} plus expenses per ${unit}. Purchase and sale are in neither.`}</Footnote>
+      <ValueRow label={label} value={figureText(display.costPerDistance(rate))} testID={testID} />
       <Footnote>
-        {fuel &&
-          `${capitalised(words.fuel)}: ${over(fuel)}, ${fuel.estimated ? `estimated from ${words.partial}s` : `from one ${words.full} to the next`}.`}
-      </Footnote>
-      <ValueRow
-        label={`Expenses per ${unit}`}
-        value={figureText(display.costPerDistance(expenses))}
-        testID="expenses-per-distance"
-      />
-      <Footnote>{expenses && `${over(expenses)}.`}</Footnote>
-      <ValueRow
-        label="Plain ratio"
-        value={figureText(display.costPerDistance(plain))}
-        testID="plain-ratio"
-      />
-      <Footnote>
-        {plain &&
-          `Everything paid: ${over(plain)}. It includes the ${words.fuel} still in the ${words.tank}.`}
+        {rate &&
+          `${figureText(display.money(rate.cost))} over ${figureText(display.distance(rate.per))}${how}`}
       </Footnote>
     </View>
+  );
+  const method = fuel?.estimated
+    ? `estimated from ${words.partial}s`
+    : `from one ${words.full} to the next`;
+  return (
+    <>
+      {line(capitalised(words.fuel), fuel, 'fuel-working', `, ${method}`)}
+      {line('+ Expenses', expenses, 'expenses-per-distance')}
+      <Footnote>{`Cost per ${unit} is the sum of these two, before rounding. Purchase and sale are in neither.`}</Footnote>
+      {line(
+        'Plain ratio, for comparison',
+        plain,
+        'plain-ratio',
+        `: everything paid, with the ${words.fuel} still in the ${words.tank}`,
+      )}
+    </>
   );
 }
 

@@ -89,8 +89,10 @@ export function MonthCards(): ReactElement | null {
   if (!figures) return null;
 
   const { month, current, before, distanceBefore, last } = figures;
+  const isEmpty = current.entryCount === 0;
   // A sum that leaves entries out would make a false trend.
-  const comparable = before.entryCount > 0 && isWhole(before.spend) && isWhole(current.spend);
+  const comparable =
+    !isEmpty && before.entryCount > 0 && isWhole(before.spend) && isWhole(current.spend);
 
   function compare(
     figureOf: (period: PeriodFigures) => Figure | null,
@@ -109,15 +111,17 @@ export function MonthCards(): ReactElement | null {
   const price = compare((period) => display.costPerVolume(period.price, period.measure));
   const distance = display.driven(current.distance);
   const name = monthName(month);
+  const lastMonth = last && <LastMonthCard last={last} display={display} />;
   const { fillUp } = wordsFor(current.measure === 'kWh' ? 'electric' : 'petrol');
 
   return (
     <View style={layout.columns}>
+      {isEmpty && lastMonth}
       <TrendCard
         title={`Spent in ${name}`}
         testID="month-spend"
         {...compare(({ spend }) => display.money(spend.total))}
-        footnote={display.leftOut(current.spend)}
+        footnote={isEmpty ? 'Nothing logged yet' : display.leftOut(current.spend)}
       />
       <TrendCard
         half
@@ -126,7 +130,7 @@ export function MonthCards(): ReactElement | null {
         {...price}
         footnote={
           current.priceLeftOut > 0
-            ? `Leaves out ${display.count(current.priceLeftOut, 'entry', 'entries')}: free, unfinished, or in another currency or fuel`
+            ? `Leaves out ${display.count(current.priceLeftOut, fillUp)} with no comparable price`
             : !price.trend && (price.figure ? `In ${name}` : `No ${fillUp}s in ${name}`)
         }
       />
@@ -150,7 +154,7 @@ export function MonthCards(): ReactElement | null {
             : 'Shows with your next reading'
         }
       />
-      {last && <LastMonthCard last={last} display={display} />}
+      {!isEmpty && lastMonth}
     </View>
   );
 }

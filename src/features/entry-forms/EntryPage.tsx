@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Chip } from '@/components/fields/Chip';
 import { useOptionSheet } from '@/components/fields/useOptionSheet';
 import { type Deletion, FormPage } from '@/components/form/FormPage';
 import { entrySummary } from '@/domain/display/entryText';
@@ -15,7 +13,6 @@ import type { FillUp } from '@/domain/records';
 import { commitUndoably } from '@/store/confirmed';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectLogs } from '@/store/selectors';
-import { themedStyles } from '@/styles';
 
 import { findEntry } from './EntryRoute';
 import type { EntryForm } from './useEntryForm';
@@ -40,7 +37,6 @@ export function EntryPage<Draft extends EntryDraft, Saved extends EntryRecord>({
   entry,
   ...page
 }: Props<Draft, Saved>): ReactElement {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const pick = useOptionSheet();
   const { form, editor, log, display } = entry;
@@ -61,8 +57,8 @@ export function EntryPage<Draft extends EntryDraft, Saved extends EntryRecord>({
         const what = `${entrySummary(record, display)}.`;
         const answer = await (next
           ? confirm(
-              `${what}\n\nDid it happen? If so, the next ${wordsFor(next.fuelType).fillUp} must count it as missed, or its economy will be too high.`,
-              'It happened: mark it missed',
+              `${what}\n\nDid it happen? If you did buy this ${wordsFor(next.fuelType).fuel}, mark it missed, or the next economy will be too high.`,
+              'Delete, mark missed',
             )
           : confirm(what));
         if (answer === 'otherWay') missedBy = next;
@@ -87,24 +83,6 @@ export function EntryPage<Draft extends EntryDraft, Saved extends EntryRecord>({
       onChange: (id) =>
         id === vehicleId || entry.moveTo(logs.find(({ vehicle }) => vehicle.id === id)!),
     });
-  const header =
-    logs.length > 1 || isGone
-      ? {
-          accessory: (
-            <View style={styles.vehicle}>
-              <Chip
-                role="button"
-                name={`Vehicle: ${name}`}
-                label={name}
-                selected={false}
-                trailingIcon="expand"
-                onPress={chooseVehicle}
-              />
-            </View>
-          ),
-        }
-      : { subtitle: name };
-  return <FormPage {...page} {...header} form={form} deletion={deletion} />;
+  const picker = logs.length > 1 || isGone ? { name: 'Vehicle', open: chooseVehicle } : undefined;
+  return <FormPage {...page} subtitle={name} picker={picker} form={form} deletion={deletion} />;
 }
-
-const useStyles = themedStyles(() => ({ vehicle: { maxWidth: '42%' } }));

@@ -33,7 +33,11 @@ export function FillUpExtras({ entry, onMarket }: Props): ReactElement {
       label="More"
       hint={secondFuelType ? `Distance on ${second}, free, abroad` : `Free ${words.fuel}, abroad`}
       needed={
-        draft.free || isAbroad(draft, subject) || hasOwnUnit || draft.secondFuelDistance !== ''
+        draft.free ||
+        isAbroad(draft, subject) ||
+        hasOwnUnit ||
+        draft.fuelType === secondFuelType ||
+        draft.secondFuelDistance !== ''
       }
     >
       {(secondFuelType || form.start.secondFuelDistance !== '') && (

@@ -56,7 +56,7 @@ export function PumpInputs({ entry, first }: Props): ReactElement {
   );
   const sideBySide = (name: PumpName): ReactElement => {
     const flexBasis =
-      figureWidth('0000.0000', 'title', fontScale) +
+      figureWidth('0000.00', 'title', fontScale) +
       figureWidth(units[name], 'detail', fontScale) +
       space.xl;
     return input(name, { flexGrow: 1, flexShrink: 1, flexBasis });

@@ -86,8 +86,8 @@ export function CurrencyInputs<Draft extends PaidDraft, Saved extends FillUp | E
       <CurrencyField value={form.draft.currency} onChange={onCurrency} />
       {isAbroad(form.draft, entry.subject) && (
         <TextField
-          label="Charged at home"
-          hint="Totals use this"
+          label={`Amount in ${homeCurrencyOf(entry.subject)}`}
+          hint="From your statement"
           numeric
           unit={currencySymbol(homeCurrencyOf(entry.subject))}
           {...form.text('homeAmount')}

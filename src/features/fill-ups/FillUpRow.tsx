@@ -8,8 +8,9 @@ import { type Display, figureText } from '@/domain/display/display';
 import { costText, homeCostText } from '@/domain/display/entryText';
 import { CHARGE_PLACE_LABELS, FUEL_TYPE_LABELS } from '@/domain/display/labels';
 import { missingFrom } from '@/domain/forms/fillUpQuestions';
+import type { Rating } from '@/domain/fuel/consumption';
 import type { FillUpEntry } from '@/domain/garage/entries';
-import { type ColorName, layout } from '@/styles';
+import { layout, RATING_COLORS } from '@/styles';
 import { formatShortDay } from '@/utils/calendar';
 import { listOf } from '@/utils/text';
 
@@ -17,8 +18,9 @@ interface Props extends RowPlace {
   entry: FillUpEntry;
   /** The figure, or the reason for none. */
   economy: string;
-  hasFigure: boolean;
-  color: ColorName;
+  /** Null without a figure. */
+  rating: Rating | null;
+  outOfOrder: boolean;
   /** Since the fill-up before. */
   distance: number | null;
   /** For a vehicle that has had more than one. */
@@ -26,6 +28,11 @@ interface Props extends RowPlace {
   display: Display;
   onPress: (id: string) => void;
 }
+
+const REMARKS: Partial<Record<Rating, string>> = {
+  poor: 'Below your usual',
+  doubtful: 'Far above your usual. Missed one?',
+};
 
 function purchaseText(
   { record, volume, measure }: FillUpEntry,
@@ -52,8 +59,8 @@ function purchaseText(
 export const FillUpRow = memo(function FillUpRow({
   entry,
   economy,
-  hasFigure,
-  color,
+  rating,
+  outOfOrder,
   distance,
   namesFuel,
   display,
@@ -62,13 +69,18 @@ export const FillUpRow = memo(function FillUpRow({
 }: Props): ReactElement {
   const { record, km, cost } = entry;
   const missing = missingFrom(record);
+  const remark = rating && REMARKS[rating];
   const purchase = purchaseText(entry, namesFuel, display);
   return (
     <ListRow testID="fill-up-row" onPress={() => onPress(record.id)} {...place}>
       <View style={layout.fill}>
         <View style={layout.spread}>
           <Text preset="strong">{formatShortDay(entry.day)}</Text>
-          <Text testID="row-economy" preset={hasFigure ? 'strong' : 'detail'} color={color}>
+          <Text
+            testID="row-economy"
+            preset={rating ? 'strong' : 'detail'}
+            color={rating ? RATING_COLORS[rating] : outOfOrder ? 'bad' : 'muted'}
+          >
             {economy}
           </Text>
         </View>
@@ -90,6 +102,11 @@ export const FillUpRow = memo(function FillUpRow({
         {purchase !== '' && (
           <Text preset="detail" color="muted">
             {purchase}
+          </Text>
+        )}
+        {remark && (
+          <Text preset="detail" color="poor">
+            {remark}
           </Text>
         )}
         {missing.length > 0 && (

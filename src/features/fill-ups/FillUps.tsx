@@ -11,7 +11,6 @@ import { placeOf, yieldsBefore } from '@/domain/fuel/economy';
 import type { FillUpEntry, ReadingEntry } from '@/domain/garage/entries';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay, selectHistory } from '@/store/selectors';
-import { RATING_COLORS } from '@/styles';
 import { monthRange, within } from '@/utils/dayRange';
 import { insertSorted } from '@/utils/sorted';
 
@@ -56,19 +55,14 @@ export function FillUps(): ReactElement | null {
       );
     const index = placeOf(entry, log);
     const outcome = outcomes[index]!;
-    const hasFigure = typeof outcome !== 'string';
     return (
       <FillUpRow
         entry={entry}
         economy={outcomeText(outcome, entry.record.fuelType, display)}
-        hasFigure={hasFigure}
-        color={
-          hasFigure
-            ? RATING_COLORS[ratingOf(outcome, yieldsBefore(outcome, history))]
-            : outcome === 'outOfOrder'
-              ? 'bad'
-              : 'muted'
+        rating={
+          typeof outcome === 'string' ? null : ratingOf(outcome, yieldsBefore(outcome, history))
         }
+        outOfOrder={outcome === 'outOfOrder'}
         distance={distanceSinceLast(index, log)}
         namesFuel={secondFuelType !== undefined || entry.record.fuelType !== fuelType}
         display={display}

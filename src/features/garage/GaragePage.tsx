@@ -38,11 +38,7 @@ export function GaragePage(): ReactElement {
         contentContainerStyle={[layout.content, layout.stack]}
         ListFooterComponent={
           logs.length > 1 ? (
-            <Button
-              label="Merge two vehicles"
-              kind="quiet"
-              onPress={() => navigate.open('Merge')}
-            />
+            <Button label="Merge two vehicles" kind="link" onPress={() => navigate.open('Merge')} />
           ) : null
         }
         renderItem={({ item }) => (

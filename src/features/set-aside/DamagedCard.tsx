@@ -5,9 +5,14 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Disclosure } from '@/components/Disclosure';
 import { Text } from '@/components/Text';
+import { useImport } from '@/components/useImport';
 import { type ChangeBuilder, deleteRecord } from '@/domain/garage/changes';
 import { discardDamaged } from '@/domain/garage/damage';
+import { findLog } from '@/domain/garage/garage';
 import type { Damaged } from '@/domain/records';
+import { pickFile } from '@/services/files';
+import { useAppSelector } from '@/store/hooks';
+import { selectGarage } from '@/store/selectors';
 import { layout } from '@/styles';
 
 interface Props {
@@ -16,8 +21,10 @@ interface Props {
 }
 
 export function DamagedCard({ record, onSettle }: Props): ReactElement {
+  const startImport = useImport(pickFile);
+  const vehicle = findLog(useAppSelector(selectGarage), record.vehicleId)?.vehicle;
   return (
-    <Card title="Damaged" style={layout.stack}>
+    <Card title={vehicle ? `Damaged, in ${vehicle.name}` : 'Damaged'} style={layout.stack}>
       <View>
         <Text preset="title">{record.name}</Text>
         <Text preset="detail" color="muted">
@@ -32,9 +39,10 @@ export function DamagedCard({ record, onSettle }: Props): ReactElement {
           </Text>
         </Disclosure>
       )}
+      <Button label="Import" kind="secondary" onPress={startImport} />
       <Button
         label="I have entered it again"
-        kind="secondary"
+        kind="outlined"
         onPress={() => onSettle(deleteRecord(record), 'Damaged copy removed')}
       />
       <Button

@@ -24,7 +24,7 @@ export function SetAsideBanner(): ReactElement | null {
 
   const more = damaged.length > 1 ? `, and ${display.number(damaged.length - 1)} more` : '';
   const text = damaged[0]
-    ? `Damaged, and set aside: ${damaged[0].name}${more}.`
+    ? `Damaged: ${damaged[0].name}${more}.`
     : `${display.count(strays, 'entry has', 'entries have')} no vehicle.`;
   return (
     <Banner text={text}>

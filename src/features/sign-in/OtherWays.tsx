@@ -36,7 +36,7 @@ export function OtherWays({ server, invited, onToken }: Props): ReactElement {
   return (
     <>
       {!setup ? (
-        <Button label="Other ways to sign in" kind="plain" disabled={task.busy} onPress={look} />
+        <Button label="Other ways to sign in" kind="link" disabled={task.busy} onPress={look} />
       ) : setup.google && canUseGoogle(setup.google) ? (
         <GoogleButton clients={setup.google} onChosen={signInWith} />
       ) : (
