@@ -110,6 +110,75 @@ test.describe('when IndexedDB aborts a write', () => {
   });
 });
 
+test('two tabs that edit one fill-up’s numbers leave one edit, whole', async ({ app, context }) => {
+  await app.addVehicle();
+  await app.addFillUp(12000, 30);
+  const other = new Driver(await context.newPage());
+  await other.page.goto('/');
+  for (const [tab, edit] of [
+    [app, { Volume: 40 }],
+    [other, { Price: 110 }],
+  ]) {
+    await tab.page.bringToFront();
+    await tab.tab('Fill-ups');
+    await tab.figure('fill-up-row').click();
+    await tab.type(edit);
+  }
+  await app.save();
+  await other.save();
+  await expect(app.figure('fill-up-row')).toHaveText(/₹3,300\.00.*30 L at ₹110\.00/);
+});
+
+test.describe('under a quota of 3 MB', () => {
+  test.use({ expectedErrors: /quota|abort|^$/i });
+
+  test('a large import says that storage is full, and blocks no later save', async ({
+    app,
+    page,
+    context,
+    baseURL,
+  }) => {
+    const devtools = await context.newCDPSession(page);
+    await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 3e6 });
+    await page.reload();
+    await app.addVehicle();
+    await app.tap('Settings');
+    await app.pick(csvOf(seededRecords({ fillUps: 50_000, seed: 1, now: Date.now() })));
+    await app.button('Import records').click({ timeout: 90_000 });
+    await expect(page.getByRole('alert')).toContainText('storage is full', { timeout: 60_000 });
+    expect(Object.keys(await stored(page))).toHaveLength(2);
+
+    await page.goto('/');
+    await app.addFillUp(12000, 30);
+    await page.reload();
+    await expect(app.figure('total-cost')).toHaveText('₹3,000.00');
+  });
+});
+
+test('a changed digit sets its record aside, and importing an export brings it back', async ({
+  app,
+  page,
+}) => {
+  await app.addVehicle();
+  await app.addFillUp(12000, 30);
+  await app.addFillUp(12450, 31);
+  const { text } = await app.export();
+  const pages = Object.entries(await stored(page)).filter(([key]) => key !== 'index');
+  await stored(
+    page,
+    Object.fromEntries(pages.map(([key, value]) => [key, value.replace('"3100.00"', '"8100.00"')])),
+  );
+  await page.reload();
+  await expect(app.text(/^Damaged: Fill-up of /)).toBeVisible();
+  await expect(app.figure('total-cost')).toHaveText('₹3,000.00');
+
+  await app.tap('Review');
+  await app.pick(text);
+  await app.tap('Import records');
+  await expect(app.figure('total-cost')).toHaveText('₹6,100.00');
+  await expect(app.button('Review')).toHaveCount(0);
+});
+
 test('unreadable data is reported and left alone, also when an export is imported', async ({
   app,
   page,

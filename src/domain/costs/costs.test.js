@@ -214,6 +214,17 @@ describe('fuel per km', () => {
     ).toBe('15.00');
   });
 
+  test('is what was paid where the battery ends as it began, whatever the tariffs', () => {
+    const charge = (km, kWh, total, batteryPercent) =>
+      F(km, kWh, { fuelType: 'electric', total, batteryPercent });
+    const charges = [
+      charge(1000, 30, '240', '80'),
+      charge(1200, 42, '924', '100'),
+      charge(1400, 18, '144', '80'),
+    ];
+    expect(rates(charges, { fuelType: 'electric', tankCapacity: '60' }).fuel).toBe('2.67');
+  });
+
   test('comes from the estimate where the tank is never filled', () => {
     expect(fuelPerDistance(logOf([P(1000, 10), P(1150, 10), P(1300, 50)]), 'INR')).toEqual({
       cost: 2000_000,

@@ -32,28 +32,37 @@ export function averagePrice(
   return { price: price.per > 0 ? price : null, leftOut };
 }
 
-/** For both fuels. Null if any of it is unknown, or in another currency. */
-function costOfSpan(span: Span, { fillUps }: VehicleLog, currency: string): number | null {
-  let total = 0;
+/** What its own fuel cost, and the other. Null if any of it is unknown, or in another currency. */
+function costOfSpan(
+  span: Span,
+  { fillUps }: VehicleLog,
+  currency: string,
+): [number, number] | null {
+  const costs: [own: number, other: number] = [0, 0];
   for (let index = span.firstPaid; index <= span.lastPaid; index++) {
     const entry = fillUps[index]!;
     const cost = costIn(currency, entry);
     const isOwnFuel = entry.record.fuelType === span.end.record.fuelType;
     if (cost === null || (!isOwnFuel && entry.record.missedPrevious)) return null;
-    total += isOwnFuel ? cost * span.usedShare : cost;
+    costs[isOwnFuel ? 0 : 1] += cost;
   }
-  return Math.round(total);
+  return costs;
 }
 
+/** What a battery gained or lost over all the spans is priced at their average tariff. */
 function rateOver(spans: readonly Span[], log: VehicleLog, currency: string): Rate | null {
-  const rate = { cost: 0, per: 0 };
+  const sum = { own: 0, other: 0, used: 0, bought: 0, driven: 0 };
   for (const span of spans) {
-    const cost = costOfSpan(span, log, currency);
-    if (cost === null) continue;
-    rate.cost += cost;
-    rate.per += span.driven;
+    const costs = costOfSpan(span, log, currency);
+    if (!costs) continue;
+    sum.own += costs[0];
+    sum.other += costs[1];
+    sum.used += span.volume;
+    sum.bought += span.bought;
+    sum.driven += span.driven;
   }
-  return rate.per > 0 ? rate : null;
+  const cost = Math.round(sum.own * (sum.used / sum.bought)) + sum.other;
+  return sum.driven > 0 ? { cost, per: sum.driven } : null;
 }
 
 export interface FuelRate extends Rate {

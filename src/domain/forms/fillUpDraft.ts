@@ -1,5 +1,5 @@
 import type { Display } from '../display/display';
-import { lastOfFuel, lastPrice, neverFills } from '../fuel/habits';
+import { lastPrice, lastWhere, neverFills } from '../fuel/habits';
 import type { VehicleLog } from '../garage/garage';
 import type { ChargePlace, FillUp, FuelType } from '../records';
 import { ODOMETER, PERCENT } from '../records/quantities';
@@ -55,14 +55,23 @@ export function withMarket(
   const next = { ...draft, ...change };
   const { fuelType, currency } = next;
   if (fuelType !== 'electric') next.chargePlace = null;
-  else if (!subject.original) next.chargePlace ??= lastOfFuel(log, fuelType)?.chargePlace ?? null;
+  if (subject.original) return settlePump(next, pumpFieldsOf(next, subject, log));
+
+  if (fuelType === 'electric') {
+    next.chargePlace ??= lastWhere(log, (each) => each.fuelType === fuelType)?.chargePlace ?? null;
+    // Free is a tariff too.
+    if (next.chargePlace !== draft.chargePlace)
+      next.free = lastWhere(log, (each) => each.chargePlace === next.chargePlace)?.free ?? false;
+  }
+  // A country's pumps measure as they did last time.
+  const last = change.currency && lastWhere(log, (each) => each.currency === currency);
+  if (last)
+    next.volumeUnit = last.volumeUnit ?? subject.display.withUnits(log.vehicle).settings.volumeUnit;
 
   const fields = pumpFieldsOf(next, subject, log);
-  if (!subject.original) {
-    const market = { fuelType, currency, chargePlace: next.chargePlace ?? undefined };
-    next.lastPrice = fields.price.textOf(lastPrice(log, market));
-    if (!next.fullTankChosen) next.fullTank = !neverFills(log, fuelType);
-  }
+  const market = { fuelType, currency, chargePlace: next.chargePlace ?? undefined };
+  next.lastPrice = fields.price.textOf(lastPrice(log, market));
+  if (!next.fullTankChosen) next.fullTank = !neverFills(log, fuelType);
   return settlePump(next, fields);
 }
 

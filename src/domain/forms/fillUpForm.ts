@@ -1,6 +1,8 @@
+import { figureText } from '../display/display';
 import { fillUpsBeside } from '../fuel/habits';
 import { type Preview, previewOf } from '../fuel/preview';
 import { amend } from '../garage/changes';
+import { scaled } from '../garage/entries';
 import { type FillUp, PUMP_NAMES, type PumpName } from '../records';
 import { measureOf } from '../records/units';
 import { readMoment } from './dateFields';
@@ -151,8 +153,16 @@ export function readFillUp(
   if ('errors' in read) return read;
 
   const { record } = read;
+  const { previous, next } = fillUpsBeside(record, log);
+  if (record.secondFuelKm && record.odometerKm && previous?.km) {
+    const driven = scaled(record.odometerKm) - previous.km;
+    const far = figureText(displayOf(draft, subject, log).distance(driven));
+    if (scaled(record.secondFuelKm) > driven)
+      return {
+        errors: { secondFuelDistance: `This is more than the ${far} driven since the last one.` },
+      };
+  }
   const form = { record, draft, subject, log, display: displayOf(draft, subject, log) };
-  const next = draft.clearsNextMissed ? fillUpsBeside(record, log).next : undefined;
   return {
     record,
     questions: [
@@ -161,6 +171,7 @@ export function readFillUp(
       ...fillUpQuestions(form),
       ...afterSale<FillUpDraft>(record, subject, log),
     ],
-    also: next && amend(next.record, { missedPrevious: false }),
+    also:
+      next && draft.clearsNextMissed ? amend(next.record, { missedPrevious: false }) : undefined,
   };
 }

@@ -78,6 +78,14 @@ test('the reading of an earlier day can be left out, with no further question', 
   );
 });
 
+test('a duplicate is asked about as that, and not for the economy that it would halve', () => {
+  const history = logOf([...tanks, F(2780, 30, on('2026-03-05'))]);
+  const typed = { odometer: '2780', volume: '30', date: '2026-03-05T12:01' };
+  expect(fill(typed, { log: history }).questions).toMatchObject([
+    { title: 'This looks like a duplicate' },
+  ]);
+});
+
 describe('buying by amount', () => {
   const bought = { computed: 'volume' };
 
@@ -201,5 +209,64 @@ test('a vehicle’s own units are the ones that its form is typed in', () => {
     odometerKm: '160.9344',
     volume: '37.85411',
     volumeUnit: undefined,
+  });
+});
+
+describe('a driver who never fills the tank', () => {
+  const scooter = { log: logOf([1000, 1230, 1460, 1690].map((km) => P(km, 5))) };
+
+  test('is asked about a stretch too long for the fuel', () => {
+    expect(fill({ odometer: '2000', total: '500' }, scooter).asked).toEqual([]);
+    expect(
+      fill({ odometer: '2380', total: '500' }, scooter).answer('Set Missed previous'),
+    ).toMatchObject({ asked: [], record: M });
+  });
+
+  test('is asked about a total with a digit too many', () => {
+    expect(fill({ odometer: '1920', total: '1500' }, scooter).asked).toEqual([]);
+    expect(
+      fill({ odometer: '1920', total: '5000' }, scooter).answer('Use 500.00 as the total').record
+        .volume,
+    ).toBe('5');
+  });
+});
+
+describe('abroad again', () => {
+  const home = F(1000, 37.854, { currency: 'USD', unitPrice: '1.0567' });
+  const away = F(1500, 40, { currency: 'CAD', unitPrice: '1.5', volumeUnit: 'L' });
+  const american = {
+    display: displayWith({ ...US_UNITS, currency: 'USD' }),
+    log: logOf([home, away]),
+  };
+  const typed = { currency: 'CAD', odometer: '1250', volume: '40' };
+
+  test('a currency brings back its pump unit with its price', () => {
+    expect(fill(typed, american).record).toMatchObject({ volume: '40', total: '60.00' });
+  });
+
+  test('a slip in the amount at home is asked about', () => {
+    const asked = (homeAmount) => fill({ ...typed, homeAmount }, american).asked;
+    expect([asked('44'), asked('440')]).toEqual([[], ['homeAmount']]);
+  });
+});
+
+test('a place where charging was free starts as free', () => {
+  const charge = (km, more) => F(km, 30, { fuelType: 'electric', ...more });
+  const charges = [
+    charge(1000, { chargePlace: 'home' }),
+    charge(1200, { chargePlace: 'work', free: true }),
+  ];
+  const electric = { log: logOf(charges, vehicle({ fuelType: 'electric' })) };
+  expect([
+    fill({}, electric).draft.free,
+    fill({ chargePlace: 'home' }, electric).draft.free,
+  ]).toEqual([true, false]);
+});
+
+test('the distance on a second fuel cannot be more than was driven', () => {
+  expect(
+    fill({ odometer: '2650', volume: '20', secondFuelDistance: '400' }, { log }).errors,
+  ).toEqual({
+    secondFuelDistance: 'This is more than the 300 km driven since the last one.',
   });
 });

@@ -5,7 +5,8 @@ import { listOf } from '@/utils/text';
 
 import { figureText } from '../display/display';
 import { wordsFor } from '../display/fuelWords';
-import { BELIEVABLE, yieldOf } from '../fuel/consumption';
+import { BELIEVABLE, totalConsumption, yieldOf } from '../fuel/consumption';
+import { economyOf } from '../fuel/economy';
 import { fillUpsBeside } from '../fuel/habits';
 import { previewOf } from '../fuel/preview';
 import { fillUpEntry, scaled } from '../garage/entries';
@@ -17,6 +18,7 @@ import { withoutReading } from './odometerCheck';
 type Asked = Question<FillUpDraft> | null;
 
 const LEAST_SPANS = 3;
+const SET_MISSED = setting<FillUpDraft>('Set Missed previous', { missedPrevious: true });
 
 /** What a fill-up still lacks, as in "no reading". */
 export function missingFrom(record: FillUp): string[] {
@@ -36,6 +38,7 @@ function incomplete({ record, subject }: FilledForm): Asked {
     topic: 'incomplete',
     title: `Save with no ${listOf(missing, 'or')}?`,
     detail: `This ${wordsFor(record.fuelType).fillUp} has no ${listOf(missing, 'or')}. You can finish it later, and until then the figures that need it leave it out.`,
+    fixes: missing.includes('cost') ? [setting<FillUpDraft>('It was free', { free: true })] : [],
   };
 }
 
@@ -98,9 +101,38 @@ function oddEconomy(form: FilledForm): Asked {
         topic: 'economy',
         title: `Did you miss a ${words.fillUp}?`,
         detail: figures,
-        fixes: [setting<FillUpDraft>('Set Missed previous', { missedPrevious: true }), ...partial],
+        fixes: [SET_MISSED, ...partial],
       }
     : { topic: 'economy', title: 'Far below your usual economy', detail: figures, fixes: partial };
+}
+
+/** For a driver who never fills the tank: a stretch far longer than any of late, on no more fuel. */
+function oddStretch(form: FilledForm): Asked {
+  const { record, subject, log, display } = form;
+  const legs = economyOf(log).estimate?.recentLegs ?? [];
+  const { previous, next } = fillUpsBeside(record, log);
+  const { km } = fillUpEntry(record);
+  if (subject.original || next || record.missedPrevious || legs.length < LEAST_SPANS) return null;
+  if (
+    km === null ||
+    !previous?.volume ||
+    previous.km === null ||
+    record.fuelType !== log.vehicle.fuelType
+  )
+    return null;
+  const distance = km - previous.km - scaled(record.secondFuelKm ?? '0');
+  const likely = Math.max(
+    previous.volume * yieldOf(totalConsumption(legs)!),
+    ...legs.map((leg) => leg.distance),
+  );
+  if (distance <= BELIEVABLE.most * likely) return null;
+  const { fillUp } = wordsFor(record.fuelType);
+  return {
+    topic: 'economy',
+    title: `Did you miss a ${fillUp}?`,
+    detail: `${figureText(display.distance(distance))} since the last ${fillUp} is much further than you usually go.`,
+    fixes: [SET_MISSED],
+  };
 }
 
 function forgotten({ record, subject, log }: FilledForm): Asked {
@@ -116,7 +148,12 @@ function forgotten({ record, subject, log }: FilledForm): Asked {
 }
 
 export function fillUpQuestions(form: FilledForm): Question<FillUpDraft>[] {
-  return [incomplete, overCapacity, repeated, oddEconomy, forgotten].flatMap(
-    (ask) => ask(form) ?? [],
-  );
+  // A repeated reading is the cause of any odd economy that comes with it.
+  const asked = [
+    incomplete(form),
+    overCapacity(form),
+    repeated(form) ?? oddEconomy(form) ?? oddStretch(form),
+    forgotten(form),
+  ];
+  return asked.filter((each) => each !== null);
 }

@@ -4,7 +4,7 @@ import { Decimal, toScaled } from '@/utils/decimal';
 import { type Display, figureText } from '../display/display';
 import { wordsFor } from '../display/fuelWords';
 import { placeOf } from '../fuel/economy';
-import { alwaysFills, lastPrice } from '../fuel/habits';
+import { alwaysFills, fillUpsBefore, lastPrice } from '../fuel/habits';
 import { fillUpEntry } from '../garage/entries';
 import { PUMP_NAMES, type PumpName } from '../records';
 import { MONEY_SCALE } from '../records/quantities';
@@ -91,6 +91,52 @@ function oddPrice(form: FilledForm): Asked {
   return { topic: 'price', title: 'Is the price right?', detail, fixes };
 }
 
+/** Fuel abroad can cost a few times what it does at home, but not this many. */
+const ABROAD = 4;
+
+function oddHomeAmount(form: FilledForm): Asked {
+  const { record, log, display } = form;
+  const { homeAmount, homeCurrency: currency, volume } = record;
+  if (!homeAmount || !currency || !volume || !hasChanged(form, 'homeAmount')) return null;
+  const last = lastPrice(log, { ...record, currency });
+  const price = new Decimal(homeAmount).div(volume);
+  const times = price.toNumber() / Number(last);
+  if (!last || (times <= ABROAD && times >= 1 / ABROAD)) return null;
+  const shown = (each: string): string =>
+    figureText(display.pumpPrice(each, { ...record, currency }));
+  return {
+    topic: 'homeAmount',
+    title: `Is the amount in ${currency} right?`,
+    detail: `It comes to ${shown(price.toFixed())}, and your last price at home was ${shown(last)}.`,
+  };
+}
+
+const USUAL_VOLUMES = { least: 3, most: 10, times: 4 };
+
+/** With a capacity there is a better question. */
+function oddVolume(form: FilledForm): Asked {
+  const { record, draft, subject, log, display } = form;
+  const { volume, measure } = fillUpEntry(record);
+  if (!volume || log.vehicle.tankCapacity || !hasChanged(form, 'volume')) return null;
+  const earlier = fillUpsBefore(record, log, USUAL_VOLUMES.most).flatMap(
+    (each) => fillUpEntry(each).volume ?? [],
+  );
+  const most = Math.max(...earlier);
+  if (earlier.length < USUAL_VOLUMES.least || volume <= USUAL_VOLUMES.times * most) return null;
+
+  const much = (amount: number): string => figureText(display.volume(amount, measure));
+  const name = draft.computed === 'volume' ? 'total' : 'volume';
+  const fields = pumpFieldsOf(draft, subject, log);
+  const text = fields[name].spell(fields[name].typed(draft[name]).value!.div(10));
+  const label = name === 'total' ? `Use ${text} as the total` : `Use ${much(volume / 10)}`;
+  return {
+    topic: 'volume',
+    title: 'Much more than usual',
+    detail: `This is ${much(volume)}, and lately the most has been ${much(most)}.`,
+    fixes: [{ label, apply: (old) => editPump(old, name, text, fields) }],
+  };
+}
+
 /** Such as 500, 2,350 or 25: what a driver asks for, and a full tank rarely comes to. */
 function isRound(total: number): boolean {
   return total % (total < 10 ? 1 : total < 200 ? 5 : 50) === 0;
@@ -115,5 +161,11 @@ function roundTotal({ record, draft, log, display }: FilledForm): Asked {
 }
 
 export function pumpQuestions(form: FilledForm): Question<FillUpDraft>[] {
-  return [disagreement(form), oddPrice(form), roundTotal(form)].filter((each) => each !== null);
+  return [
+    disagreement(form),
+    oddPrice(form),
+    oddHomeAmount(form),
+    oddVolume(form),
+    roundTotal(form),
+  ].filter((each) => each !== null);
 }

@@ -1,4 +1,4 @@
-import { formatDay } from '@/utils/calendar';
+import { dayOf, formatDay } from '@/utils/calendar';
 import { localDay } from '@/utils/timestamp';
 
 import { figureText } from '../display/display';
@@ -6,6 +6,7 @@ import { FUEL_TYPE_LABELS } from '../display/labels';
 import { firstReading, LARGE_JUMP, startingOdometer } from '../distance/odometer';
 import { allOf, type ChangeBuilder, changeLocal, changeSettings } from '../garage/changes';
 import { findLog, type Garage, type VehicleLog } from '../garage/garage';
+import { entryRecordsIn } from '../garage/lists';
 import { relabelFuel } from '../garage/relabel';
 import type { Vehicle } from '../records';
 import type { Settings } from '../records/settings';
@@ -62,6 +63,13 @@ function changedFuel(
       ],
     },
   ];
+}
+
+function soldTooEarly({ saleDate }: Vehicle, { display }: VehicleSubject, log: VehicleLog): Asked {
+  if (!saleDate || saleDate === log.vehicle.saleDate) return [];
+  const later = entryRecordsIn(log).filter(({ date }) => dayOf(date) > saleDate).length;
+  const detail = `It has ${display.count(later, 'entry', 'entries')} after ${formatDay(saleDate)}.`;
+  return later > 0 ? [{ topic: 'sale', title: 'Is the sale date right?', detail }] : [];
 }
 
 function readSaleDate(
@@ -157,7 +165,11 @@ export function readVehicle(
   return {
     record,
     questions: log
-      ? [...oddStart(record, draft, subject, log), ...changedFuel(record, subject, log)]
+      ? [
+          ...oddStart(record, draft, subject, log),
+          ...changedFuel(record, subject, log),
+          ...soldTooEarly(record, subject, log),
+        ]
       : [],
     also: sideEffects(record, draft, subject, garage),
   };

@@ -22,8 +22,8 @@ export interface Span extends Consumption {
   /** The places, among the vehicle's fill-ups, of the first and last that paid for it. */
   firstPaid: number;
   lastPaid: number;
-  /** The fuel used over the fuel bought: 1, unless a battery's level rose or fell. */
-  usedShare: number;
+  /** The same as `volume`, unless a battery's level rose or fell. */
+  bought: number;
 }
 
 /** A sum over a sum, never an average of averages. The spans share one fuel. */

@@ -56,7 +56,7 @@ export function estimateFrom(
     if (open && driven > open.onSecond) {
       const { volume, onSecond, index: firstPaid } = open;
       const { measure, day } = entry;
-      const paid = { firstPaid, lastPaid: index - 1, usedShare: 1 };
+      const paid = { firstPaid, lastPaid: index - 1, bought: volume };
       legs.push({ distance: driven - onSecond, volume, measure, end: entry, day, driven, ...paid });
     }
     if (entry.km !== null && (!open || driven > 0) && !faults.outOfOrder.has(entry))

@@ -7,9 +7,14 @@ import { placeOf } from './economy';
 const HABIT = 3;
 
 /** Newest first. */
-function latest({ fillUps }: VehicleLog, fuelType: FuelType, count: number): FillUp[] {
+function latest(
+  { fillUps }: VehicleLog,
+  fuelType: FuelType,
+  count: number,
+  before = fillUps.length,
+): FillUp[] {
   const found: FillUp[] = [];
-  for (let index = fillUps.length - 1; index >= 0 && found.length < count; index--) {
+  for (let index = before - 1; index >= 0 && found.length < count; index--) {
     const { record } = fillUps[index]!;
     if (record.fuelType === fuelType) found.push(record);
   }
@@ -30,8 +35,18 @@ export function buysByAmount(log: VehicleLog): boolean {
   return 2 * recent.filter(({ computed }) => computed === 'volume').length > recent.length;
 }
 
-export function lastOfFuel(log: VehicleLog, fuelType: FuelType): FillUp | undefined {
-  return latest(log, fuelType, 1)[0];
+/** The last few of a fuel before a fill-up, newest first. */
+export function fillUpsBefore(record: FillUp, log: VehicleLog, count: number): FillUp[] {
+  return latest(log, record.fuelType, count + 1, placeOf(fillUpEntry(record), log))
+    .filter(({ id }) => id !== record.id)
+    .slice(0, count);
+}
+
+export function lastWhere(
+  { fillUps }: VehicleLog,
+  holds: (record: FillUp) => boolean,
+): FillUp | undefined {
+  return fillUps.findLast(({ record }) => holds(record))?.record;
 }
 
 /** Prices compare within one fuel and currency, and for a charge within one place. */
@@ -61,8 +76,10 @@ export function fillUpsBeside(
   const place = placeOf(fillUpEntry(record), log);
   const isPeer = (other: FillUpEntry): boolean =>
     other.record.fuelType === record.fuelType && other.record.id !== record.id;
-  return {
-    previous: log.fillUps.slice(0, place).findLast(isPeer),
-    next: log.fillUps.slice(place).find(isPeer),
+  const nearest = (from: number, step: number): FillUpEntry | undefined => {
+    let index = from;
+    while (log.fillUps[index] && !isPeer(log.fillUps[index]!)) index += step;
+    return log.fillUps[index];
   };
+  return { previous: nearest(place - 1, -1), next: nearest(place, 1) };
 }

@@ -128,7 +128,7 @@ export class Track {
       driven,
       firstPaid: start.index + 1,
       lastPaid: index,
-      usedShare: volume / bought,
+      bought,
     };
   }
 }

@@ -26,8 +26,8 @@ test('an edit keeps what another tab saved to other fields', () => {
   expect(records[0]).toMatchObject({ note: 'mine', odometerKm: '1001' });
 });
 
-test('an entry cannot be saved to a deleted vehicle', () => {
-  expect(() => saveRecord(F(1000))(contextOf([]))).toThrow('vehicle has been deleted');
+test('an entry whose vehicle has been deleted is still saved', () => {
+  expect(saveRecord(F(1000))(contextOf([])).records).toMatchObject([{ vehicleId: 'car' }]);
 });
 
 test('deleting a vehicle leaves tombstones for its entries and spares the others', () => {

@@ -2,6 +2,7 @@ import { sameFields, sameJson } from '@/utils/json';
 
 import {
   isShared,
+  kindNamed,
   type LiveRecord,
   movesWith,
   ownerOf,
@@ -74,7 +75,8 @@ export function saveRecord<T extends LiveRecord>(record: T, original?: T): Chang
         ? withEdit(current, original, record)
         : { ...original, ...record, large: undefined, stamps: undefined };
     const owner = ownerOf(saved);
-    if (owner) logForEntry(context.garage, owner);
+    // An entry whose vehicle has gone meanwhile is kept, to be moved to another.
+    if (owner && kindNamed(record.kind)?.scope !== 'entry') logForEntry(context.garage, owner);
     const isNewVehicle = record.kind === 'vehicle' && !original;
     return {
       records: [stamped(saved, context)],

@@ -39,7 +39,7 @@ function Working({ rates: { fuel, expenses, plain }, words, display }: WorkingPr
   );
   const method = fuel?.estimated
     ? `estimated from ${words.partial}s`
-    : `from one ${words.full} to the next`;
+    : `for the ${words.fuel} used`;
   return (
     <>
       {line(capitalised(words.fuel), fuel, 'fuel-working', `, ${method}`)}

@@ -45,7 +45,7 @@ export function EntryPage<Draft extends EntryDraft, Saved extends EntryRecord>({
   const logs = useAppSelector(selectLogs).filter(
     (each) => isInUse(each) || each.vehicle.id === form.start.vehicleId,
   );
-  const isGone = log.vehicle.id !== vehicleId;
+  const isGone = !logs.some(({ vehicle }) => vehicle.id === vehicleId);
 
   const deletion: Deletion | undefined =
     original &&
@@ -70,7 +70,7 @@ export function EntryPage<Draft extends EntryDraft, Saved extends EntryRecord>({
       );
     });
 
-  const name = isGone ? 'Choose a vehicle' : log.vehicle.name;
+  const name = isGone ? 'Its vehicle was deleted' : log.vehicle.name;
   const chooseVehicle = (): void =>
     pick({
       label: 'Vehicle',
@@ -83,6 +83,7 @@ export function EntryPage<Draft extends EntryDraft, Saved extends EntryRecord>({
       onChange: (id) =>
         id === vehicleId || entry.moveTo(logs.find(({ vehicle }) => vehicle.id === id)!),
     });
-  const picker = logs.length > 1 || isGone ? { name: 'Vehicle', open: chooseVehicle } : undefined;
+  const picker =
+    logs.length > (isGone ? 0 : 1) ? { name: 'Vehicle', open: chooseVehicle } : undefined;
   return <FormPage {...page} subtitle={name} picker={picker} form={form} deletion={deletion} />;
 }

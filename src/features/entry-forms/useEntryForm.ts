@@ -57,15 +57,19 @@ export function useEntryForm<Draft extends EntryDraft, Saved extends EntryRecord
   const { subject } = editor;
   const [openedAt] = useState(Date.now);
 
+  // A vehicle may be deleted elsewhere while its form is open. The entry is then set aside.
+  const logOf = (vehicleId: string): VehicleLog =>
+    findLog(selectGarage(getState()), vehicleId) ?? props.log;
+
   const form = useForm({
     initial: () => rules.draftOf(subject, props.log),
     keeper: editor.keeper,
     checks: { distanceUnit: oneOf(DISTANCE_UNITS), ...rules.checks } as Checks<Draft>,
     bookkeeping: rules.bookkeeping,
-    read: (draft) => rules.read(draft, subject, editor.entryContext(draft.vehicleId)),
+    read: (draft) => rules.read(draft, subject, { log: logOf(draft.vehicleId), now: Date.now() }),
     save: async (accepted: Acceptance<Draft, Saved>) => {
       await editor.save(accepted);
-      const { log } = editor.entryContext(accepted.record.vehicleId);
+      const log = logOf(accepted.record.vehicleId);
       const [what, ...details] = rules.confirmation(
         accepted.record,
         log,
@@ -76,8 +80,7 @@ export function useEntryForm<Draft extends EntryDraft, Saved extends EntryRecord
     },
   });
 
-  // If its vehicle is gone, saving says so, and the driver can choose another.
-  const log = findLog(selectGarage(getState()), form.draft.vehicleId) ?? props.log;
+  const log = logOf(form.draft.vehicleId);
   return {
     form,
     editor,

@@ -69,7 +69,9 @@ export const FillUpRow = memo(function FillUpRow({
 }: Props): ReactElement {
   const { record, km, cost } = entry;
   const missing = missingFrom(record);
-  const remark = rating && REMARKS[rating];
+  const remark = rating
+    ? REMARKS[rating]
+    : record.missedPrevious && !record.fullTank && 'Missed previous';
   const purchase = purchaseText(entry, namesFuel, display);
   return (
     <ListRow testID="fill-up-row" onPress={() => onPress(record.id)} {...place}>

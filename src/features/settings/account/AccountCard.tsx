@@ -39,10 +39,10 @@ function WaysOut({ account }: { account: Account }): ReactElement {
     <View>
       {account.ended === 'accountDeleted'
         ? button('Remove this copy', 'plainDanger')
-        : button('Sign out', 'plain')}
+        : button('Sign out', 'link')}
       {!account.ended && (
         <>
-          {button('Sign out everywhere', 'plain')}
+          {button('Sign out everywhere', 'link')}
           <Button
             label="Delete account"
             kind="plainDanger"
