@@ -4,6 +4,7 @@ import 'tsx/cjs';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { withBackupRules } from './plugins/backupRules';
+import { PUSH_AND_BADGE_PERMISSIONS, withoutPush } from './plugins/localNotifications';
 import { dark, light } from './src/styles/colors';
 
 /** Expo's template and modules declare these, and the app uses none of them. */
@@ -26,7 +27,7 @@ function googlePlugins(): NonNullable<ExpoConfig['plugins']> {
 export default function appConfig({ config }: ConfigContext): ExpoConfig {
   const release = process.env.APP_VARIANT === 'release';
   const blocked = [...UNUSED_PERMISSIONS, ...(release ? DEVELOPMENT_PERMISSIONS : [])];
-  return withBackupRules({
+  const whole: ExpoConfig = {
     ...(config as ExpoConfig),
     experiments: { ...config.experiments, baseUrl: process.env.WEB_BASE_URL },
     plugins: [
@@ -34,6 +35,7 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
       ...googlePlugins(),
       // Its own backup rules would replace ours, which already leave its store out.
       ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+      ['expo-notifications', { icon: './assets/icon-notification.png', color: light.sign }],
       [
         'expo-splash-screen',
         {
@@ -46,7 +48,11 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
     ],
     android: {
       ...config.android,
-      blockedPermissions: blocked.map((name) => `android.permission.${name}`),
+      blockedPermissions: [
+        ...blocked.map((name) => `android.permission.${name}`),
+        ...PUSH_AND_BADGE_PERMISSIONS,
+      ],
     },
-  });
+  };
+  return withBackupRules(withoutPush(whole));
 }

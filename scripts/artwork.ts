@@ -28,6 +28,7 @@ const PICTURES: [path: string, size: number, drawing: string][] = [
   ['assets/icon.png', 1024, icon],
   ['assets/icon-foreground.png', 1024, mark(0.8)],
   ['assets/icon-background.png', 1024, ground],
+  ['assets/icon-notification.png', 96, mark(1.5)],
   ['public/icon-192.png', 192, icon],
   ['public/icon-512.png', 512, icon],
   ['public/icon-maskable.png', 512, ground + mark(1)],

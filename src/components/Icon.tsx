@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Car from 'lucide-react-native/icons/car';
 import Check from 'lucide-react-native/icons/check';
@@ -8,6 +9,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Equal from 'lucide-react-native/icons/equal';
+import FileText from 'lucide-react-native/icons/file-text';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Funnel from 'lucide-react-native/icons/funnel';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -67,6 +69,8 @@ const ICONS = {
   tractor: Tractor,
   service: Wrench,
   insurance: ShieldCheck,
+  document: FileText,
+  reminder: Bell,
   tolls: Ticket,
   parking: SquareParking,
   other: Ellipsis,

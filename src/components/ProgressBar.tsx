@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { radius, size, space, themedStyles } from '@/styles';
+import { type ColorName, radius, size, space, themedStyles, useTheme } from '@/styles';
 
 import { Text } from './Text';
 
@@ -9,6 +9,17 @@ interface Props {
   label: string;
   /** From 0 to 1. */
   done: number;
+}
+
+/** The bar alone. What holds it gives it a role and a name. */
+export function ProgressTrack(props: { percent: number; color: ColorName }): ReactElement {
+  const styles = useStyles();
+  const backgroundColor = useTheme().colors[props.color];
+  return (
+    <View style={styles.track}>
+      <View style={[styles.bar, { width: `${props.percent}%`, backgroundColor }]} />
+    </View>
+  );
 }
 
 export function ProgressBar({ label, done }: Props): ReactElement {
@@ -25,9 +36,7 @@ export function ProgressBar({ label, done }: Props): ReactElement {
       style={styles.whole}
     >
       <Text preset="detail" color="muted">{`${label}… ${percent}%`}</Text>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <ProgressTrack percent={percent} color="accent" />
     </View>
   );
 }
@@ -35,5 +44,5 @@ export function ProgressBar({ label, done }: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
   whole: { gap: space.sm },
   track: { borderRadius: radius.round, backgroundColor: colors.divider, overflow: 'hidden' },
-  bar: { height: size.bar, backgroundColor: colors.accent },
+  bar: { height: size.bar },
 }));

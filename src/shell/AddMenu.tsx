@@ -17,6 +17,7 @@ const ITEMS = [
     route: 'Expense',
   },
   { label: 'Reading', hint: 'Only the odometer', icon: 'reading', route: 'Reading' },
+  { label: 'Reminder', hint: 'By date or by odometer', icon: 'reminder', route: 'Reminder' },
 ] as const;
 
 export function AddMenu({ onClose }: { onClose: () => void }): ReactElement {

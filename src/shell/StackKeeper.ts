@@ -16,6 +16,7 @@ import { type Address, followAddress } from '@/services/address';
 import type { Drafts } from '@/store/drafts/drafts';
 
 import { linkTo, type Place, placeOf } from './links';
+import { useNotifier } from './useNotifier';
 
 function useStack(): readonly Place[] | undefined {
   const root = useNavigation();
@@ -29,10 +30,12 @@ function useAddress(links: string[] | undefined): void {
   const sheetOpen = useSheetOpen();
   const address = useRef<Address>(null);
 
-  const onLink = useEffectEvent((link: string) => {
+  function openLink(link: string): void {
     const place = placeOf(link);
     if (place) navigate.open(place.name as never, place.params as never);
-  });
+  }
+  const onLink = useEffectEvent(openLink);
+  useNotifier(openLink);
 
   useLayoutEffect(() => {
     address.current = followAddress({ onLink: (link) => onLink(link), onBack: goBack });

@@ -10,6 +10,8 @@ export const ROUTES = {
   FillUp: { path: 'fill-up/:id?', screen: later('FillUpForm') },
   Expense: { path: 'expense/:id?', screen: later('ExpenseForm') },
   Reading: { path: 'reading/:id?', screen: later('ReadingForm') },
+  Reminders: { path: 'reminders', screen: later('RemindersPage') },
+  Reminder: { path: 'reminder/:id?', screen: later('ReminderRoute') },
   Garage: { path: 'garage', screen: later('GaragePage') },
   Vehicle: { path: 'vehicle/:id?', screen: later('VehicleForm') },
   Settings: { path: 'settings', screen: later('SettingsPage') },

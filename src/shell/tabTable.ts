@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components/Icon';
-import { Dashboard } from '@/features/dashboard/Dashboard';
 
+import { DashboardTab } from './DashboardTab';
 import { later } from './later';
 
 interface Tab<Key> {
@@ -16,7 +16,7 @@ interface Tab<Key> {
 const tabs = <const Key extends string>(...all: Tab<Key>[]): Tab<Key>[] => all;
 
 export const TABS = tabs(
-  { key: 'dashboard', title: 'Dashboard', iconName: 'dashboard', screen: () => Dashboard },
+  { key: 'dashboard', title: 'Dashboard', iconName: 'dashboard', screen: () => DashboardTab },
   { key: 'fill-ups', title: 'Fill-ups', iconName: 'fuel', screen: later('FillUps') },
   { key: 'expenses', title: 'Expenses', iconName: 'expense', screen: later('Expenses') },
 );

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { deviceNumberStyle } from '@/services/locale';
+import type { Permission } from '@/services/notifications/notifications';
 import type { Day } from '@/utils/calendar';
 import { localDay } from '@/utils/timestamp';
 
@@ -11,10 +12,15 @@ const deviceSlice = createSlice({
     numberStyle: deviceNumberStyle(),
     /** Why the phone's backup copy is out of date, if it is. */
     backupError: null as string | null,
+    /** To notify. It is not looked at until there is a reminder. */
+    permission: null as Permission | null,
   }),
   reducers: {
     dayChecked(state, { payload }: PayloadAction<Day>) {
       state.today = payload;
+    },
+    permissionChecked(state, { payload }: PayloadAction<Permission>) {
+      state.permission = payload;
     },
     backupEnded(state, { payload }: PayloadAction<string | null>) {
       state.backupError = payload;
@@ -22,5 +28,5 @@ const deviceSlice = createSlice({
   },
 });
 
-export const { dayChecked, backupEnded } = deviceSlice.actions;
+export const { dayChecked, permissionChecked, backupEnded } = deviceSlice.actions;
 export const deviceReducer = deviceSlice.reducer;

@@ -8,6 +8,7 @@ import { economyOf } from '@/domain/fuel/economy';
 import { activeLog, type Garage, type VehicleLog } from '@/domain/garage/garage';
 import { classifyReadings } from '@/domain/distance/odometer';
 import type { LocalSettings, Settings } from '@/domain/records/settings';
+import type { Permission } from '@/services/notifications/notifications';
 import type { Day } from '@/utils/calendar';
 
 import type { Status } from './garageSlice';
@@ -20,6 +21,7 @@ export const selectLocal = (state: RootState): LocalSettings => state.data.garag
 export const selectLogs = (state: RootState): readonly VehicleLog[] => state.data.garage.logs;
 export const selectToday = (state: RootState): Day => state.device.today;
 export const selectBackupError = (state: RootState): string | null => state.device.backupError;
+export const selectPermission = (state: RootState): Permission | null => state.device.permission;
 export const selectActiveLog = (state: RootState): VehicleLog | undefined =>
   activeLog(selectGarage(state));
 

@@ -18,6 +18,12 @@ export const light = {
   bad: '#B3261E',
   badSoft: '#FCE9E7',
   badSoftPressed: '#F8D5D1',
+  upcoming: '#0A6B45',
+  upcomingSoft: '#DDF0E6',
+  due: '#8F4E00',
+  dueSoft: '#FCEFD9',
+  overdue: '#B3261E',
+  overdueSoft: '#FCE9E7',
   sign: '#0A6B45',
   signPoor: '#7A4410',
   signEstimated: '#184E94',
@@ -58,6 +64,12 @@ export const dark: Colors = {
   bad: '#FF9A91',
   badSoft: '#3D1D1A',
   badSoftPressed: '#552824',
+  upcoming: '#5CD39A',
+  upcomingSoft: '#173527',
+  due: '#F2B661',
+  dueSoft: '#3B2A10',
+  overdue: '#FF9A91',
+  overdueSoft: '#3D1D1A',
   sign: '#0D5237',
   signPoor: '#5E3710',
   signEstimated: '#173F75',
@@ -75,6 +87,14 @@ export const dark: Colors = {
   parking: '#4CC9BE',
   other: '#A3ADA8',
 };
+
+/** A reminder's state: its words and its bar, and the ground of its words. */
+export const REMINDER_COLORS = {
+  upcoming: { ink: 'upcoming', fill: 'upcomingSoft' },
+  due: { ink: 'due', fill: 'dueSoft' },
+  overdue: { ink: 'overdue', fill: 'overdueSoft' },
+  done: { ink: 'muted', fill: 'background' },
+} as const satisfies Record<string, { ink: ColorName; fill: ColorName }>;
 
 /** The colour of an economy figure, by how it stands against the driver's usual. */
 export const RATING_COLORS = {

@@ -1,4 +1,4 @@
-export { type ColorName, type Colors, RATING_COLORS } from './colors';
+export { type ColorName, type Colors, RATING_COLORS, REMINDER_COLORS } from './colors';
 export * from './layout';
 export * from './scales';
 export * from './text';

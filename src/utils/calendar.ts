@@ -48,10 +48,22 @@ export function monthOf(dated: string): Month {
   return dated.slice(0, 7);
 }
 
+/** Months since the year 0. */
+function monthNumber(dated: string): number {
+  return Number(dated.slice(0, 4)) * 12 + Number(dated.slice(5, 7)) - 1;
+}
+
+export function addMonths(month: Month, count: number): Month {
+  const number = monthNumber(month) + count;
+  return `${Math.floor(number / 12)}-${twoDigits((number % 12) + 1)}`;
+}
+
+export function monthsBetween(earlier: Month | Day, later: Month | Day): number {
+  return monthNumber(later) - monthNumber(earlier);
+}
+
 export function previousMonth(month: Month): Month {
-  const year = Number(month.slice(0, 4));
-  const number = Number(month.slice(5, 7));
-  return number === 1 ? `${year - 1}-12` : `${year}-${twoDigits(number - 1)}`;
+  return addMonths(month, -1);
 }
 
 export function monthName(dated: string): string {

@@ -85,8 +85,8 @@ export function type(values) {
 }
 
 /** Through react-native-modal-datetime-picker, with only the system's picker mocked. */
-export async function pickDate(date, { withTime } = {}) {
-  await tap('Date');
+export async function pickDate(date, { withTime, name = 'Date' } = {}) {
+  await tap(name);
   const set = async () => {
     await act(async () =>
       screen.UNSAFE_getByType('DateTimePicker').props.onChange({ type: 'set' }, date),

@@ -75,6 +75,16 @@ export const R = (km, day) => ({
   note: '',
 });
 
+export const reminderRecord = (more) => ({
+  kind: 'reminder',
+  ...common(),
+  vehicleId: 'car',
+  title: 'Oil change',
+  type: 'service',
+  fromDate: '2026-01-01',
+  ...more,
+});
+
 export const settingsRecord = (settings) => ({
   kind: 'settings',
   ...common(),

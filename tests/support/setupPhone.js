@@ -1,6 +1,8 @@
 import { Paths } from 'expo-file-system';
 import { Share, TextInput } from 'react-native';
 
+import { system } from './notifications';
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -29,6 +31,7 @@ beforeEach(() => {
   });
   jest.useFakeTimers({ now: new Date(2026, 2, 20, 12) });
   jest.clearAllMocks();
+  system.reset();
   jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   // expo-file-system ships an in-memory stand-in for its native side, which jest-expo installs.
   for (const item of Paths.document.list()) item.delete();

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, Platform, Pressable } from 'react-native';
+import { Keyboard, Platform, Pressable, View } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 
 import { layout, useTheme } from '@/styles';
 import { type Day, dayOf, formatDay } from '@/utils/calendar';
 import { localDate, localTimestamp, wallTimeOf } from '@/utils/timestamp';
 
+import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Field, type FieldProps, useInputBox } from './Field';
@@ -15,9 +16,11 @@ export interface DateFieldProps extends FieldProps {
   /** `2026-03-05`, or with a time `2026-03-05T14:30`. Empty is not set. */
   value: string;
   onChange: (value: string) => void;
+  /** For a day on which something falls due: it may lie ahead, and can be cleared. */
+  due?: boolean;
 }
 
-export function DateField({ mode, value, onChange, ...field }: DateFieldProps): ReactElement {
+export function DateField({ mode, value, onChange, due, ...field }: DateFieldProps): ReactElement {
   const { scheme } = useTheme();
   // The latest that can be picked, while the picker is open.
   const [latest, setLatest] = useState<Date | null>(null);
@@ -50,22 +53,33 @@ export function DateField({ mode, value, onChange, ...field }: DateFieldProps): 
 
   return (
     <Field {...field}>
-      <Pressable
-        role="button"
-        aria-label={field.label}
-        aria-valuetext={shown}
-        onPress={open}
-        style={box}
-      >
-        <Text style={layout.fill}>{shown}</Text>
-        <Icon name="calendar" color="muted" />
-      </Pressable>
+      <View style={layout.row}>
+        <Pressable
+          role="button"
+          aria-label={field.label}
+          aria-valuetext={shown}
+          onPress={open}
+          style={[box, layout.fill]}
+        >
+          <Text style={layout.fill}>{shown}</Text>
+          <Icon name="calendar" color="muted" />
+        </Pressable>
+        {due && value !== '' && (
+          <Button
+            label={`Clear ${field.label.toLowerCase()}`}
+            icon="close"
+            iconOnly
+            kind="plain"
+            onPress={() => onChange('')}
+          />
+        )}
+      </View>
       <DateTimePicker
         key={step}
         isVisible={latest !== null}
         mode={step}
         date={value ? localDate(value) : undefined}
-        maximumDate={latest ?? undefined}
+        maximumDate={due ? undefined : (latest ?? undefined)}
         isDarkModeEnabled={scheme === 'dark'}
         onConfirm={confirm}
         onCancel={close}

@@ -15,6 +15,11 @@ export function readName(typed: string, original?: string): Read<string> {
   return readText(typed, MAX_NAME_LENGTH, original);
 }
 
+export function readTitle(typed: string, original?: string): Read<string> {
+  if (typed.trim() === '') return { error: 'Give the reminder a title.' };
+  return readText(typed, MAX_NAME_LENGTH, original);
+}
+
 export function readNote(typed: string, original?: string): Read<string> {
   return readText(typed, MAX_NOTE_LENGTH, original);
 }

@@ -3,6 +3,7 @@ import { expense } from './expense';
 import { fillUp } from './fillUp';
 import type { Kind, Scope, ValuesOf } from './kind';
 import { reading } from './reading';
+import { reminder } from './reminder';
 import { settings } from './settings';
 import { account, held, pending } from './syncing';
 import { vehicle } from './vehicle';
@@ -14,6 +15,7 @@ export const KINDS = {
   fillUp,
   expense,
   reading,
+  reminder,
   damaged,
   account,
   pending,
@@ -51,6 +53,7 @@ export type FillUp = RecordOf<'fillUp'>;
 export type Expense = RecordOf<'expense'>;
 export type OdometerReading = RecordOf<'reading'>;
 export type Damaged = RecordOf<'damaged'>;
+export type Reminder = RecordOf<'reminder'>;
 export type Pending = RecordOf<'pending'>;
 export type Held = RecordOf<'held'>;
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
@@ -15,7 +15,7 @@ import { EconomySign } from './EconomySign';
 import { MonthCards } from './MonthCards';
 import { SecondFuelCard } from './SecondFuelCard';
 
-export function Dashboard(): ReactElement | null {
+export function Dashboard({ reminders }: { reminders: ReactNode }): ReactElement | null {
   const navigate = useNavigate();
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
@@ -39,6 +39,7 @@ export function Dashboard(): ReactElement | null {
           />
         )}
         {hasEntries && !vehicle.saleDate && <MonthCards />}
+        {reminders}
         {hasFillUps && <AverageCard economy={history} display={display} />}
         {hasFillUps && <SecondFuelCard log={history.log} display={display} />}
         {(hasEntries || vehicle.purchasePrice) && <CostCard />}

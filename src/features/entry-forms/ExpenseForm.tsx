@@ -15,6 +15,7 @@ import { nullable, oneOf } from '@/utils/shape';
 import { CurrencyInputs, DateInput, NoteInput, OdometerInput } from './entryFields';
 import { EntryPage } from './EntryPage';
 import { type EntryFormProps, EntryRoute } from './EntryRoute';
+import { NextDueFields, useNextDue } from './NextDue';
 import { type EntryRules, useEntryForm } from './useEntryForm';
 
 const RULES: EntryRules<ExpenseDraft, Expense> = {
@@ -33,7 +34,7 @@ export function ExpenseForm({ id }: { id?: string }): ReactElement {
 }
 
 function ExpenseFields(props: EntryFormProps<Expense>): ReactElement {
-  const entry = useEntryForm(props, RULES);
+  const entry = useEntryForm(props, useNextDue(RULES));
   const { form, subject } = entry;
   const { draft } = form;
   return (
@@ -59,6 +60,7 @@ function ExpenseFields(props: EntryFormProps<Expense>): ReactElement {
       />
       <DateInput entry={entry} mode="date" />
       <OdometerInput entry={entry} optional />
+      <NextDueFields entry={entry} />
       <NoteInput entry={entry} />
       <Disclosure
         label="More"

@@ -32,6 +32,7 @@ export interface EntryRules<Draft, Saved> {
     log: VehicleLog,
     display: Display,
   ) => [what: string, ...details: string[]];
+  onSaved?: (record: Saved) => void;
   checks?: Checks<Draft>;
   bookkeeping?: (keyof Draft)[];
 }
@@ -70,6 +71,7 @@ export function useEntryForm<Draft extends EntryDraft, Saved extends EntryRecord
     save: async (accepted: Acceptance<Draft, Saved>) => {
       await editor.save(accepted);
       const log = logOf(accepted.record.vehicleId);
+      rules.onSaved?.(accepted.record);
       const [what, ...details] = rules.confirmation(
         accepted.record,
         log,

@@ -11,7 +11,11 @@ export function keepAppCurrent(): void {
   const tags = document.querySelectorAll<HTMLScriptElement>('body > script[src^="./"]');
   const scripts = Array.from(tags, ({ src }) => src);
   const compareBuilds = (): void => workers.controller?.postMessage(scripts);
-  workers.addEventListener('message', reloadAtRest, { once: true });
+  workers.addEventListener('message', function onMessage({ data }) {
+    if (data !== 'outdated') return;
+    workers.removeEventListener('message', onMessage);
+    reloadAtRest();
+  });
   workers.addEventListener('controllerchange', compareBuilds);
   workers.startMessages();
   compareBuilds();

@@ -33,10 +33,14 @@ self.addEventListener('fetch', (event) => {
   }
 });
 
+/** The one that had the focus last comes first. */
+async function openPages(): Promise<WindowClient[]> {
+  const all = await clients.matchAll({ type: 'window', includeUncontrolled: true });
+  return all.filter(({ url }) => url.startsWith(registration.scope));
+}
+
 async function dropEarlierBuilds(event: ExtendableEvent): Promise<void> {
-  const pages = (await clients.matchAll({ includeUncontrolled: true })).filter(({ url }) =>
-    url.startsWith(registration.scope),
-  );
+  const pages = await openPages();
   // A later build fills the same cache as it installs.
   if (pages.length === 1 && !registration.installing && !registration.waiting) {
     await precache.activate(event);
@@ -48,4 +52,16 @@ self.addEventListener('message', (event) => {
   const isCurrent = (event.data as string[]).every((script) => precache.getCacheKeyForURL(script));
   if (isCurrent) event.waitUntil(dropEarlierBuilds(event));
   else event.source?.postMessage('outdated');
+});
+
+async function openLink(link: string): Promise<unknown> {
+  const [page] = await openPages();
+  if (!page) return clients.openWindow(`${registration.scope}#${link}`);
+  page.postMessage({ link });
+  return page.focus();
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openLink(event.notification.data.link));
 });

@@ -1,0 +1,149 @@
+import {
+  contextOf,
+  displayWith,
+  E,
+  F,
+  logOf,
+  NOW,
+  reminderRecord,
+  US_UNITS,
+  vehicle,
+} from '@tests/support/records';
+
+import { doneDraft, readDone } from './doneForm';
+import { expenseDraft } from './expenseForm';
+import { linkedTo, nextDueDraft, readNextDue } from './nextDue';
+import { PRESETS, readReminder, reminderDraft, withPreset } from './reminderForm';
+
+const display = displayWith();
+const fillUp = F(12000);
+const log = logOf([fillUp]);
+const subject = { id: 'new', display };
+
+describe('a reminder', () => {
+  const read = (typed, about = subject) =>
+    readReminder({ ...reminderDraft(about, log), title: 'Oil', ...typed }, about, {
+      log,
+      now: NOW,
+    });
+  const dated = { dueDate: '2027-01-01' };
+  const LONG = 'The lead cannot be longer than the repeat.';
+
+  test.each([
+    [{}, { dueDate: 'Enter a due date, a due odometer or both.' }],
+    [{ ...dated, title: ' ' }, { title: 'Give the reminder a title.' }],
+    [{ ...dated, leadDays: '31', repeatTime: '1' }, { leadDays: LONG }],
+    [{ ...dated, leadDays: '8', repeatTime: '7', repeatUnit: 'days' }, { leadDays: LONG }],
+    [{ ...dated, leadDistance: '600', repeatDistance: '500' }, { leadDistance: LONG }],
+    [{ ...dated, repeatTime: '1.5' }, { repeatTime: 'Enter a whole number.' }],
+    [{ ...dated, repeatTime: '0' }, { repeatTime: 'The repeat must be above 0.' }],
+    [{ dueDate: '2027-02-29' }, { dueDate: 'Enter a complete date.' }],
+  ])('with %j is refused', (typed, errors) => expect(read(typed).errors).toEqual(errors));
+
+  test('counts from today and the last reading, and may be overdue', () => {
+    expect(read({ dueDate: '2026-01-01', dueOdometer: '11,000' }).record).toMatchObject({
+      fromDate: '2026-06-15',
+      fromOdometerKm: '12000',
+      dueOdometerKm: '11000',
+    });
+  });
+
+  test('keeps what it counts from when it is edited', () => {
+    const original = reminderRecord({ fromOdometerKm: '9000', dueOdometerKm: '14000' });
+    expect(read({ dueOdometer: '15000' }, { ...subject, original }).record).toMatchObject({
+      fromDate: '2026-01-01',
+      fromOdometerKm: '9000',
+    });
+  });
+
+  test.each(PRESETS)('from the preset $title can be saved as it is', (preset) => {
+    const { record } = read(withPreset(reminderDraft(subject, log), preset, log, '2026-06-15'));
+    expect(record).toMatchObject({ title: preset.title, repeatMonths: String(preset.months) });
+  });
+
+  test('from a preset is in the vehicle’s own unit', () => {
+    const inMiles = logOf([F(16093.44)], vehicle(US_UNITS));
+    const draft = withPreset(reminderDraft(subject, inMiles), PRESETS[0], inMiles, '2026-06-15');
+    expect(draft).toMatchObject({ dueOdometer: '15000', distanceUnit: 'mi' });
+  });
+});
+
+describe('a done one', () => {
+  const done = reminderRecord({
+    dueDate: '2026-06-01',
+    doneDate: '2026-06-15',
+    doneOdometerKm: '12000',
+  });
+  const written = (typed) =>
+    readDone({ ...doneDraft(done, subject, log), ...typed }, done, subject, { log, now: NOW })
+      .change(contextOf([vehicle(), fillUp, done]))
+      .records.slice(1);
+
+  test('logs its cost, without repeating an old reading', () => {
+    expect(written({ amount: '2500' })).toMatchObject([
+      { kind: 'expense', categoryId: 'service', amount: '2500.00', odometerKm: undefined },
+    ]);
+  });
+
+  test('gives the vehicle a reading that is new', () => {
+    expect(written({ odometer: '12300' })).toMatchObject([
+      { kind: 'reading', odometerKm: '12300' },
+    ]);
+    expect(written({})).toEqual([]);
+  });
+});
+
+describe('an expense’s Next due', () => {
+  const expense = E('service', 2500, '2026-06-10', { id: 'cost', odometerKm: '12100' });
+  const oil = reminderRecord({ id: 'oil', dueDate: '2026-06-20', repeatMonths: '6' });
+  const tyres = reminderRecord({ id: 'tyres', dueDate: '2027-06-20' });
+
+  function save(typed, stored = [], original) {
+    const context = contextOf([vehicle(), fillUp, ...stored]);
+    const { garage } = context;
+    const linked = linkedTo('cost', garage);
+    const draft = {
+      ...expenseDraft({ ...subject, original: expense }, log),
+      ...nextDueDraft(linked, display),
+      ...typed,
+    };
+    const today = '2026-06-15';
+    const read = readNextDue(draft, { expense, original, linked, garage, log, display, today });
+    return read.errors ?? read.change?.(context).records ?? [];
+  }
+
+  test('left empty, does nothing', () => expect(save({}, [oil])).toEqual([]));
+
+  test('makes a reminder, which an edit moves and clearing deletes', () => {
+    const made = save({ nextDate: '2026-12-01', nextOdometer: '17,000' });
+    expect(made).toMatchObject([
+      { title: 'Service', fromDate: '2026-06-10', fromOdometerKm: '12100', dueOdometerKm: '17000' },
+    ]);
+    const { id } = made[0];
+    expect(save({}, made, expense)).toEqual([]);
+    expect(save({ nextDate: '2027-01-01' }, made, expense)).toMatchObject([
+      { id, dueDate: '2027-01-01' },
+    ]);
+    expect(save({ nextDate: '', nextOdometer: '' }, made, expense)).toMatchObject([
+      { id, deleted: true },
+    ]);
+  });
+
+  test('completes the one that is due, and its successor takes the stated day', () => {
+    expect(save({ nextDate: '2026-11-01' }, [oil, tyres])).toMatchObject([
+      { id: 'oil', doneDate: '2026-06-10', doneOdometerKm: '12100', expenseId: 'cost' },
+      { id: 'oil.next1', dueDate: '2026-11-01', repeatMonths: '6' },
+    ]);
+  });
+
+  test('leaves several that are not due alone, unless one is chosen', () => {
+    const later = [{ ...oil, dueDate: '2026-10-01' }, tyres];
+    expect(save({ nextDate: '2026-11-01' }, later)).toMatchObject([{ id: 'cost.next1' }]);
+    expect(save({ completes: 'oil' }, later)[1]).toMatchObject({ dueDate: '2026-12-10' });
+  });
+
+  test('must lie ahead of the expense', () => {
+    const errors = save({ nextDate: '2026-06-10', nextOdometer: '5000' });
+    expect(Object.keys(errors)).toEqual(['nextDate', 'nextOdometer']);
+  });
+});

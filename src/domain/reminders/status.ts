@@ -1,0 +1,169 @@
+import type { Day } from '@/utils/calendar';
+import { addDays, daysBetween } from '@/utils/dayRange';
+import { oncePer } from '@/utils/memo';
+import { compareText } from '@/utils/sorted';
+import { localDay } from '@/utils/timestamp';
+
+import { dailyDistance, timelineOf } from '../distance/distance';
+import { currentOdometer, firstReading, startingOdometer } from '../distance/odometer';
+import { scaled } from '../garage/entries';
+import { findLog, type Garage, isInUse, type VehicleLog } from '../garage/garage';
+import type { Reminder } from '../records';
+
+/** The most urgent first. */
+const STATES = ['overdue', 'due', 'upcoming', 'done'] as const;
+export type ReminderState = (typeof STATES)[number];
+
+const USUAL_LEAD = { days: 14, km: 500 };
+/** A default lead is at most this part of the interval, so that a new round never starts due. */
+const LEAD_PARTS = 5;
+/** Only ranks a distance among dates, for a vehicle whose habits are not known. */
+const RANKING_DAILY_KM = scaled('40');
+/** Further ahead, an estimate says nothing. */
+const ESTIMATE_DAYS = 3_650;
+
+/** A reminder's count of days, or of distance in `MEASURE_SCALE`. */
+export interface Count {
+  /** Below 0 once it is past. */
+  left: number;
+  lead: number;
+  /** From 0 to 1. */
+  progress: number;
+}
+
+export interface ReminderStatus {
+  reminder: Reminder;
+  log: VehicleLog;
+  state: ReminderState;
+  progress: number;
+  days: Count | null;
+  /** Null also while the vehicle has no reading. */
+  distance: Count | null;
+  /** Days until the due reading, at the vehicle's daily distance. */
+  daysToReading: number | null;
+}
+
+/** Null for a vehicle that has no reading yet. */
+export const knownOdometer = oncePer((log: VehicleLog): number | null =>
+  startingOdometer(log.vehicle) === null && !firstReading(log) ? null : currentOdometer(log),
+);
+
+const dailyOf = oncePer(dailyDistance);
+
+export function repeatInDays({
+  repeatDays,
+  repeatMonths,
+}: Pick<Reminder, 'repeatDays' | 'repeatMonths'>): number | null {
+  if (repeatMonths) return Math.floor((Number(repeatMonths) * 365) / 12);
+  return repeatDays ? Number(repeatDays) : null;
+}
+
+const defaultLead = (usual: number, interval: number): number =>
+  Math.max(Math.min(usual, Math.floor(interval / LEAD_PARTS)), 0);
+
+function count(left: number, span: number, lead: number): Count {
+  const progress = left <= 0 ? 1 : span > left ? (span - left) / span : 0;
+  return { left, lead, progress };
+}
+
+function daysOf(reminder: Reminder, today: Day): Count | null {
+  const { dueDate, leadDays, fromDate = localDay(reminder.updatedAt) } = reminder;
+  if (!dueDate) return null;
+  const span = daysBetween(fromDate, dueDate);
+  const lead = leadDays ?? defaultLead(USUAL_LEAD.days, repeatInDays(reminder) ?? span);
+  return count(daysBetween(today, dueDate), span, Number(lead));
+}
+
+function distanceOf(reminder: Reminder, log: VehicleLog): Count | null {
+  const { dueOdometerKm, fromOdometerKm, leadKm, repeatKm } = reminder;
+  const current = knownOdometer(log);
+  if (!dueOdometerKm || current === null) return null;
+  const due = scaled(dueOdometerKm);
+  const span = due - (fromOdometerKm ? scaled(fromOdometerKm) : (firstReading(log)?.km ?? current));
+  const interval = Number(repeatKm ?? span / scaled('1'));
+  const lead = scaled(leadKm ?? String(defaultLead(USUAL_LEAD.km, interval)));
+  return count(due - current, span, lead);
+}
+
+export function stateOf(each: Count | null): ReminderState {
+  if (!each || each.left > each.lead) return 'upcoming';
+  return each.left < 0 ? 'overdue' : 'due';
+}
+
+/** Counts from the last reading, as the vehicle has been driven since. */
+function daysToReadingOf(distance: Count | null, log: VehicleLog, today: Day): number | null {
+  const daily = distance && distance.left > 0 && dailyOf(log);
+  if (!daily) return null;
+  const days = Math.ceil(distance.left / daily) - daysBetween(timelineOf(log)!.last.day, today);
+  return days > ESTIMATE_DAYS ? null : Math.max(days, 0);
+}
+
+export function statusOf(reminder: Reminder, log: VehicleLog, today: Day): ReminderStatus {
+  if (reminder.doneDate) {
+    const nothingLeft = { days: null, distance: null, daysToReading: null };
+    return { reminder, log, state: 'done', progress: 1, ...nothingLeft };
+  }
+  const days = daysOf(reminder, today);
+  const distance = distanceOf(reminder, log);
+  const states = [stateOf(days), stateOf(distance)];
+  return {
+    reminder,
+    log,
+    state: STATES.find((state) => states.includes(state))!,
+    progress: Math.max(days?.progress ?? 0, distance?.progress ?? 0),
+    days,
+    distance,
+    daysToReading: daysToReadingOf(distance, log, today),
+  };
+}
+
+/** About when the due reading will be reached, if that is known and before the due date. */
+export function estimatedDay({ daysToReading, days }: ReminderStatus, today: Day): Day | null {
+  if (daysToReading === null || (days && days.left <= daysToReading)) return null;
+  return addDays(today, daysToReading);
+}
+
+function daysAway({ days, distance, daysToReading, log }: ReminderStatus): number {
+  const byDistance =
+    distance && (daysToReading ?? distance.left / (dailyOf(log) || RANKING_DAILY_KM));
+  return Math.min(days?.left ?? Infinity, byDistance ?? Infinity);
+}
+
+function byUrgency(a: ReminderStatus, b: ReminderStatus): number {
+  return (
+    Number(isInUse(b.log)) - Number(isInUse(a.log)) ||
+    STATES.indexOf(a.state) - STATES.indexOf(b.state) ||
+    daysAway(a) - daysAway(b) ||
+    b.progress - a.progress ||
+    compareText(a.reminder.id, b.reminder.id)
+  );
+}
+
+function statusesOf(garage: Garage, today: Day, done: boolean): ReminderStatus[] {
+  return garage.records.reminder.flatMap((reminder) => {
+    const log = Boolean(reminder.doneDate) === done && findLog(garage, reminder.vehicleId);
+    return log ? statusOf(reminder, log, today) : [];
+  });
+}
+
+/** Of every vehicle, the most urgent first, and those of sold vehicles last. */
+export function openReminders(garage: Garage, today: Day): ReminderStatus[] {
+  return statusesOf(garage, today, false).sort(byUrgency);
+}
+
+/** Those that the driver still has to see to. */
+export function activeReminders(garage: Garage, today: Day): ReminderStatus[] {
+  return openReminders(garage, today).filter(({ log }) => isInUse(log));
+}
+
+/** The done ones, the latest first. */
+export function serviceHistory(garage: Garage, today: Day): ReminderStatus[] {
+  return statusesOf(garage, today, true).sort(
+    ({ reminder: a }, { reminder: b }) =>
+      compareText(b.doneDate!, a.doneDate!) || b.updatedAt - a.updatedAt,
+  );
+}
+
+export function findReminder(garage: Garage, id: string | undefined): Reminder | undefined {
+  return garage.records.reminder.find((reminder) => reminder.id === id);
+}

@@ -1,0 +1,112 @@
+// An expense's "Next due", laid over the rest of its form.
+import { type ReactElement, useState } from 'react';
+
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { DateField } from '@/components/fields/DateField';
+import { TextField } from '@/components/fields/TextField';
+import type { Form } from '@/components/form/useForm';
+import { displayOf } from '@/domain/forms/entryDraft';
+import type { ExpenseDraft } from '@/domain/forms/expenseForm';
+import {
+  completable,
+  linkedTo,
+  type NextDueDraft,
+  nextDueDraft,
+  NO_REMINDER,
+  readNextDue,
+  reminderTypeOf,
+} from '@/domain/forms/nextDue';
+import { allOf } from '@/domain/garage/changes';
+import type { Expense } from '@/domain/records';
+import { useAppDispatch, useAppSelector, useGetState } from '@/store/hooks';
+import { askPermissionOnce } from '@/store/reminders/notify';
+import { selectGarage, selectToday } from '@/store/selectors';
+import { localDay } from '@/utils/timestamp';
+
+import type { EntryForm, EntryRules } from './useEntryForm';
+
+type Draft = ExpenseDraft & NextDueDraft;
+type Rules = EntryRules<ExpenseDraft, Expense>;
+
+/** The expense's rules, with what it does to the reminders written in the same commit. */
+export function useNextDue(rules: Rules): Rules {
+  const dispatch = useAppDispatch();
+  const getState = useGetState();
+  const [asOpened] = useState(() => selectGarage(getState()));
+  return {
+    ...rules,
+    draftOf: (subject, log) => ({
+      ...rules.draftOf(subject, log),
+      ...nextDueDraft(linkedTo(subject.id, asOpened), subject.display.withUnits(log.vehicle)),
+    }),
+    read: (draft, subject, context) => {
+      const result = rules.read(draft, subject, context);
+      if ('errors' in result) return result;
+      const next = readNextDue(draft as Draft, {
+        expense: result.record,
+        original: subject.original,
+        linked: linkedTo(subject.id, asOpened),
+        garage: selectGarage(getState()),
+        log: context.log,
+        display: displayOf(draft, subject, context.log),
+        today: localDay(context.now),
+      });
+      if ('errors' in next) return next as never;
+      const changes = [result.also, next.change].flatMap((change) => change ?? []);
+      return { ...result, also: allOf(...changes) };
+    },
+    onSaved: ({ id }) => {
+      if (linkedTo(id, selectGarage(getState())).next) dispatch(askPermissionOnce());
+    },
+  };
+}
+
+export function NextDueFields({
+  entry,
+}: {
+  entry: EntryForm<ExpenseDraft, Expense>;
+}): ReactElement | null {
+  const garage = useAppSelector(selectGarage);
+  const today = useAppSelector(selectToday);
+  const form = entry.form as unknown as Form<Draft>;
+  const { draft } = form;
+  const type = reminderTypeOf(draft);
+  const linked = linkedTo(entry.subject.id, garage);
+  if (!type || linked.next?.doneDate) return null;
+  const { options, chosen } = completable(draft, linked, garage, today);
+  return (
+    <>
+      <DateField
+        label="Next due"
+        hint="Optional. Sets a reminder"
+        mode="date"
+        due
+        value={draft.nextDate}
+        onChange={form.set('nextDate')}
+        {...form.field('nextDate')}
+      />
+      {(type === 'service' || linked.next?.dueOdometerKm) && (
+        <TextField
+          label="Next service at"
+          hint="Optional"
+          numeric
+          unit={draft.distanceUnit}
+          {...form.text('nextOdometer')}
+        />
+      )}
+      {options.length > 0 && (
+        <ChoiceField
+          label="Completes a reminder"
+          namePrefix="Completes: "
+          options={[NO_REMINDER, ...options.map(({ id }) => id)]}
+          labels={{
+            [NO_REMINDER]: 'None',
+            ...Object.fromEntries(options.map(({ id, title }) => [id, title])),
+          }}
+          value={chosen?.id ?? NO_REMINDER}
+          onChange={form.set('completes')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { DateField } from '@/components/fields/DateField';
+import { TextField } from '@/components/fields/TextField';
+import { Footnote } from '@/components/Footnote';
+import type { Form } from '@/components/form/useForm';
+import { type Display, figureText } from '@/domain/display/display';
+import { type ReminderDraft, REPEAT_UNITS } from '@/domain/forms/reminderForm';
+import type { VehicleLog } from '@/domain/garage/garage';
+import { renews } from '@/domain/reminders/completion';
+import { knownOdometer } from '@/domain/reminders/status';
+import { layout, size, themedStyles, useContentSize } from '@/styles';
+
+const UNIT_LABELS = { days: 'Days', months: 'Months' };
+
+interface Props {
+  form: Form<ReminderDraft>;
+  log: VehicleLog;
+  display: Display;
+}
+
+/** When a reminder is due, how early it warns, and how it repeats. */
+export function DueFields({ form, log, display }: Props): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useContentSize();
+  const { draft } = form;
+  const half = [styles.half, { flexBasis: size.column * fontScale }];
+  const distance = { numeric: true, unit: draft.distanceUnit };
+  const km = knownOdometer(log);
+  return (
+    <>
+      <DateField
+        label="Due date"
+        mode="date"
+        due
+        value={draft.dueDate}
+        onChange={form.set('dueDate')}
+        {...form.field('dueDate')}
+      />
+      <TextField
+        label="Due odometer"
+        hint={km === null ? undefined : `Last: ${figureText(display.distance(km))}`}
+        {...distance}
+        {...form.text('dueOdometer')}
+      />
+      <View style={layout.columns}>
+        <TextField label="Lead time" numeric unit="days" style={half} {...form.text('leadDays')} />
+        <TextField
+          label="Lead distance"
+          style={half}
+          {...distance}
+          {...form.text('leadDistance')}
+        />
+      </View>
+      <Footnote>
+        How early you are told. Left empty, it is up to 14 days or 500 km (about 310 miles).
+      </Footnote>
+      <View style={layout.columns}>
+        <TextField
+          label="Repeat every"
+          numeric
+          unit={draft.repeatUnit}
+          style={half}
+          {...form.text('repeatTime')}
+        />
+        <TextField
+          label="Repeat distance"
+          style={half}
+          {...distance}
+          {...form.text('repeatDistance')}
+        />
+      </View>
+      {draft.repeatTime !== '' && (
+        <ChoiceField
+          label="Repeat in"
+          hint={renews(draft.type) ? 'From the due date' : 'From the day it is done'}
+          options={REPEAT_UNITS}
+          labels={UNIT_LABELS}
+          value={draft.repeatUnit}
+          onChange={form.set('repeatUnit')}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(() => ({ half: { flexGrow: 1 } }));

@@ -1,0 +1,90 @@
+import { memo, type ReactElement, useDeferredValue } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { useInFront } from '@/components/sheets/Layer';
+import { Text } from '@/components/Text';
+import { useNavigate } from '@/components/useNavigate';
+import type { Garage } from '@/domain/garage/garage';
+import { activeReminders } from '@/domain/reminders/status';
+import { useAppSelector } from '@/store/hooks';
+import {
+  selectGarage,
+  selectPermission,
+  selectSettingsDisplay,
+  selectToday,
+} from '@/store/selectors';
+import { layout } from '@/styles';
+
+import { ReminderSummary } from './ReminderSummary';
+
+const SHOWN = 2;
+
+interface Props {
+  /** Null while it has no reminders, so that nothing is drawn again. */
+  garage: Garage | null;
+  /** Under the list, its rows would be taken for the list's own. */
+  inFront: boolean;
+}
+
+const Rows = memo(function Rows({ garage, inFront }: Props): ReactElement {
+  const navigate = useNavigate();
+  const today = useAppSelector(selectToday);
+  const display = useAppSelector(selectSettingsDisplay);
+  const permission = useAppSelector(selectPermission);
+  const active = garage ? activeReminders(garage, today) : [];
+  const next = active.slice(0, SHOWN);
+  const isSilent = permission === 'denied' || permission === 'askable';
+  const hint =
+    next.length === 0
+      ? 'Service, insurance, documents'
+      : isSilent
+        ? 'Notifications are off'
+        : active.length > SHOWN && `${display.number(active.length - SHOWN)} more`;
+
+  return (
+    <View>
+      <ListRow
+        aria-label="Reminders"
+        last={next.length === 0}
+        onPress={() => navigate.open('Reminders')}
+      >
+        <View style={[layout.fill, layout.spread]}>
+          <Text preset="label" color="accent">
+            Reminders
+          </Text>
+          <Text preset="detail" color="muted">
+            {hint || ''}
+          </Text>
+        </View>
+        <Icon name="forward" color="accent" />
+      </ListRow>
+      {next.map((status, index) => (
+        <ListRow
+          key={status.reminder.id}
+          testID={inFront ? 'reminder-row' : undefined}
+          first={false}
+          last={index === next.length - 1}
+          onPress={() => navigate.open('Reminder', { id: status.reminder.id })}
+        >
+          <ReminderSummary
+            status={status}
+            display={display.withUnits(status.log.vehicle)}
+            namesVehicle={garage!.logs.length > 1}
+            stateTestID={inFront ? 'reminder-state' : undefined}
+          />
+        </ListRow>
+      ))}
+    </View>
+  );
+});
+
+/** The Dashboard's next two, of every vehicle. They are drawn after a save is, not with it. */
+export function NextReminders(): ReactElement {
+  const garage = useAppSelector((state) =>
+    selectGarage(state).records.reminder.length > 0 ? selectGarage(state) : null,
+  );
+  const inFront = useInFront() && garage !== null;
+  return <Rows garage={useDeferredValue(garage)} inFront={useDeferredValue(inFront)} />;
+}

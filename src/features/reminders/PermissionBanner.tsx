@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { useTask } from '@/components/useTask';
+import { notifications } from '@/services/notifications/notifications';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { askPermission } from '@/store/reminders/notify';
+import { selectPermission } from '@/store/selectors';
+
+const OFF = 'Notifications are off, so reminders show only in the app.';
+
+export function PermissionBanner(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const task = useTask();
+  const permission = useAppSelector(selectPermission);
+  const { openSettings } = notifications;
+  if (permission === null || permission === 'granted') return null;
+  if (permission === 'unsupported')
+    return <Banner text="This browser has no notifications, so reminders show only in the app." />;
+
+  const [label, job] =
+    permission === 'askable'
+      ? ['Turn on', () => dispatch(askPermission())]
+      : ['Open settings', openSettings];
+  if (!job) return <Banner text={`${OFF} Allow them in your browser’s settings for this site.`} />;
+  return (
+    <>
+      <Banner text={OFF}>
+        <Button label={label} kind="secondary" onPress={() => task.run('That failed.', job)} />
+      </Banner>
+      <Notice message={task.failure} />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { costText } from '@/domain/display/entryText';
+import { expenseOf } from '@/domain/forms/doneForm';
+import type { ReminderStatus } from '@/domain/reminders/status';
+import { estimateText } from '@/domain/reminders/wording';
+import { useAppSelector } from '@/store/hooks';
+import { selectLogs, selectSettingsDisplay, selectToday } from '@/store/selectors';
+import { layout, radius, size, space, themedStyles } from '@/styles';
+
+import { ReminderSummary } from './ReminderSummary';
+
+interface Props {
+  status: ReminderStatus;
+  /** Absent on the reminder's own page. */
+  onOpen?: () => void;
+  onDone?: () => void;
+}
+
+export function ReminderCard({ status, onOpen, onDone }: Props): ReactElement {
+  const styles = useStyles();
+  const today = useAppSelector(selectToday);
+  const display = useAppSelector(selectSettingsDisplay).withUnits(status.log.vehicle);
+  const several = useAppSelector((state) => selectLogs(state).length > 1);
+  const expense = expenseOf(status.reminder, status.log);
+  const summary = (
+    <ReminderSummary
+      status={status}
+      display={display}
+      namesVehicle={several || status.log.vehicle.saleDate !== undefined}
+      detail={(expense && costText(expense, display)) || undefined}
+      stateTestID={onOpen && 'reminder-state'}
+    />
+  );
+  return (
+    <View testID={onOpen && 'reminder-row'} style={styles.card}>
+      {onOpen ? (
+        <ListRow onPress={onOpen}>{summary}</ListRow>
+      ) : (
+        <View style={styles.summary}>{summary}</View>
+      )}
+      {onDone && (
+        <View style={[layout.spread, styles.foot]}>
+          <Text preset="detail" color="muted" style={styles.estimate}>
+            {estimateText(status, today)}
+          </Text>
+          <Button
+            label="Mark done"
+            icon="check"
+            kind="secondary"
+            style={styles.done}
+            onPress={onDone}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { backgroundColor: colors.surface, borderRadius: radius.lg },
+  summary: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  foot: {
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    rowGap: space.sm,
+  },
+  estimate: { flexGrow: 1, flexBasis: size.column - size.touch },
+  done: { minHeight: size.touch, paddingHorizontal: space.md },
+}));

@@ -1,0 +1,150 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/fields/Chip';
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { Field } from '@/components/fields/Field';
+import { TextField } from '@/components/fields/TextField';
+import { FormPage } from '@/components/form/FormPage';
+import { useForm } from '@/components/form/useForm';
+import { useToast } from '@/components/toast/useToast';
+import { useNavigate } from '@/components/useNavigate';
+import type { Acceptance } from '@/domain/forms/form';
+import {
+  PRESETS,
+  readReminder,
+  type ReminderDraft,
+  reminderDraft,
+  REPEAT_UNITS,
+  withPreset,
+} from '@/domain/forms/reminderForm';
+import { findLog, isInUse, type VehicleLog } from '@/domain/garage/garage';
+import type { Reminder } from '@/domain/records';
+import { REMINDER_TYPES } from '@/domain/records/reminder';
+import { DISTANCE_UNITS } from '@/domain/records/units';
+import { findReminder, statusOf } from '@/domain/reminders/status';
+import { dueText, REMINDER_TYPE_LABELS } from '@/domain/reminders/wording';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { askPermissionOnce } from '@/store/reminders/notify';
+import { selectGarage, selectToday } from '@/store/selectors';
+import { useRecordEditor } from '@/store/useRecordEditor';
+import { space, themedStyles } from '@/styles';
+import { sameJson } from '@/utils/json';
+import { oneOf } from '@/utils/shape';
+
+import { DueFields } from './DueFields';
+import { ReminderCard } from './ReminderCard';
+import { NOT_DONE, useMarkDone } from './useMarkDone';
+
+const CHECKS = {
+  distanceUnit: oneOf(DISTANCE_UNITS),
+  type: oneOf(REMINDER_TYPES),
+  repeatUnit: oneOf(REPEAT_UNITS),
+};
+
+export function ReminderForm(props: { original?: Reminder; log: VehicleLog }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigate = useNavigate();
+  const toast = useToast();
+  const markDone = useMarkDone();
+  const garage = useAppSelector(selectGarage);
+  const today = useAppSelector(selectToday);
+  const editor = useRecordEditor(props.original);
+  const { subject } = editor;
+  const { original } = subject;
+
+  const form = useForm({
+    initial: () => reminderDraft(subject, props.log),
+    keeper: editor.keeper,
+    checks: CHECKS,
+    read: (draft) => readReminder(draft, subject, editor.entryContext(draft.vehicleId)),
+    save: async (accepted: Acceptance<ReminderDraft, Reminder>) => {
+      await editor.save(accepted);
+      const { record } = accepted;
+      const { vehicle } = editor.entryContext(record.vehicleId).log;
+      toast({ message: `Reminder saved · ${dueText(record, subject.display.withUnits(vehicle))}` });
+      dispatch(askPermissionOnce());
+    },
+  });
+  const { draft } = form;
+  const log = findLog(garage, draft.vehicleId) ?? props.log;
+  const display = subject.display.withUnits(draft);
+  const vehicles = garage.logs
+    .filter((each) => isInUse(each) || each.vehicle.id === form.start.vehicleId)
+    .map(({ vehicle }) => vehicle);
+  const choosesVehicle = vehicles.some(({ id }) => id !== draft.vehicleId);
+
+  const stored = findReminder(garage, original?.id);
+  const status = stored && statusOf(stored, findLog(garage, stored.vehicleId) ?? log, today);
+  async function finishDone(): Promise<void> {
+    if (!sameJson(draft, form.start)) throw new Error('Save your changes first.');
+    await markDone(status!);
+    form.finish();
+    navigate.open('Reminders');
+  }
+
+  return (
+    <FormPage
+      noun="reminder"
+      subtitle={choosesVehicle ? undefined : log.vehicle.name}
+      form={form}
+      deletion={
+        original &&
+        ((confirm) =>
+          editor.remove(
+            original,
+            async () =>
+              (await confirm(`${original.title}, ${dueText(original, display)}.`)) === true,
+          ))
+      }
+    >
+      {status && (
+        <ReminderCard
+          status={status}
+          onDone={stored.doneDate ? undefined : () => form.task.run(NOT_DONE, finishDone)}
+        />
+      )}
+      {choosesVehicle && (
+        <ChoiceField
+          label="Vehicle"
+          options={vehicles.map(({ id }) => id)}
+          labels={Object.fromEntries(vehicles.map(({ id, name }) => [id, name]))}
+          value={draft.vehicleId}
+          onChange={(vehicleId) => {
+            const own = subject.display.withUnits(findLog(garage, vehicleId)!.vehicle);
+            form.update((old) => ({ ...old, vehicleId, distanceUnit: own.settings.distanceUnit }));
+          }}
+        />
+      )}
+      {!original && (
+        <Field label="Start from">
+          <View style={styles.presets}>
+            {PRESETS.map((preset) => (
+              <Chip
+                key={preset.title}
+                role="button"
+                label={preset.title}
+                selected={draft.title === preset.title}
+                onPress={() => form.update((old) => withPreset(old, preset, log, today))}
+              />
+            ))}
+          </View>
+        </Field>
+      )}
+      <TextField label="Title" {...form.text('title')} />
+      <ChoiceField
+        label="Type"
+        options={REMINDER_TYPES}
+        labels={REMINDER_TYPE_LABELS}
+        value={draft.type}
+        onChange={form.set('type')}
+      />
+      <DueFields form={form} log={log} display={display} />
+    </FormPage>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+}));

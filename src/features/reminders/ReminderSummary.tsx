@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconBadge } from '@/components/IconBadge';
+import { ProgressTrack } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import type { Display } from '@/domain/display/display';
+import { isInUse } from '@/domain/garage/garage';
+import type { ReminderStatus } from '@/domain/reminders/status';
+import { doneText, dueText, remainingText, STATE_LABELS } from '@/domain/reminders/wording';
+import { layout, radius, REMINDER_COLORS, space, themedStyles, useTheme } from '@/styles';
+
+interface Props {
+  status: ReminderStatus;
+  /** In the units of its vehicle. */
+  display: Display;
+  namesVehicle: boolean;
+  /** Its last line, in place of when it is due. */
+  detail?: string;
+  stateTestID?: string;
+}
+
+/** A reminder's title, state, bar and what remains, wherever one is shown. */
+export function ReminderSummary(props: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { status, display, namesVehicle, detail, stateTestID } = props;
+  const { reminder, log, state, progress } = status;
+  const isDone = state === 'done';
+  const { ink, fill } = REMINDER_COLORS[isInUse(log) ? state : 'done'];
+  const vehicle = log.vehicle.name + (isInUse(log) ? '' : ' (sold)');
+  const when = (isDone ? doneText : dueText)(reminder, display);
+  // 100% is kept for the due point itself.
+  const percent = Math.floor(progress * 100 + 1e-9);
+  return (
+    <View style={styles.whole}>
+      <View style={styles.head}>
+        <IconBadge
+          icon={reminder.type === 'other' ? 'reminder' : reminder.type}
+          color={isDone ? 'muted' : ink}
+        />
+        <View style={layout.fill}>
+          <View style={styles.title}>
+            <Text preset="strong" numberOfLines={2} style={layout.fill}>
+              {reminder.title}
+            </Text>
+            <View style={[styles.state, { backgroundColor: colors[fill] }]}>
+              <Text preset="tab" color={ink} testID={stateTestID}>
+                {STATE_LABELS[state]}
+              </Text>
+            </View>
+          </View>
+          <Text preset="detail" color="muted">
+            {[namesVehicle && vehicle, when, detail].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </View>
+      {!isDone && (
+        <>
+          <View
+            role="progressbar"
+            aria-label={`${reminder.title} progress`}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+          >
+            <ProgressTrack percent={percent} color={ink} />
+          </View>
+          <View style={layout.spread}>
+            <Text preset="label" color={state === 'upcoming' ? 'text' : ink} style={layout.shrink}>
+              {remainingText(status, display)}
+            </Text>
+            <Text preset="detail" color="muted">{`${percent}%`}</Text>
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  whole: { flexGrow: 1, flexShrink: 1, gap: space.sm },
+  head: { flexDirection: 'row', gap: space.md },
+  title: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  state: { paddingHorizontal: space.sm, paddingVertical: space.xs / 2, borderRadius: radius.sm },
+}));

@@ -1,0 +1,99 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/sheets/Page';
+import { Text } from '@/components/Text';
+import { useNavigate } from '@/components/useNavigate';
+import { useTask } from '@/components/useTask';
+import { openReminders, type ReminderStatus, serviceHistory } from '@/domain/reminders/status';
+import { useAppSelector } from '@/store/hooks';
+import { selectGarage, selectToday } from '@/store/selectors';
+import { layout, space, themedStyles } from '@/styles';
+
+import { PermissionBanner } from './PermissionBanner';
+import { ReminderCard } from './ReminderCard';
+import { NOT_DONE, useMarkDone } from './useMarkDone';
+
+/** A reminder that was marked done on its own page was so just before this one opened. */
+const JUST_NOW_MS = 60_000;
+
+export function RemindersPage(): ReactElement {
+  const styles = useStyles();
+  const navigate = useNavigate();
+  const task = useTask();
+  const markDone = useMarkDone();
+  const garage = useAppSelector(selectGarage);
+  const today = useAppSelector(selectToday);
+  const [openedAt] = useState(Date.now);
+  const [open, history] = useMemo(
+    () => [openReminders(garage, today), serviceHistory(garage, today)],
+    [garage, today],
+  );
+  const latest = history[0]?.reminder;
+  const justDone =
+    latest?.doneDate === today && !latest.expenseId && latest.updatedAt > openedAt - JUST_NOW_MS;
+
+  function renderItem({ item }: { item: ReminderStatus }): ReactElement {
+    return (
+      <>
+        {item === history[0] && (
+          <Text preset="label" role="heading" aria-level={2} style={styles.heading}>
+            Service history
+          </Text>
+        )}
+        <ReminderCard
+          status={item}
+          onOpen={() => navigate.open('Reminder', { id: item.reminder.id })}
+          onDone={
+            item.state === 'done' ? undefined : () => task.run(NOT_DONE, () => markDone(item))
+          }
+        />
+      </>
+    );
+  }
+
+  return (
+    <Page title="Reminders">
+      {open.length > 0 && <PermissionBanner />}
+      <FlatList
+        data={[...open, ...history]}
+        keyExtractor={({ reminder }) => reminder.id}
+        renderItem={renderItem}
+        windowSize={7}
+        contentContainerStyle={[layout.content, styles.list]}
+        ListEmptyComponent={
+          <EmptyState
+            icon="reminder"
+            title="No reminders yet"
+            message="Hear in good time of a service, an insurance renewal or a document, by date or by odometer."
+          />
+        }
+      />
+      <ActionBar>
+        <Notice message={task.failure} />
+        {justDone && (
+          <View style={layout.row}>
+            <Text preset="detail" numberOfLines={2} style={layout.fill}>
+              {`${latest.title} is done. What did it cost?`}
+            </Text>
+            <Button
+              label="Log cost"
+              kind="secondary"
+              onPress={() => navigate.open('Reminder', { id: latest.id })}
+            />
+          </View>
+        )}
+        <Button label="Add reminder" icon="add" onPress={() => navigate.open('Reminder')} />
+      </ActionBar>
+    </Page>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  list: { flexGrow: 1, gap: space.md, paddingTop: space.xs, paddingBottom: space.lg },
+  heading: { paddingTop: space.md, paddingBottom: space.sm, paddingHorizontal: space.lg },
+}));
