@@ -35,6 +35,7 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
       ...googlePlugins(),
       // Its own backup rules would replace ours, which already leave its store out.
       ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+      'expo-background-task',
       ['expo-notifications', { icon: './assets/icon-notification.png', color: light.sign }],
       [
         'expo-splash-screen',

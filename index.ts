@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/shell/App';
+import '@/shell/backgroundTasks';
 
 registerRootComponent(App);

@@ -16,9 +16,14 @@ const SKIP_SIGN_IN = 'Continue without an account';
 
 export const wait = (ms = 250) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+export function quit() {
+  if (running) screen.unmount();
+  running = false;
+}
+
 /** Starts the app, or restarts it on the same storage. */
 export async function launch({ url = null, toSignIn = false } = {}) {
-  if (running) screen.unmount();
+  quit();
   running = true;
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
     backHandlers = [handler, ...backHandlers];

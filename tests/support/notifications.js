@@ -39,6 +39,8 @@ export const system = {
       delivered: [],
       presented: new Map(),
       lastResponse: null,
+      /** The names of the registered background tasks. */
+      tasks: new Set(),
     });
   },
 
@@ -124,3 +126,9 @@ for (const name of [
 ])
   jest.doMock(`expo-notifications/build/${name}`, () => ({ __esModule: true, default: NATIVE }));
 jest.doMock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
+
+jest.doMock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async (name) => void system.tasks.add(name),
+  unregisterTaskAsync: async (name) => void system.tasks.delete(name),
+}));

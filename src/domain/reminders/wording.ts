@@ -39,7 +39,7 @@ export function doneText({ doneDate, doneOdometerKm }: Reminder, display: Displa
 
 /** `150 km or 12 days left`. Once either count has run out, the other no longer matters. */
 export function remainingText(
-  { days, distance }: Pick<ReminderStatus, 'days' | 'distance'>,
+  { reminder, days, distance }: ReminderStatus,
   display: Display,
 ): string {
   const amounts = (holds: (each: Count) => boolean): string[] => [
@@ -50,7 +50,9 @@ export function remainingText(
   if (past.length > 0) return `${past.join(' and ')} overdue`;
   if (distance?.left === 0) return 'Reading reached';
   if (days?.left === 0) return 'Today';
-  return days || distance ? `${amounts(() => true).join(' or ')} left` : 'No odometer reading yet';
+  if (days || distance) return `${amounts(() => true).join(' or ')} left`;
+  // A file can bring one with neither.
+  return reminder.dueOdometerKm ? 'No odometer reading yet' : 'No due date or reading';
 }
 
 export function estimateText(status: ReminderStatus, today: Day): string | null {

@@ -58,7 +58,7 @@ export function DoneForm(props: { reminder: Reminder; log: VehicleLog }): ReactE
 
   return (
     <FormPage
-      noun="record"
+      noun="service record"
       subtitle={`${reminder.title} · ${log.vehicle.name}`}
       form={form}
       deletion={(confirm) => editor.remove(reminder, async () => (await confirm(warning)) === true)}
@@ -91,7 +91,7 @@ export function DoneForm(props: { reminder: Reminder; log: VehicleLog }): ReactE
       <Footnote>{next && !next.doneDate ? `Next due ${dueText(next, display)}.` : null}</Footnote>
       {!next?.doneDate && (
         <Button
-          label="It is not done"
+          label="Reopen reminder"
           kind="plain"
           onPress={() => form.task.run('Not reopened.', takeBack)}
         />

@@ -5,6 +5,7 @@ import { Chip } from '@/components/fields/Chip';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { Field } from '@/components/fields/Field';
 import { TextField } from '@/components/fields/TextField';
+import { useOptionSheet } from '@/components/fields/useOptionSheet';
 import { FormPage } from '@/components/form/FormPage';
 import { useForm } from '@/components/form/useForm';
 import { useToast } from '@/components/toast/useToast';
@@ -47,6 +48,7 @@ export function ReminderForm(props: { original?: Reminder; log: VehicleLog }): R
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
   const toast = useToast();
+  const pick = useOptionSheet();
   const markDone = useMarkDone();
   const garage = useAppSelector(selectGarage);
   const today = useAppSelector(selectToday);
@@ -73,7 +75,17 @@ export function ReminderForm(props: { original?: Reminder; log: VehicleLog }): R
   const vehicles = garage.logs
     .filter((each) => isInUse(each) || each.vehicle.id === form.start.vehicleId)
     .map(({ vehicle }) => vehicle);
-  const choosesVehicle = vehicles.some(({ id }) => id !== draft.vehicleId);
+  const chooseVehicle = (): void =>
+    pick({
+      label: 'Vehicle',
+      options: vehicles.map((each) => ({ value: each.id, label: each.name, detail: each.plate })),
+      value: draft.vehicleId,
+      onChange: (vehicleId) => {
+        const vehicle = vehicles.find(({ id }) => id === vehicleId)!;
+        const { distanceUnit } = subject.display.withUnits(vehicle).settings;
+        form.update((old) => ({ ...old, vehicleId, distanceUnit }));
+      },
+    });
 
   const stored = findReminder(garage, original?.id);
   const status = stored && statusOf(stored, findLog(garage, stored.vehicleId) ?? log, today);
@@ -87,7 +99,12 @@ export function ReminderForm(props: { original?: Reminder; log: VehicleLog }): R
   return (
     <FormPage
       noun="reminder"
-      subtitle={choosesVehicle ? undefined : log.vehicle.name}
+      subtitle={log.vehicle.name}
+      picker={
+        vehicles.some(({ id }) => id !== draft.vehicleId)
+          ? { name: 'Vehicle', open: chooseVehicle }
+          : undefined
+      }
       form={form}
       deletion={
         original &&
@@ -103,18 +120,6 @@ export function ReminderForm(props: { original?: Reminder; log: VehicleLog }): R
         <ReminderCard
           status={status}
           onDone={stored.doneDate ? undefined : () => form.task.run(NOT_DONE, finishDone)}
-        />
-      )}
-      {choosesVehicle && (
-        <ChoiceField
-          label="Vehicle"
-          options={vehicles.map(({ id }) => id)}
-          labels={Object.fromEntries(vehicles.map(({ id, name }) => [id, name]))}
-          value={draft.vehicleId}
-          onChange={(vehicleId) => {
-            const own = subject.display.withUnits(findLog(garage, vehicleId)!.vehicle);
-            form.update((old) => ({ ...old, vehicleId, distanceUnit: own.settings.distanceUnit }));
-          }}
         />
       )}
       {!original && (

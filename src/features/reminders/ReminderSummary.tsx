@@ -15,7 +15,7 @@ interface Props {
   /** In the units of its vehicle. */
   display: Display;
   namesVehicle: boolean;
-  /** Its last line, in place of when it is due. */
+  /** Follows when it is due, or was done. */
   detail?: string;
   stateTestID?: string;
 }
@@ -50,8 +50,13 @@ export function ReminderSummary(props: Props): ReactElement {
               </Text>
             </View>
           </View>
+          {namesVehicle && (
+            <Text preset="detail" numberOfLines={1}>
+              {vehicle}
+            </Text>
+          )}
           <Text preset="detail" color="muted">
-            {[namesVehicle && vehicle, when, detail].filter(Boolean).join(' · ')}
+            {[when, detail].filter(Boolean).join(' · ')}
           </Text>
         </View>
       </View>

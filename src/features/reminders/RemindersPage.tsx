@@ -39,7 +39,7 @@ export function RemindersPage(): ReactElement {
 
   function renderItem({ item }: { item: ReminderStatus }): ReactElement {
     return (
-      <>
+      <View style={[layout.content, styles.item]}>
         {item === history[0] && (
           <Text preset="label" role="heading" aria-level={2} style={styles.heading}>
             Service history
@@ -52,19 +52,19 @@ export function RemindersPage(): ReactElement {
             item.state === 'done' ? undefined : () => task.run(NOT_DONE, () => markDone(item))
           }
         />
-      </>
+      </View>
     );
   }
 
   return (
     <Page title="Reminders">
-      {open.length > 0 && <PermissionBanner />}
       <FlatList
         data={[...open, ...history]}
         keyExtractor={({ reminder }) => reminder.id}
         renderItem={renderItem}
         windowSize={7}
-        contentContainerStyle={[layout.content, styles.list]}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={open.length > 0 ? PermissionBanner : null}
         ListEmptyComponent={
           <EmptyState
             icon="reminder"
@@ -94,6 +94,7 @@ export function RemindersPage(): ReactElement {
 }
 
 const useStyles = themedStyles(() => ({
-  list: { flexGrow: 1, gap: space.md, paddingTop: space.xs, paddingBottom: space.lg },
+  list: { flexGrow: 1, paddingBottom: space.sm },
+  item: { paddingTop: space.xs, paddingBottom: space.sm },
   heading: { paddingTop: space.md, paddingBottom: space.sm, paddingHorizontal: space.lg },
 }));

@@ -26,12 +26,17 @@ export interface Notifications {
   dismissExcept: (keys: ReadonlySet<string>) => Promise<void>;
   /** Also reports the tap that started the app. Gives a function that stops. */
   onTap: (open: (link: string) => void) => Promise<() => void>;
-  /** Runs a job while no other copy of the app runs one. */
+  /** Has the system run `REFRESH_TASK` now and then while the app is closed, or no longer. */
+  refreshWhileClosed: (wanted: boolean) => Promise<void>;
+  /** Runs a job while no other runs, in another tab or a background task. */
   alone: <T>(job: () => Promise<T>) => Promise<T>;
 }
 
+export const REFRESH_TASK = 'refresh-reminders';
+const REFRESH_MINUTES = 60;
 const CHANNEL = 'reminders';
 
+let lastJob: Promise<unknown> = Promise.resolve();
 let loading: Promise<typeof Expo> | undefined;
 
 async function load(): Promise<typeof Expo> {
@@ -121,5 +126,11 @@ export const notifications: Notifications = {
     return () => subscription.remove();
   },
 
-  alone: (job) => job(),
+  async refreshWhileClosed(wanted) {
+    const { registerTaskAsync, unregisterTaskAsync } = await import('expo-background-task');
+    if (wanted) await registerTaskAsync(REFRESH_TASK, { minimumInterval: REFRESH_MINUTES });
+    else await unregisterTaskAsync(REFRESH_TASK);
+  },
+
+  alone: (job) => (lastJob = lastJob.then(job, job)) as ReturnType<typeof job>,
 };

@@ -38,6 +38,7 @@ export const notifications: Phone.Notifications = {
   schedule: async () => {},
   pending: async () => [],
   cancel: async () => {},
+  refreshWhileClosed: async () => {},
 
   async dismissExcept(keys) {
     const shown = [...own.values(), ...((await (await worker())?.getNotifications()) ?? [])];

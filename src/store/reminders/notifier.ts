@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { isOnScreen } from '@/services/account/presence';
 import { notifications } from '@/services/notifications/notifications';
 import { followDeviceZone } from '@/services/timeZone';
 import { localTimestamp, offsetOf } from '@/utils/timestamp';
@@ -42,7 +43,9 @@ export function keepNotifying(store: AppStore, open: (link: string) => void): ()
     if (stopped) return;
     followDeviceZone();
     offset = offsetNow();
-    const outcome = await store.dispatch(notify({ afresh, mayShow: mayShow() }));
+    const outcome = await store.dispatch(
+      notify({ afresh, mayShow: mayShow(), inUse: isOnScreen() }),
+    );
     afresh = false;
     wakeAt = outcome.wakeAt;
     if (!outcome.heldBack) return void (patientUntil = null);
@@ -69,7 +72,12 @@ export function keepNotifying(store: AppStore, open: (link: string) => void): ()
     const [old, garage] = [selectGarage(before), selectGarage(seen)];
     // What was done or deleted is withdrawn before the app can be closed.
     if (garage.records.reminder !== old.records.reminder) runIn(0);
-    else if (garage.logs !== old.logs || seen.device !== before.device) runIn(AFTER_SAVE_MS);
+    else if (
+      garage.logs !== old.logs ||
+      seen.device !== before.device ||
+      selectSignedIn(seen) !== selectSignedIn(before)
+    )
+      runIn(AFTER_SAVE_MS);
   });
   const ticks = setInterval(() => {
     if (Date.now() >= wakeAt || offset !== offsetNow()) run();

@@ -1,9 +1,9 @@
 import { type Plan, planNotices } from '@/domain/reminders/schedule';
-import { isOnScreen } from '@/services/account/presence';
 import { noteAsked, readLedger, wasAsked, writeLedger } from '@/services/notifications/ledger';
 import { notifications } from '@/services/notifications/notifications';
 import { sameJson } from '@/utils/json';
 
+import { selectSignedIn } from '../account/selectors';
 import { permissionChecked } from '../deviceSlice';
 import { inspect } from '../persistence';
 import { selectSettingsDisplay, selectStatus } from '../selectors';
@@ -14,13 +14,14 @@ export interface Round {
   afresh: boolean;
   /** Whether what is due may go out, or must wait for news from other devices. */
   mayShow: boolean;
+  inUse: boolean;
 }
 
 export type Outcome = Pick<Plan, 'wakeAt'> & { heldBack: boolean };
 
 /** Brings the system's notifications into line with the reminders as they are stored. */
 export const notify =
-  ({ afresh, mayShow }: Round): Thunk<Promise<Outcome>> =>
+  ({ afresh, mayShow, inUse }: Round): Thunk<Promise<Outcome>> =>
   (dispatch, getState) =>
     notifications.alone(async () => {
       const permission = await notifications.permission();
@@ -37,7 +38,7 @@ export const notify =
         display: selectSettingsDisplay(getState()),
         capacity: notifications.capacity,
         allowed: permission === 'granted',
-        inUse: isOnScreen(),
+        inUse,
       });
 
       // One that is standing and still pending is late, as Android's alarms can be.
@@ -48,6 +49,12 @@ export const notify =
       for (const each of plan.schedule)
         if (afresh || each.changed) await notifications.schedule(each);
       if (permission === 'granted') await notifications.dismissExcept(plan.standing);
+      const mayGoStale =
+        selectSignedIn(getState()) &&
+        permission === 'granted' &&
+        garage.records.reminder.some(({ doneDate }) => !doneDate);
+      // Notifications work without it.
+      await notifications.refreshWhileClosed(mayGoStale).catch(() => {});
       if (plan.show.length > 0 && !mayShow) return { wakeAt: plan.wakeAt, heldBack: true };
 
       // Written first, so that nothing is sent twice if the app stops here.
