@@ -13,7 +13,8 @@ test('focus moves into a dialog, and back to what opened it', async ({ app, page
   await page.keyboard.press('Escape');
   await app.button('Keep editing').press('Enter');
   await expect(app.field('Amount')).toBeFocused();
-  await page.keyboard.press('Enter');
+  await page.getByRole('radio', { name: 'Tolls' }).press('Space');
+  await app.field('Amount').press('Enter');
   await expect(app.button('Add')).toBeFocused();
 });
 
@@ -45,7 +46,7 @@ test('at 320x568 the first error scrolls into view, on every try', async ({ app,
     await app.tap('Save');
     await expect(app.text('The date cannot be in the future.')).toBeInViewport({ ratio: 1 });
   }
-  await app.type({ Odometer: '', Note: 'At the foot of the form' });
+  await app.type({ Odometer: 'abc', Note: 'At the foot of the form' });
   await app.tap('Save');
   await expect(page.getByRole('alert').first()).toBeInViewport({ ratio: 1 });
   await expect(app.field('Odometer')).toBeInViewport({ ratio: 1 });

@@ -74,7 +74,7 @@ test('a delete question is asked again after another tab saves, and Undo restore
   await app.tap('Garage');
   await app.tap('Edit Blue hatchback');
   await app.tap('Delete');
-  await expect(app.text('1 entry (1 fill-up and 0 expenses)')).toBeVisible();
+  await expect(app.text('1 entry (1 fill-up)')).toBeVisible();
   await (await newTab(context)).addExpense('Tolls', 50);
   await app.tap('Delete vehicle');
   await expect(app.text('2 entries (1 fill-up and 1 expense)')).toBeVisible();
