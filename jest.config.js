@@ -10,8 +10,10 @@ const phone = (platform) => ({
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
+  // d3 ships as .mjs, which the preset leaves alone.
+  transform: { '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|immer|@reduxjs|react-redux|country-to-currency))',
+    '/node_modules/(?!(react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|immer|@reduxjs|react-redux|d3-|internmap|country-to-currency))',
   ],
 });
 

@@ -48,6 +48,8 @@ interface Props {
   /** Shows the icon alone. The label is still its name for screen readers. */
   iconOnly?: boolean;
   disabled?: boolean;
+  /** Quick taps are meant, as on a stepper. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -58,6 +60,7 @@ export function Button({
   icon,
   iconOnly,
   disabled,
+  repeats,
   style,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -71,7 +74,7 @@ export function Button({
       disabled={disabled}
       onPress={() => {
         // Also for a button that starts a task, or gives its place to another.
-        shield();
+        if (!repeats) shield();
         onPress();
       }}
       style={({ pressed }) => [

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { radius, space, themedStyles } from '@/styles';
+import { radius, size, space, stroke, themedStyles } from '@/styles';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** How much narrower a card's content is than the card. */
@@ -10,21 +11,44 @@ export const CARD_INSET = 2 * space.lg;
 
 interface Props {
   title?: string;
+  /** Where a tap on the card leads. Screen readers get it as a button beside the title. */
+  link?: { label: string; open: () => void };
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ title, style, children }: Props): ReactElement {
+export function Card({ title, link, style, children }: Props): ReactElement {
   const styles = useStyles();
+  const heading = title && (
+    <Text preset="label" color="muted" role="heading" aria-level={2} style={link && styles.linked}>
+      {title}
+    </Text>
+  );
+  if (!link)
+    return (
+      <View style={[styles.card, style]}>
+        {heading}
+        {children}
+      </View>
+    );
   return (
-    <View style={[styles.card, style]}>
-      {title && (
-        <Text preset="label" color="muted" role="heading" aria-level={2}>
-          {title}
-        </Text>
-      )}
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => link.open()}
+      style={({ pressed }) => [styles.card, style, pressed && styles.pressed]}
+    >
+      {heading}
       {children}
-    </View>
+      <Pressable
+        role="button"
+        aria-label={link.label}
+        onPress={() => link.open()}
+        style={styles.link}
+      >
+        <Icon name="forward" color="muted" size={size.iconSmall} />
+      </Pressable>
+    </Pressable>
   );
 }
 
@@ -34,5 +58,17 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     padding: space.lg,
     gap: space.xs,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  linked: { marginRight: space.sm },
+  link: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'flex-end',
+    paddingTop: space.lg + stroke.medium,
+    paddingRight: space.sm,
   },
 }));

@@ -73,6 +73,7 @@ export function HistoryList<T extends Dated>({
       renderItem={renderItem}
       initialNumToRender={8}
       windowSize={5}
+      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={[layout.content, styles.list]}

@@ -3,8 +3,10 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Car from 'lucide-react-native/icons/car';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -18,9 +20,12 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt-text';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Tags from 'lucide-react-native/icons/tags';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Tractor from 'lucide-react-native/icons/tractor';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -47,10 +52,15 @@ const ICONS = {
   collapse: ChevronUp,
   charge: BatteryCharging,
   reading: Milestone,
+  back: ChevronLeft,
   forward: ChevronRight,
   warning: TriangleAlert,
   missing: SearchX,
   calendar: Calendar,
+  search: Search,
+  categories: Tags,
+  repeat: Repeat,
+  statistics: ChartColumn,
   filter: Funnel,
   export: Upload,
   import: Download,
@@ -78,15 +88,18 @@ const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
+/** One of the app's own, or an icon that a later screen brings with it. */
+export type IconSource = IconName | typeof Plus;
+
 interface Props {
-  name: IconName;
+  name: IconSource;
   color?: ColorName;
   size?: number;
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
 export function Icon({ name, color = 'text', size = sizes.icon }: Props): ReactElement {
-  const Drawing = ICONS[name];
+  const Drawing = typeof name === 'string' ? ICONS[name] : name;
   return <Drawing aria-hidden color={useTheme().colors[color]} size={size} style={NO_SHRINK} />;
 }
 

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { type ColorName, radius, size, themedStyles } from '@/styles';
 
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconSource } from './Icon';
 
 interface Props {
-  icon: IconName;
+  icon: IconSource;
   /** Without one, the badge is in the accent colour. */
   color?: ColorName;
   large?: boolean;

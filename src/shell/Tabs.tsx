@@ -38,7 +38,7 @@ export const Tabs = memo(function Tabs({ tab }: { tab: TabKey }): ReactElement {
       initialLayout={{ width }}
       tabBarPosition="bottom"
       animationEnabled={false}
-      swipeEnabled={Platform.OS !== 'web'}
+      swipeEnabled={Platform.OS !== 'web' && !TABS[index]!.takesDrags}
       keyboardDismissMode="none"
       renderTabBar={() => <TabBar index={index} onSelect={select} />}
       renderScene={({ route }) => (

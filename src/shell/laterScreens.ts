@@ -1,8 +1,11 @@
 // The screens that start-up does not wait for. On the web they are a script of their own. It is one
 // script, since the bundler would load at once whatever several had in common.
+export { CategoriesPage } from '@/features/categories/CategoriesPage';
+export { CategoryForm } from '@/features/categories/CategoryForm';
 export { ExpenseForm } from '@/features/entry-forms/ExpenseForm';
 export { FillUpForm } from '@/features/entry-forms/FillUpForm';
 export { ReadingForm } from '@/features/entry-forms/ReadingForm';
+export { RecurringForm } from '@/features/entry-forms/RecurringForm';
 export { Expenses } from '@/features/expenses/Expenses';
 export { FillUps } from '@/features/fill-ups/FillUps';
 export { GaragePage } from '@/features/garage/GaragePage';
@@ -10,10 +13,15 @@ export { ImportPage } from '@/features/import/ImportPage';
 export { MergePage } from '@/features/merge/MergePage';
 export { ReminderRoute } from '@/features/reminders/ReminderRoute';
 export { RemindersPage } from '@/features/reminders/RemindersPage';
+export { RecurringPage } from '@/features/recurring/RecurringPage';
 export { SetAsidePage } from '@/features/set-aside/SetAsidePage';
 export { CurrencyPage } from '@/features/settings/CurrencyPage';
 export { SettingsPage } from '@/features/settings/SettingsPage';
 export { ServerPage } from '@/features/sign-in/ServerPage';
 export { SignInPage } from '@/features/sign-in/SignInPage';
+export { ChartPage } from '@/features/statistics/ChartPage';
+export { EntriesPage } from '@/features/statistics/EntriesPage';
+export { RecentEconomy } from '@/features/statistics/RecentEconomy';
+export { Statistics } from '@/features/statistics/Statistics';
 export { VehicleForm } from '@/features/vehicle-form/VehicleForm';
 export { keepNotifying } from '@/store/reminders/notifier';

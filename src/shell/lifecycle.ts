@@ -4,6 +4,7 @@ import { followDeviceZone } from '@/services/timeZone';
 import { keepBackup } from '@/store/backupKeeper';
 import { dayChecked } from '@/store/deviceSlice';
 import { followOtherTabs, load } from '@/store/persistence';
+import { keepRecurring } from '@/store/recurringKeeper';
 import type { AppStore } from '@/store/store';
 import { syncWhileSignedIn } from '@/store/sync/whileSignedIn';
 import { tidy } from '@/store/upkeep';
@@ -24,6 +25,7 @@ export function startStore(store: AppStore): () => void {
   });
   const stopFollowing = store.dispatch(followOtherTabs());
   const backup = keepBackup(store);
+  const stopRecurring = keepRecurring(store);
   const stopSyncing = syncWhileSignedIn(store);
 
   function checkDay(): void {
@@ -41,6 +43,7 @@ export function startStore(store: AppStore): () => void {
     clearTimeout(tidying);
     stopFollowing();
     backup.stop();
+    stopRecurring();
     stopSyncing();
     clearInterval(timer);
     appState.remove();

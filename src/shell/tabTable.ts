@@ -11,6 +11,8 @@ interface Tab<Key> {
   title: string;
   iconName: IconName;
   screen: () => ComponentType;
+  /** A sideways drag belongs to its content, and does not change tab. */
+  takesDrags?: true;
 }
 
 const tabs = <const Key extends string>(...all: Tab<Key>[]): Tab<Key>[] => all;
@@ -19,6 +21,13 @@ export const TABS = tabs(
   { key: 'dashboard', title: 'Dashboard', iconName: 'dashboard', screen: () => DashboardTab },
   { key: 'fill-ups', title: 'Fill-ups', iconName: 'fuel', screen: later('FillUps') },
   { key: 'expenses', title: 'Expenses', iconName: 'expense', screen: later('Expenses') },
+  {
+    key: 'statistics',
+    title: 'Statistics',
+    iconName: 'statistics',
+    screen: later('Statistics'),
+    takesDrags: true,
+  },
 );
 
 export type TabKey = (typeof TABS)[number]['key'];

@@ -40,6 +40,7 @@ export const readFile =
     return readCsv(decodeCsv(await picked.read()), {
       now: Date.now(),
       dateOrder,
+      hasCategory: (id) => getState().data.garage.records.category.some((each) => each.id === id),
       hasVehicle: (id) => findLog(getState().data.garage, id) !== undefined,
       progress,
     });

@@ -30,11 +30,14 @@ export interface RecordEditor<Saved> {
  */
 export function useRecordEditor<Saved extends LiveRecord>(
   original: Saved | undefined,
+  newId?: string,
 ): RecordEditor<Saved> {
   const dispatch = useAppDispatch();
   const getState = useGetState();
   const keeper = useScreenDraft();
-  const [subject] = useState(() => fixSubject(keeper, original, selectSettingsDisplay(getState())));
+  const [subject] = useState(() =>
+    fixSubject(keeper, original, selectSettingsDisplay(getState()), newId),
+  );
   return {
     subject,
     keeper,

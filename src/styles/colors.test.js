@@ -1,4 +1,5 @@
 import { dark, light } from './colors';
+import { lightPalette } from './palette';
 
 function luminance(hex) {
   const [r, g, b] = [1, 3, 5].map((at) => {
@@ -31,11 +32,7 @@ describe.each(Object.entries({ light, dark }))('%s', (_, colors) => {
     ...pairs(4.5, ['accent'], ['accentSoft', 'accentSoftPressed']),
     ...pairs(4.5, ['bad'], ['badSoft', 'badSoftPressed']),
     ...pairs(4.5, ['onInverse', 'inverseAccent'], ['inverse', 'inversePressed']),
-    ...pairs(
-      3,
-      ['outline', 'service', 'insurance', 'tolls', 'parking', 'other'],
-      ['background', 'surface'],
-    ),
+    ...pairs(3, ['outline', ...Object.keys(lightPalette)], ['background', 'surface']),
   ])('%s on %s has a contrast of %s', (ink, ground, least) => {
     expect(contrast(colors[ink], colors[ground])).toBeGreaterThanOrEqual(least);
   });

@@ -1,3 +1,5 @@
+import { darkPalette, lightPalette } from './palette';
+
 /** Colours by role. `colors.test.js` holds their contrast. */
 export const light = {
   background: '#F1F3F2',
@@ -35,11 +37,7 @@ export const light = {
   inverseAccent: '#5CD39A',
   scrim: '#000000',
   switchThumb: '#FFFFFF',
-  service: '#1F63C6',
-  insurance: '#8A3FB8',
-  tolls: '#C25E00',
-  parking: '#00857C',
-  other: '#6B7570',
+  ...lightPalette,
 };
 
 export type Colors = typeof light;
@@ -81,11 +79,7 @@ export const dark: Colors = {
   inverseAccent: '#075235',
   scrim: '#000000',
   switchThumb: '#FFFFFF',
-  service: '#74A9F7',
-  insurance: '#C996EC',
-  tolls: '#F5A45A',
-  parking: '#4CC9BE',
-  other: '#A3ADA8',
+  ...darkPalette,
 };
 
 /** A reminder's state: its words and its bar, and the ground of its words. */

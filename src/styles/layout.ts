@@ -16,6 +16,7 @@ export const layout = StyleSheet.create({
   },
   /** Things side by side, which stack when they do not fit. */
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   stack: { gap: space.md },
   /** A screen's content: gutters on a phone, a centred column on a tablet. */
   content: {

@@ -2,7 +2,14 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { sm: 8, md: 12, lg: 16, round: 999 } as const;
 
-export const stroke = { thin: 1, medium: 2, chart: 2.5, donut: 16 } as const;
+export const stroke = {
+  thin: 1,
+  fine: 1.5,
+  medium: 2,
+  chart: 2.5,
+  donut: 16,
+  donutSmall: 10,
+} as const;
 
 export const size = {
   touch: 48,
@@ -16,11 +23,21 @@ export const size = {
   badgeLarge: 80,
   swatch: 12,
   bar: 8,
-  dot: 3.5,
-  dotSelected: 6,
-  chartHeight: 120,
-  chartAxis: 40,
+  dot: 8,
+  dotSelected: 12,
+  chartHeight: 140,
+  /** A chart with its caption, labels and readout. */
+  chartBlock: 240,
+  /** The room for one label of a time axis. */
+  chartTick: 48,
+  chartBar: 36,
   donut: 200,
+  donutSmall: 64,
+  /** In a lower window, a list's header folds to leave room for rows. */
+  shortWindow: 700,
+  /** From this width, Statistics has two columns. */
+  twoColumns: 720,
+  wideContent: 1080,
   /** A column of percentages. */
   share: 52,
   /** Below this, times the text scale, things side by side stack instead. */
@@ -31,7 +48,7 @@ export const size = {
   content: 640,
 } as const;
 
-export const opacity = { disabled: 0.5, scrim: 0.55 } as const;
+export const opacity = { disabled: 0.5, scrim: 0.55, band: 0.1 } as const;
 
 /** Milliseconds. */
 export const duration = {

@@ -25,11 +25,17 @@ export const CRAMPED_TEXT_SCALE = 1.25;
 
 /** A generous width for a digit, as a share of the font size. Commas and points take about half. */
 const DIGIT_WIDTH = 0.62;
+const LETTER_WIDTH = 0.58;
 
 /** About how wide a figure is drawn, known before it is laid out. */
 export function figureWidth(text: string, name: TextPreset, fontScale: number): number {
   const narrow = text.length - text.replace(/[.,\s/]/g, '').length;
   return (text.length - narrow / 2) * DIGIT_WIDTH * textPresets[name].fontSize * fontScale;
+}
+
+/** The same for a word, whose letters are narrower than digits. */
+export function wordWidth(text: string, name: TextPreset, fontScale: number): number {
+  return text.length * LETTER_WIDTH * textPresets[name].fontSize * fontScale;
 }
 
 /** The system font as react-native-web names it, for the browser's own controls. */

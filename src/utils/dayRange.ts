@@ -1,4 +1,4 @@
-import { type Day, daysIn, type Month, twoDigits } from './calendar';
+import { addMonths, type Day, daysIn, type Month, monthsBetween, twoDigits } from './calendar';
 import { firstIndexWhere } from './sorted';
 import { MS_PER_DAY } from './timestamp';
 
@@ -21,6 +21,18 @@ export function daysBetween(earlier: Day, later: Day): number {
 /** A month, or its first days. */
 export function monthRange(month: Month, throughDay = 31): DayRange {
   return { from: `${month}-01`, to: `${month}-${twoDigits(Math.min(throughDay, daysIn(month)))}` };
+}
+
+export function yearRange(year: number): DayRange {
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+/** A range cut at the ends of its months. */
+export function monthsIn({ from, to }: DayRange): DayRange[] {
+  return Array.from({ length: monthsBetween(from, to) + 1 }, (_, at) => {
+    const month = monthRange(addMonths(from, at));
+    return { from: month.from < from ? from : month.from, to: month.to > to ? to : month.to };
+  });
 }
 
 /** Time zones can put a later moment up to two calendar days before an earlier one. */

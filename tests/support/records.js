@@ -105,3 +105,20 @@ export const contextOf = (records, now = NOW) => ({
   all: () => records,
   now,
 });
+
+export const category = (id, name, more) => ({ kind: 'category', ...common(), id, name, ...more });
+
+/** 100 a month, from 31 January 2026. */
+export const rule = (more) => ({
+  kind: 'recurring',
+  ...common(),
+  id: 'rule',
+  vehicleId: 'car',
+  categoryId: 'parking',
+  amount: '100.00',
+  currency: 'INR',
+  note: '',
+  every: 'month',
+  startsOn: '2026-01-31',
+  ...more,
+});

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { type ColorName, size, space, stroke, themedStyles, useTheme } from '@/styles';
 
@@ -38,33 +38,45 @@ function arcsOf(values: number[]): string[] {
 }
 
 interface Props {
-  slices: readonly { color: ColorName; value: number }[];
+  slices: readonly { id: string; color: ColorName; value: number }[];
   /** For screen readers. */
   summary: string;
+  small?: boolean;
+  onPress?: (id: string) => void;
   /** Shown in the centre. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-export function Donut({ slices, summary, children }: Props): ReactElement {
+export function Donut({ slices, summary, small, onPress, children }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const arcs = arcsOf(slices.map(({ value }) => value));
+  const across = small ? size.donutSmall : size.donut;
+  const ring = {
+    fill: 'none',
+    strokeWidth: small ? (stroke.donutSmall * size.donut) / across : stroke.donut,
+  };
+  const margin = (ring.strokeWidth - stroke.donut) / 2;
+  const box = `${-margin} ${-margin} ${size.donut + 2 * margin} ${size.donut + 2 * margin}`;
   return (
-    <View style={styles.donut}>
+    <View style={[styles.donut, { width: across, height: across }]}>
       <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill}>
-        <Svg width={size.donut} height={size.donut}>
-          {slices.length === 0 && (
-            <Path d={arc(0, TURN)} stroke={colors.divider} strokeWidth={stroke.donut} fill="none" />
-          )}
-          {slices.map(({ color }, index) => (
-            <Path
-              key={color}
-              testID="donut-slice"
-              d={arcs[index]}
-              stroke={colors[color]}
-              strokeWidth={stroke.donut}
-              fill="none"
-            />
+        <Svg width={across} height={across} viewBox={box}>
+          {slices.length === 0 && <Path d={arc(0, TURN)} stroke={colors.divider} {...ring} />}
+          {slices.map(({ id, color }, index) => (
+            <G key={id} {...(onPress && { onPress: () => onPress(id) })}>
+              {/* Unseen, and as wide as a finger. */}
+              {onPress && (
+                <Path
+                  d={arcs[index]}
+                  fill="none"
+                  stroke={colors[color]}
+                  strokeOpacity={0}
+                  strokeWidth={size.touch}
+                />
+              )}
+              <Path testID="donut-slice" d={arcs[index]} stroke={colors[color]} {...ring} />
+            </G>
           ))}
         </Svg>
       </View>
@@ -74,12 +86,6 @@ export function Donut({ slices, summary, children }: Props): ReactElement {
 }
 
 const useStyles = themedStyles(() => ({
-  donut: {
-    width: size.donut,
-    height: size.donut,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  hole: { maxWidth: DONUT_HOLE, alignItems: 'center' },
+  donut: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  hole: { maxWidth: DONUT_HOLE, alignItems: 'center', pointerEvents: 'none' },
 }));

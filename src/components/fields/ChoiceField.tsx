@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { space, themedStyles } from '@/styles';
+import { layout } from '@/styles';
 
 import { Chip } from './Chip';
 import { Field, type FieldProps } from './Field';
@@ -15,6 +15,8 @@ interface Props<T extends string> extends FieldProps {
   /** Null until one is chosen. */
   value: T | null;
   onChange: (value: T) => void;
+  /** Stands after the options. */
+  children?: ReactNode;
 }
 
 export function ChoiceField<T extends string>({
@@ -23,12 +25,12 @@ export function ChoiceField<T extends string>({
   namePrefix = '',
   value,
   onChange,
+  children,
   ...field
 }: Props<T>): ReactElement {
-  const styles = useStyles();
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} style={styles.options}>
+      <View role="radiogroup" aria-label={field.label} style={layout.chips}>
         {options.map((option) => (
           <Chip
             key={option}
@@ -39,11 +41,8 @@ export function ChoiceField<T extends string>({
             onPress={() => onChange(option)}
           />
         ))}
+        {children}
       </View>
     </Field>
   );
 }
-
-const useStyles = themedStyles(() => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-}));

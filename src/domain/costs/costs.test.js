@@ -24,7 +24,9 @@ import { applyChange } from '../garage/garage';
 import { costOfOwnership } from './ownership';
 import { figuresFor, monthFigures } from './periods';
 import { costPerDistance, fuelPerDistance } from './rates';
-import { spendByCategory, spendOf } from './spend';
+import { Categories } from '@/domain/categories/categories';
+import { spendByCategory } from '@/domain/categories/shares';
+import { spendOf } from './spend';
 
 const display = displayWith();
 const money = ({ total }) => figureText(display.money(total));
@@ -306,7 +308,9 @@ test('slices add up to the total, which is the exact sum of the amounts', () => 
       )
         .times(1000)
         .toNumber();
-      expect(sum(spendByCategory(expenses, 'INR').map(({ total }) => total))).toBe(exact);
+      expect(
+        sum(spendByCategory(expenses, 'INR', new Categories([])).map(({ total }) => total)),
+      ).toBe(exact);
       expect(spendOf('INR', expenses).total).toBe(exact);
     }),
   );
@@ -329,7 +333,7 @@ test('the order of entry changes no figure', () => {
     ownership: ownership(log),
     rates: costPerDistance(log, 'INR'),
     months: monthsOf(log).map((month) => period(log, month)),
-    slices: spendByCategory(log.expenses, 'INR'),
+    slices: spendByCategory(log.expenses, 'INR', new Categories([])),
   });
   fc.assert(
     fc.property(withShuffle(anyEntries), ([entries, shuffled]) => {

@@ -1,7 +1,4 @@
-import { groupBy } from '@/utils/grouping';
-
-import { type CostEntry, type ExpenseEntry, signedCost } from '../garage/entries';
-import type { CategoryId } from '../records';
+import { type CostEntry, signedCost } from '../garage/entries';
 
 /** What an entry adds to a total in a currency, in `MONEY_SCALE`. Null if that is not known. */
 export function costIn(currency: string, { record, cost }: CostEntry): number | null {
@@ -55,20 +52,4 @@ export function addSpends(...spends: Spend[]): Spend {
 
 export function isWhole({ foreign, unknown }: LeftOut): boolean {
   return foreign + unknown === 0;
-}
-
-export interface CategorySpend {
-  categoryId: CategoryId;
-  total: number;
-}
-
-/** The categories with any spending, largest first. Refunds can take one below 0. */
-export function spendByCategory(
-  expenses: readonly ExpenseEntry[],
-  currency: string,
-): CategorySpend[] {
-  return [...groupBy(expenses, (entry) => entry.record.categoryId)]
-    .map(([categoryId, group]) => ({ categoryId, total: spendOf(currency, group).total ?? 0 }))
-    .filter(({ total }) => total !== 0)
-    .sort((a, b) => b.total - a.total || (a.categoryId < b.categoryId ? -1 : 1));
 }

@@ -9,7 +9,7 @@ import { fold, listOf, truncate } from '@/utils/text';
 import { instantOf, type Timestamp, withOffset } from '@/utils/timestamp';
 
 import { type Quantity, rangeFault, storedSpelling } from '../records/quantities';
-import { CURRENCY_CODE, type Field, type FieldValues, ID } from '../records';
+import { CATEGORY_IDS, CURRENCY_CODE, type Field, type FieldValues, ID } from '../records';
 import { dateOrdersOf, decimalSignsOf } from './conventions';
 import type { Table } from './table';
 
@@ -58,6 +58,12 @@ function readId(cell: string): string | BadCell {
     : new BadCell(`${quoted(cell)} is not an id. Use up to 64 letters, digits and hyphens.`);
 }
 
+/** Whether an id that is not built in names a category is known only once the file is read. */
+function readCategory(cell: string): string | BadCell {
+  const builtIn = readChoice(cell, CATEGORY_IDS);
+  return builtIn instanceof BadCell && ID.test(cell) ? readId(cell) : builtIn;
+}
+
 function readFlag(cell: string): boolean | BadCell {
   const word = cell.toLowerCase();
   if (TRUE_WORDS.includes(word)) return true;
@@ -100,6 +106,8 @@ export class CellReader {
     switch (spec.type) {
       case 'id':
         return readId(cell);
+      case 'category':
+        return readCategory(cell);
       case 'currency':
         return readCurrency(cell);
       case 'flag':

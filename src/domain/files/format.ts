@@ -22,6 +22,8 @@ export type ColumnField = Field & { column: Column };
 export const SETTING_ROW = 'setting';
 /** A row that vouches for a vehicle id whose entries came without their vehicle. */
 export const MISSING_VEHICLE_ROW = 'missingVehicle';
+/** The same for a category that expenses name, and that has not arrived or is gone. */
+export const MISSING_CATEGORY_ROW = 'missingCategory';
 /** The fields that only a newer app knows, as JSON. */
 export const EXTRA = 'extra';
 

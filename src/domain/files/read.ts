@@ -5,6 +5,7 @@ import { readNumber } from '@/utils/readNumber';
 import { MS_PER_DAY } from '@/utils/timestamp';
 
 import {
+  CATEGORY_IDS,
   faultIn,
   type FieldValues,
   kindNamed,
@@ -21,6 +22,7 @@ import {
   CSV_VERSION,
   EXTRA,
   FIELDS,
+  MISSING_CATEGORY_ROW,
   MISSING_VEHICLE_ROW,
   ROW_KINDS,
   SETTING_FIELDS,
@@ -52,10 +54,11 @@ export interface ReadOptions {
   dateOrder?: DateOrder;
   /** Whether a vehicle that the file does not hold is in the garage. */
   hasVehicle?: (id: string) => boolean;
+  hasCategory?: (id: string) => boolean;
   progress?: Progress;
 }
 
-const ROW_TYPES = [...ROW_KINDS, SETTING_ROW, MISSING_VEHICLE_ROW];
+const ROW_TYPES = [...ROW_KINDS, SETTING_ROW, MISSING_VEHICLE_ROW, MISSING_CATEGORY_ROW];
 const ROWS_PER_BATCH = 500;
 
 export function decodeCsv(bytes: Uint8Array): string {
@@ -80,6 +83,7 @@ class FileReader {
   private readonly settings: Record<string, unknown> = {};
   private readonly rowOfId = new Map<string, number>();
   private readonly vehicleIds = new Set<string>();
+  private readonly categoryIds = new Set<string>(CATEGORY_IDS);
   private readonly missingColumns = new Set<Column>();
   private unclearDate: Problem | null = null;
 
@@ -103,6 +107,7 @@ class FileReader {
     if (type || row === this.table.rows[0]) this.checkVersion(row);
     if (type === SETTING_ROW) this.readSetting(row);
     else if (type === MISSING_VEHICLE_ROW) this.vehicleIds.add(this.id(row));
+    else if (type === MISSING_CATEGORY_ROW) this.categoryIds.add(this.id(row));
     else if (type) this.readRecord(row, type);
   }
 
@@ -112,6 +117,7 @@ class FileReader {
       const owner = ownerOf(record);
       if (owner && !vehicleIds.has(owner) && !options.hasVehicle?.(owner))
         this.problems.add(unknownVehicle(row, owner));
+      this.checkCategory(row, record);
     }
     this.problems.throwIfAny();
     if (this.unclearDate) throw new BadFile([this.unclearDate], 1, true);
@@ -192,6 +198,7 @@ class FileReader {
   private checkId(row: Row, { id, kind }: StoredRecord): void {
     if (!id) return;
     if (kind === 'vehicle') this.vehicleIds.add(id);
+    if (kind === 'category') this.categoryIds.add(id);
     const first = this.rowOfId.get(id);
     if (first === undefined) this.rowOfId.set(id, row.number);
     else
@@ -200,6 +207,16 @@ class FileReader {
         column: 'id',
         message: `Repeated id: row ${first} has ${quoted(id)} too.`,
       });
+  }
+
+  private checkCategory(row: number, record: StoredRecord): void {
+    const { categoryId: id } = valuesOf(record);
+    if (typeof id !== 'string' || this.categoryIds.has(id) || !kindNamed(record.kind)) return;
+    if (this.options.hasCategory?.(id)) return;
+    const { message } = readChoice(id, CATEGORY_IDS) as BadCell;
+    const more =
+      this.categoryIds.size > CATEGORY_IDS.length ? ' No category has it as its id.' : '';
+    this.problems.add({ row, column: 'categoryId', message: message + more });
   }
 
   /** A date that had come when its record was saved passes, so an export outlives a wrong clock. */

@@ -6,7 +6,15 @@ import { compareText } from '@/utils/sorted';
 import { guardText } from '@/utils/spreadsheetText';
 import { utf8SizeBound } from '@/utils/text';
 
-import { isLive, isShared, ownerOf, type StoredRecord, valuesOf } from '../records';
+import {
+  CATEGORY_IDS,
+  isId,
+  isLive,
+  isShared,
+  ownerOf,
+  type StoredRecord,
+  valuesOf,
+} from '../records';
 import { DEFAULT_SETTINGS, type LocalSettings } from '../records/settings';
 import {
   COLUMNS,
@@ -16,6 +24,7 @@ import {
   FIELDS,
   MAX_BYTES,
   MAX_ROWS,
+  MISSING_CATEGORY_ROW,
   MISSING_VEHICLE_ROW,
   ROW_KINDS,
   SETTING_FIELDS,
@@ -89,7 +98,7 @@ export interface FileLimits {
 
 /**
  * The whole garage as CSV. That is one file, unless the garage has outgrown what an import takes;
- * then it is several, each with all the vehicles, so that every export can be imported.
+ * then it is several, each with all the vehicles and categories, so that each can be imported.
  */
 export async function writeCsv(
   exported: Exported,
@@ -99,22 +108,24 @@ export async function writeCsv(
   const live = exported.records.filter(
     ({ kind, deleted }) => !deleted && isShared(kind) && kind !== 'settings',
   );
-  const vehicles = live.filter(({ kind }) => kind === 'vehicle');
-  const rest = live.filter(({ kind }) => kind !== 'vehicle');
-  const missing = new Set(rest.map(ownerOf));
-  for (const id of [undefined, ...vehicles.map((vehicle) => vehicle.id)]) missing.delete(id);
+  const isNamed = ({ kind }: StoredRecord): boolean => kind === 'vehicle' || kind === 'category';
+  const named = inOrder(live.filter(isNamed));
+  const rest = live.filter((record) => !isNamed(record));
+  const missingRows = (type: string, field: string, known: readonly string[] = []): Row[] => {
+    const ids = new Set(rest.map((record) => valuesOf(record)[field]));
+    for (const id of [...known, ...named.map((each) => each.id)]) ids.delete(id);
+    return [...ids].filter(isId).map((id) => rowOf(type, { id }));
+  };
+  const shared = [
+    ...named.map(recordRow),
+    ...missingRows(MISSING_VEHICLE_ROW, 'vehicleId'),
+    ...missingRows(MISSING_CATEGORY_ROW, 'categoryId', CATEGORY_IDS),
+  ];
 
-  const head =
-    BOM +
-    lines([
-      [...COLUMNS],
-      ...settingRows(exported),
-      ...vehicles.map(recordRow),
-      ...[...missing].map((id) => rowOf(MISSING_VEHICLE_ROW, { id })),
-    ]);
+  const head = BOM + lines([[...COLUMNS], ...settingRows(exported), ...shared]);
   const newFile = (): FileLimits & { parts: string[] } => ({
     parts: [head],
-    rows: vehicles.length + missing.size,
+    rows: shared.length,
     bytes: utf8SizeBound(head),
   });
 

@@ -1,6 +1,9 @@
+import { saveRecord } from '../garage/changes';
 import type { VehicleLog } from '../garage/garage';
-import type { CategoryId, Expense } from '../records';
+import type { Expense, Recurring } from '../records';
 import { moneyIn } from '../records/quantities';
+import type { Interval } from '../records/recurring';
+import { derivedId, termsOf } from '../recurring/schedule';
 import { readDay } from './dateFields';
 import { afterSale, type PaidDraft, paidDraft, paymentOf, readHomeAmount } from './entryDraft';
 import {
@@ -14,13 +17,18 @@ import {
 } from './form';
 import { NumberField } from './numberField';
 import { checkOdometer } from './odometerCheck';
+import { catchUpQuestions, readCategoryId, readEnd } from './recurringForm';
 import { readNote } from './textFields';
 
 export interface ExpenseDraft extends PaidDraft {
   /** Null until the driver chooses one. */
-  categoryId: CategoryId | null;
+  categoryId: string | null;
   amount: string;
   refund: boolean;
+  /** Makes it the first of a recurring expense. */
+  every: Interval | 'never';
+  /** Empty for no end. */
+  endsOn: string;
 }
 
 type Subject = FormSubject<Expense>;
@@ -37,6 +45,8 @@ export function expenseDraft(subject: Subject, log: VehicleLog): ExpenseDraft {
     categoryId: original?.categoryId ?? null,
     amount: amountField(draft.currency, subject).textOf(original?.amount),
     refund: original?.refund ?? false,
+    every: 'never',
+    endsOn: '',
   };
 }
 
@@ -46,6 +56,20 @@ const NO_AMOUNT: Question<ExpenseDraft> = {
   detail: 'Totals will leave it out, and say so, until you add one.',
   fixes: [setting<ExpenseDraft>('It was free', { free: true })],
 };
+
+function ruleFrom(first: Expense, every: Interval, endsOn?: string): Recurring {
+  return {
+    kind: 'recurring',
+    id: derivedId(first.id, 'rule'),
+    updatedAt: first.updatedAt,
+    deleted: false,
+    ...termsOf(first),
+    every,
+    startsOn: first.date,
+    endsOn,
+    madeThrough: first.date,
+  };
+}
 
 export function readExpense(
   draft: ExpenseDraft,
@@ -61,17 +85,18 @@ export function readExpense(
         draft.free ? '' : draft.amount,
         original?.amount,
       ),
-      categoryId: draft.categoryId ? { value: draft.categoryId } : { error: 'Choose a category.' },
+      categoryId: readCategoryId(draft.categoryId),
       date,
       odometer: check.reading,
       note: readNote(draft.note, original?.note),
+      endsOn: readEnd(draft.every === 'never' ? '' : draft.endsOn, date.value),
       homeAmount: readHomeAmount(draft, subject),
     },
     retype<ExpenseDraft>,
   );
   if ('errors' in read) return read;
 
-  const { odometer: odometerKm, homeAmount, ...values } = read.values;
+  const { odometer: odometerKm, homeAmount, endsOn, ...values } = read.values;
   const record: Expense = {
     kind: 'expense',
     id,
@@ -85,6 +110,20 @@ export function readExpense(
   };
   const lacksCost = (each: Expense): boolean => !each.amount && !each.free && !each.homeAmount;
   const incomplete = lacksCost(record) && !(original && lacksCost(original));
-  const questions = [...(incomplete ? [NO_AMOUNT] : []), ...check.questions];
-  return { record, questions: [...questions, ...afterSale<ExpenseDraft>(record, subject, log)] };
+  const questions = [
+    ...(incomplete ? [NO_AMOUNT] : []),
+    ...check.questions,
+    ...afterSale<ExpenseDraft>(record, subject, log),
+  ];
+  if (draft.every === 'never') return { record, questions };
+
+  const rule = ruleFrom(record, draft.every, endsOn);
+  return {
+    record: { ...record, recurringId: rule.id },
+    questions: [
+      ...questions,
+      ...catchUpQuestions<ExpenseDraft>(rule, { log, now }, subject.display),
+    ],
+    also: saveRecord(rule),
+  };
 }

@@ -30,6 +30,11 @@ export function stamped<T extends StoredRecord>(record: T, { find, now }: Change
   return { ...record, updatedAt: Math.max(now, (find(record.id)?.updatedAt ?? -1) + 1) };
 }
 
+/** A write that follows from another. It is barely later, so it beats no edit or delete elsewhere. */
+export function following<T extends StoredRecord>(record: T, values: Partial<T>): T {
+  return { ...record, ...values, updatedAt: record.updatedAt + 1 };
+}
+
 export function tombstoneOf({ kind, id }: StoredRecord, context: ChangeContext): StoredRecord {
   return stamped({ kind, id, updatedAt: 0, deleted: true }, context);
 }

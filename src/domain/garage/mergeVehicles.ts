@@ -10,6 +10,8 @@ import {
   type StoredRecord,
   valuesOf,
 } from '../records';
+import { PAYMENT_FIELDS } from '../records/expense';
+import { repeatedRules } from '../recurring/schedule';
 import { type ChangeBuilder, stamped, tombstoneOf } from './changes';
 import { findLog, type VehicleLog } from './garage';
 import { entryRecordsIn } from './lists';
@@ -50,8 +52,7 @@ function marksOf(record: StoredRecord): string[] {
     ];
   }
   if (record.kind === 'expense') {
-    const { vehicleId: _, note: __, odometerKm: ___, ...compared } = kindNamed('expense')!.fields;
-    return [mark(...Object.keys(compared).map((name) => values[name]))];
+    return [mark(date, values.categoryId, ...PAYMENT_FIELDS.map((name) => values[name]))];
   }
   const names = Object.keys(kindNamed(record.kind)!.fields);
   return [
@@ -109,7 +110,10 @@ export function mergeVehicles(keptId: string, otherId: string): ChangeBuilder {
     if (!kept || !other || kept === other) throw new Error('One of them has been deleted.');
     const [into, from] = keptId < otherId ? [kept, other] : [other, kept];
     const { id } = into.vehicle;
-    const twins = twinsIn([into, from]);
+    const twins = new Map([
+      ...twinsIn([into, from]),
+      ...repeatedRules(context.garage, id, from.vehicle.id),
+    ]);
     const [startOdometerKm] = [kept, other]
       .flatMap(({ vehicle }) => (startingOdometer(vehicle) === null ? [] : vehicle.startOdometerKm))
       .sort((a, b) => Number(a) - Number(b));

@@ -1,6 +1,6 @@
+import { categoryId } from './category';
 import {
   chargedAtHome,
-  choice,
   currency,
   day,
   id,
@@ -13,8 +13,15 @@ import {
 import { defineKind } from './kind';
 import { MONEY, ODOMETER } from './quantities';
 
-export const CATEGORY_IDS = ['service', 'insurance', 'tolls', 'parking', 'other'] as const;
-export type CategoryId = (typeof CATEGORY_IDS)[number];
+export const payment = {
+  amount: unknowable(number(MONEY)),
+  currency,
+  free: mark,
+  /** The amount came back, and counts below 0. */
+  refund: mark,
+  ...chargedAtHome,
+};
+export const PAYMENT_FIELDS = Object.keys(payment) as (keyof typeof payment)[];
 
 export const expense = defineKind({
   label: 'expense',
@@ -22,15 +29,12 @@ export const expense = defineKind({
   fields: {
     vehicleId: id,
     date: day,
-    categoryId: choice(CATEGORY_IDS),
-    amount: unknowable(number(MONEY)),
-    currency,
-    free: mark,
-    /** The amount came back, and counts below 0. */
-    refund: mark,
-    ...chargedAtHome,
+    categoryId,
+    ...payment,
     odometerKm: optional(number(ODOMETER)),
     note,
+    /** The rule that made it, or that it began. */
+    recurringId: optional(id),
   },
-  together: [['amount', 'currency', 'free', 'refund', 'homeAmount', 'homeCurrency']],
+  together: [PAYMENT_FIELDS],
 });

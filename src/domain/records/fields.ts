@@ -16,7 +16,7 @@ export const isId = textWhere((value) => ID.test(value));
 
 /** One field of a record: how it is checked, and how it is read from a file's cell. */
 export type Field<T = unknown> = (
-  | { type: 'id' | 'currency' | 'flag' | 'mark' | 'timestamp' | 'day' }
+  | { type: 'id' | 'category' | 'currency' | 'flag' | 'mark' | 'timestamp' | 'day' }
   | { type: 'text'; longest: number }
   | { type: 'choice'; options: readonly string[] }
   | { type: 'number'; quantity: Quantity }

@@ -1,5 +1,5 @@
 export * from './check';
-export { CATEGORY_IDS, type CategoryId } from './expense';
+export { CATEGORY_IDS, type CategoryId } from './category';
 export { CURRENCY_CODE, type Field, ID, isId, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './fields';
 export { CHARGE_PLACES, type ChargePlace, PUMP_NAMES, type PumpName } from './fillUp';
 export * from './kinds';

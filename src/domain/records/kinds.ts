@@ -1,9 +1,11 @@
+import { category } from './category';
 import { damaged } from './damaged';
 import { expense } from './expense';
 import { fillUp } from './fillUp';
 import type { Kind, Scope, ValuesOf } from './kind';
 import { reading } from './reading';
 import { reminder } from './reminder';
+import { recurring } from './recurring';
 import { settings } from './settings';
 import { account, held, pending } from './syncing';
 import { vehicle } from './vehicle';
@@ -16,6 +18,8 @@ export const KINDS = {
   expense,
   reading,
   reminder,
+  category,
+  recurring,
   damaged,
   account,
   pending,
@@ -52,6 +56,8 @@ export type Vehicle = RecordOf<'vehicle'>;
 export type FillUp = RecordOf<'fillUp'>;
 export type Expense = RecordOf<'expense'>;
 export type OdometerReading = RecordOf<'reading'>;
+export type CategoryRecord = RecordOf<'category'>;
+export type Recurring = RecordOf<'recurring'>;
 export type Damaged = RecordOf<'damaged'>;
 export type Reminder = RecordOf<'reminder'>;
 export type Pending = RecordOf<'pending'>;
@@ -98,5 +104,5 @@ export function ownerOf(record: StoredRecord): string | undefined {
 export function labelOf(kind: string, count = 1): string {
   const ending = count === 1 ? '' : 's';
   const label = kindNamed(kind)?.label;
-  return label ? label + ending : `record${ending} from a newer app`;
+  return label ? (label + ending).replace(/ys$/, 'ies') : `record${ending} from a newer app`;
 }

@@ -20,6 +20,8 @@ import {
 import { space, stroke, themedStyles, useContentSize } from '@/styles';
 import { capitalised } from '@/utils/text';
 
+import { useChartLink } from './useChartLink';
+
 interface WorkingProps {
   rates: CostPerDistance;
   words: FuelWords;
@@ -62,6 +64,7 @@ export function CostCard(): ReactElement | null {
   const history = useAppSelector(selectHistory);
   const ownership = useAppSelector(selectOwnership);
   const rates = useAppSelector(selectCostPerDistance);
+  const link = useChartLink('categories');
   if (!history || !ownership || !rates) return null;
 
   const { all, fuel, expenses, purchase, sale } = ownership;
@@ -73,7 +76,7 @@ export function CostCard(): ReactElement | null {
   const misplaced = history.outOfOrder.size;
 
   return (
-    <Card title="Total cost of ownership">
+    <Card title="Total cost of ownership" link={link}>
       <BigFigure figure={display.money(all.total)} room={room} testID="total-cost" />
       <View>
         {purchase && <ValueRow label="Purchase" value={money(purchase)} />}

@@ -9,13 +9,18 @@ import { wordsFor } from '@/domain/display/fuelWords';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay, selectHistory } from '@/store/selectors';
 
-import { AverageCard } from './AverageCard';
+import { AverageCard, type EconomyChart } from './AverageCard';
 import { CostCard } from './CostCard';
 import { EconomySign } from './EconomySign';
 import { MonthCards } from './MonthCards';
 import { SecondFuelCard } from './SecondFuelCard';
 
-export function Dashboard({ reminders }: { reminders: ReactNode }): ReactElement | null {
+interface Props {
+  Chart: EconomyChart;
+  reminders: ReactNode;
+}
+
+export function Dashboard({ Chart, reminders }: Props): ReactElement | null {
   const navigate = useNavigate();
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
@@ -40,7 +45,7 @@ export function Dashboard({ reminders }: { reminders: ReactNode }): ReactElement
         )}
         {hasEntries && !vehicle.saleDate && <MonthCards />}
         {reminders}
-        {hasFillUps && <AverageCard economy={history} display={display} />}
+        {hasFillUps && <AverageCard Chart={Chart} economy={history} display={display} />}
         {hasFillUps && <SecondFuelCard log={history.log} display={display} />}
         {(hasEntries || vehicle.purchasePrice) && <CostCard />}
       </ScrollPage>

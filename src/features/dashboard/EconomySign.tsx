@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { BigFigure } from '@/components/BigFigure';
 import { Text } from '@/components/Text';
+import { TrendLine } from '@/components/TrendLine';
 import { about, type Display, type Figure } from '@/domain/display/display';
 import { reasonText, wordsFor } from '@/domain/display/fuelWords';
 import { type Trend, trendBetween } from '@/domain/display/trend';
@@ -22,8 +23,6 @@ import {
   useTheme,
 } from '@/styles';
 import { type Day, formatDay } from '@/utils/calendar';
-
-import { TrendLine } from './TrendLine';
 
 interface Sign {
   title: string;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { BigFigure, roomFor } from '@/components/BigFigure';
 import { Card, CARD_INSET } from '@/components/Card';
 import { Footnote } from '@/components/Footnote';
+import { TrendLine } from '@/components/TrendLine';
 import { ValueRow } from '@/components/ValueRow';
 import { isWhole } from '@/domain/costs/spend';
 import { type Display, type Figure, figureText } from '@/domain/display/display';
@@ -16,9 +17,10 @@ import { layout, size, useContentSize } from '@/styles';
 import { dayOfMonth, formatShortDay, monthName, shortMonthName } from '@/utils/calendar';
 import type { DayRange } from '@/utils/dayRange';
 
-import { TrendLine } from './TrendLine';
+import { type ChartName, useChartLink } from './useChartLink';
 
 interface CardProps {
+  chart: ChartName;
   title: string;
   figure: Figure | null;
   trend: Trend | null;
@@ -28,12 +30,21 @@ interface CardProps {
   half?: boolean;
 }
 
-function TrendCard({ title, figure, trend, footnote, testID, half }: CardProps): ReactElement {
+function TrendCard({
+  chart,
+  title,
+  figure,
+  trend,
+  footnote,
+  testID,
+  half,
+}: CardProps): ReactElement {
   const { width, fontScale } = useContentSize();
   const needed = Math.max(size.column * fontScale, roomFor(figure, fontScale) + CARD_INSET);
   return (
     <Card
       title={title}
+      link={useChartLink(chart)}
       style={{ flexGrow: 1, flexBasis: half ? '40%' : '100%', minWidth: Math.min(needed, width) }}
     >
       <BigFigure figure={figure} room={width - CARD_INSET} testID={testID} />
@@ -119,6 +130,7 @@ export function MonthCards(): ReactElement | null {
       {isEmpty && lastMonth}
       <TrendCard
         title={`Spent in ${name}`}
+        chart="cost"
         testID="month-spend"
         {...compare(({ spend }) => display.money(spend.total))}
         footnote={isEmpty ? 'Nothing logged yet' : display.leftOut(current.spend)}
@@ -126,6 +138,7 @@ export function MonthCards(): ReactElement | null {
       <TrendCard
         half
         title="Average price"
+        chart="price"
         testID="average-price"
         {...price}
         footnote={
@@ -137,6 +150,7 @@ export function MonthCards(): ReactElement | null {
       <TrendCard
         half
         title="Month distance"
+        chart="distance"
         testID="month-distance"
         figure={distance}
         trend={

@@ -1,32 +1,36 @@
 import type { ReactElement } from 'react';
 
 import { Disclosure } from '@/components/Disclosure';
-import { ChoiceField } from '@/components/fields/ChoiceField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { TextField } from '@/components/fields/TextField';
+import { categoriesOf } from '@/domain/categories/categories';
 import { costText } from '@/domain/display/entryText';
-import { CATEGORY_LABELS } from '@/domain/display/labels';
 import { isAbroad, withVehicle } from '@/domain/forms/entryDraft';
 import { type ExpenseDraft, expenseDraft, readExpense } from '@/domain/forms/expenseForm';
-import { CATEGORY_IDS, type Expense } from '@/domain/records';
+import { type Expense, isId } from '@/domain/records';
 import { currencySymbol } from '@/utils/currency';
 import { nullable, oneOf } from '@/utils/shape';
 
+import { CategoryInput } from './CategoryInput';
 import { CurrencyInputs, DateInput, NoteInput, OdometerInput } from './entryFields';
 import { EntryPage } from './EntryPage';
 import { type EntryFormProps, EntryRoute } from './EntryRoute';
 import { NextDueFields, useNextDue } from './NextDue';
+import { RepeatInputs, REPEATS } from './repeatFields';
 import { type EntryRules, useEntryForm } from './useEntryForm';
 
 const RULES: EntryRules<ExpenseDraft, Expense> = {
   draftOf: expenseDraft,
   read: readExpense,
   movedTo: withVehicle,
-  confirmation: (record, _, display) => [
+  confirmation: (record, _, display, { records }) => [
     record.refund ? 'Refund' : 'Expense',
-    ...[costText(record, display), CATEGORY_LABELS[record.categoryId]].filter(Boolean),
+    ...[
+      costText(record, display),
+      categoriesOf(records.category).get(record.categoryId).name,
+    ].filter(Boolean),
   ],
-  checks: { categoryId: nullable(oneOf(CATEGORY_IDS)) },
+  checks: { categoryId: nullable(isId), every: oneOf(REPEATS) },
 };
 
 export function ExpenseForm({ id }: { id?: string }): ReactElement {
@@ -50,10 +54,7 @@ function ExpenseFields(props: EntryFormProps<Expense>): ReactElement {
           {...form.text('amount')}
         />
       )}
-      <ChoiceField
-        label="Category"
-        options={CATEGORY_IDS}
-        labels={CATEGORY_LABELS}
+      <CategoryInput
         value={draft.categoryId}
         onChange={form.set('categoryId')}
         {...form.field('categoryId')}
@@ -64,9 +65,16 @@ function ExpenseFields(props: EntryFormProps<Expense>): ReactElement {
       <NoteInput entry={entry} />
       <Disclosure
         label="More"
-        hint="Free, refund, another currency"
-        needed={draft.free || draft.refund || isAbroad(draft, subject)}
+        hint="Repeat, free, refund, currency"
+        needed={
+          draft.every !== 'never' ||
+          !!props.original?.recurringId ||
+          draft.free ||
+          draft.refund ||
+          isAbroad(draft, subject)
+        }
       >
+        <RepeatInputs form={form} original={props.original} />
         <SwitchRow
           label="Free"
           hint="Such as a service under warranty"

@@ -6,7 +6,7 @@ import { useToast } from '@/components/toast/useToast';
 import type { Display } from '@/domain/display/display';
 import { displayOf, type EntryDraft } from '@/domain/forms/entryDraft';
 import type { Acceptance, EntryContext, FormResult, FormSubject } from '@/domain/forms/form';
-import { findLog, type VehicleLog } from '@/domain/garage/garage';
+import { findLog, type Garage, type VehicleLog } from '@/domain/garage/garage';
 import type { EntryRecord } from '@/domain/garage/lists';
 import { DISTANCE_UNITS } from '@/domain/records/units';
 import { useGetState } from '@/store/hooks';
@@ -31,6 +31,7 @@ export interface EntryRules<Draft, Saved> {
     record: Saved,
     log: VehicleLog,
     display: Display,
+    garage: Garage,
   ) => [what: string, ...details: string[]];
   onSaved?: (record: Saved) => void;
   checks?: Checks<Draft>;
@@ -76,6 +77,7 @@ export function useEntryForm<Draft extends EntryDraft, Saved extends EntryRecord
         accepted.record,
         log,
         subject.display.withUnits(log.vehicle),
+        selectGarage(getState()),
       );
       const where = log === selectActiveLog(getState()) ? '' : ` to ${log.vehicle.name}`;
       toast({ message: [`${what} saved${where}`, ...details].join(' · ') });

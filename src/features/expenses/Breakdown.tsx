@@ -2,62 +2,70 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BigFigure } from '@/components/BigFigure';
-import { Card } from '@/components/Card';
+import { Card, CARD_INSET } from '@/components/Card';
 import { Donut, DONUT_HOLE } from '@/components/charts/Donut';
 import { Footnote } from '@/components/Footnote';
 import { ValueRow } from '@/components/ValueRow';
-import { spendByCategory, spendOf } from '@/domain/costs/spend';
-import { type Display, figureText } from '@/domain/display/display';
+import type { Categories } from '@/domain/categories/categories';
+import { spendByCategory } from '@/domain/categories/shares';
+import { spendOf } from '@/domain/costs/spend';
+import type { Display } from '@/domain/display/display';
+import { shareLines } from '@/domain/display/shareLines';
 import type { ExpenseEntry } from '@/domain/garage/entries';
-import { CATEGORY_LABELS } from '@/domain/display/labels';
-import { space, themedStyles } from '@/styles';
-import { formatShare } from '@/utils/formatNumber';
+import { layout, size, space, themedStyles, useContentSize } from '@/styles';
 
 interface Props {
   expenses: readonly ExpenseEntry[];
+  categories: Categories;
   display: Display;
+  /** Leaves the room to the rows. */
+  brief: boolean;
 }
 
-export const Breakdown = memo(function Breakdown({ expenses, display }: Props): ReactElement {
+export const Breakdown = memo(function Breakdown({
+  expenses,
+  categories,
+  display,
+  brief,
+}: Props): ReactElement {
   const styles = useStyles();
+  const { width } = useContentSize();
   const { currency } = display.settings;
   const spend = spendOf(currency, expenses);
-  const categories = spendByCategory(expenses, currency);
-  const spent = categories.reduce((sum, { total }) => sum + Math.max(total, 0), 0);
-  const rows = categories.map(({ categoryId, total: value }) => ({
-    color: categoryId,
-    value,
-    label: CATEGORY_LABELS[categoryId],
-    share: value > 0 ? formatShare(value, spent, display.style) : undefined,
-  }));
-  // A category that refunds took below 0 has a row and no slice.
-  const slices = rows.filter(({ share }) => share);
+  const { lines, ...donut } = shareLines(spendByCategory(expenses, currency, categories), display);
+  const total = (
+    <>
+      <BigFigure
+        figure={display.money(spend.total)}
+        room={brief ? width - CARD_INSET - size.donutSmall - space.lg : DONUT_HOLE}
+        testID="donut-total"
+      />
+      <Footnote>{display.count(spend.counted, 'expense')}</Footnote>
+    </>
+  );
+  const leftOut = <Footnote>{display.leftOut(spend)}</Footnote>;
 
-  return (
-    <Card style={styles.card}>
-      <Donut
-        slices={slices}
-        summary={`Spending by category: ${slices.map(({ label, share }) => `${label} ${share}`).join(', ') || 'none'}`}
-      >
-        <BigFigure figure={display.money(spend.total)} room={DONUT_HOLE} testID="donut-total" />
-        <Footnote>{display.count(spend.counted, 'expense')}</Footnote>
-      </Donut>
+  return brief ? (
+    <Card style={styles.brief}>
+      <Donut {...donut} small />
+      <View style={layout.fill}>
+        {total}
+        {leftOut}
+      </View>
+    </Card>
+  ) : (
+    <Card style={layout.stack}>
+      <Donut {...donut}>{total}</Donut>
       <View>
-        {rows.map(({ color, value, label, share }) => (
-          <ValueRow
-            key={color}
-            swatch={color}
-            label={label}
-            share={share}
-            value={figureText(display.money(value))}
-          />
+        {lines.map(({ id, color, text, label, share }) => (
+          <ValueRow key={id} swatch={color} label={label} share={share} value={text} />
         ))}
-        <Footnote>{display.leftOut(spend)}</Footnote>
+        {leftOut}
       </View>
     </Card>
   );
 });
 
 const useStyles = themedStyles(() => ({
-  card: { gap: space.md },
+  brief: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.md },
 }));

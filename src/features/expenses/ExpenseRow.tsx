@@ -1,21 +1,19 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { CostRow } from '@/components/CostRow';
 import type { RowPlace } from '@/components/HistoryList';
-import { IconBadge } from '@/components/IconBadge';
-import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
+import type { Category } from '@/domain/categories/categories';
 import { type Display, figureText } from '@/domain/display/display';
 import { costText, homeCostText } from '@/domain/display/entryText';
+import { namesOf } from '@/domain/display/expenseText';
 import { OUT_OF_ORDER } from '@/domain/display/fuelWords';
 import type { ExpenseEntry } from '@/domain/garage/entries';
-import { CATEGORY_LABELS } from '@/domain/display/labels';
 import type { Expense } from '@/domain/records';
-import { layout } from '@/styles';
 import { formatShortDay } from '@/utils/calendar';
 
 interface Props extends RowPlace {
   entry: ExpenseEntry;
+  category: Category;
   outOfOrder: boolean;
   display: Display;
   onPress: (record: Expense) => void;
@@ -23,45 +21,32 @@ interface Props extends RowPlace {
 
 export const ExpenseRow = memo(function ExpenseRow({
   entry,
+  category,
   outOfOrder,
   display,
   onPress,
   ...place
 }: Props): ReactElement {
   const { record, km } = entry;
-  const details = [
-    formatShortDay(entry.day),
-    km !== null && figureText(display.distance(km)),
-    record.refund && 'Refund',
-    homeCostText(record, display),
-  ];
+  const { title, kind } = namesOf(record.note, category);
   return (
-    <ListRow testID="expense-row" onPress={() => onPress(record)} {...place}>
-      <IconBadge icon={record.categoryId} color={record.categoryId} />
-      <View style={layout.fill}>
-        <View style={layout.spread}>
-          <Text preset="strong">{CATEGORY_LABELS[record.categoryId]}</Text>
-          <Text
-            preset={entry.cost === null ? 'detail' : 'strong'}
-            color={entry.cost === null ? 'poor' : 'text'}
-          >
-            {costText(record, display)}
-          </Text>
-        </View>
-        <Text preset="detail" color="muted">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-        {outOfOrder && (
-          <Text preset="detail" color="bad">
-            {OUT_OF_ORDER}
-          </Text>
-        )}
-        {record.note !== '' && (
-          <Text preset="detail" color="muted" numberOfLines={1}>
-            {record.note}
-          </Text>
-        )}
-      </View>
-    </ListRow>
+    <CostRow
+      testID="expense-row"
+      badge={category}
+      title={title}
+      cost={costText(record, display)}
+      lacksCost={entry.cost === null}
+      details={[
+        kind,
+        formatShortDay(entry.day),
+        km !== null && figureText(display.distance(km)),
+        record.refund && 'Refund',
+        record.recurringId && 'Recurring',
+        homeCostText(record, display),
+      ]}
+      warning={outOfOrder && OUT_OF_ORDER}
+      onPress={() => onPress(record)}
+      {...place}
+    />
   );
 });

@@ -1,18 +1,21 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { SearchField } from '@/components/fields/SearchField';
 import { HistoryList } from '@/components/HistoryList';
 import { useNavigate } from '@/components/useNavigate';
 import type { ExpenseEntry } from '@/domain/garage/entries';
-import { CATEGORY_LABELS } from '@/domain/display/labels';
-import { CATEGORY_IDS, type CategoryId, type Expense } from '@/domain/records';
+import type { Expense } from '@/domain/records';
+import { search } from '@/domain/search/search';
+import { selectCategories } from '@/store/categories';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay, selectHistory } from '@/store/selectors';
-import { layout, space, themedStyles } from '@/styles';
+import { layout, size, space, stroke, themedStyles } from '@/styles';
 import { formatMonth, type Month } from '@/utils/calendar';
+import { monthRange, within } from '@/utils/dayRange';
 import { groupByMonth } from '@/utils/grouping';
 
 import { Breakdown } from './Breakdown';
@@ -22,20 +25,14 @@ import { FilterChip } from './FilterChip';
 const NONE: readonly ExpenseEntry[] = [];
 
 interface Filter {
-  category: CategoryId | null;
+  query: string;
+  category: string | null;
   month: Month | null;
   /** The last `updatedAt` of any expense when the filter was set. */
   latestThen: number;
 }
 
-const NO_FILTER: Filter = { category: null, month: null, latestThen: Infinity };
-
-function inCategory(
-  expenses: readonly ExpenseEntry[],
-  category: CategoryId | null,
-): readonly ExpenseEntry[] {
-  return category ? expenses.filter(({ record }) => record.categoryId === category) : expenses;
-}
+const NO_FILTER: Filter = { query: '', category: null, month: null, latestThen: Infinity };
 
 export function Expenses(): ReactElement {
   const navigate = useNavigate();
@@ -43,14 +40,18 @@ export function Expenses(): ReactElement {
   const styles = useStyles();
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
-  const [{ category, month, latestThen }, setFilter] = useState(NO_FILTER);
+  const categories = useAppSelector(selectCategories);
+  const isShort = useWindowDimensions().height < size.shortWindow;
+  const [{ query, category, month, latestThen }, setFilter] = useState(NO_FILTER);
 
   const all = history?.log.expenses ?? NONE;
   const months = useMemo(() => groupByMonth(all), [all]);
-  const shown = useMemo(
-    () => inCategory(month ? (months.get(month) ?? NONE) : all, category),
-    [all, months, month, category],
-  );
+  const shown = useMemo(() => {
+    const ofMonth = month ? (months.get(month) ?? NONE) : all;
+    const wanted = category && categories.get(category);
+    const listed = wanted ? ofMonth.filter((entry) => categories.of(entry) === wanted) : ofMonth;
+    return search(query, listed, (entry) => categories.of(entry).name);
+  }, [all, months, month, category, categories, query]);
 
   const hidden = useMemo(() => {
     const isNew = ({ record }: ExpenseEntry): boolean => record.updatedAt > latestThen;
@@ -67,22 +68,47 @@ export function Expenses(): ReactElement {
     <>
       {all.length > 0 && (
         <View style={[layout.content, styles.filters]}>
-          <FilterChip
-            title="Category"
-            everything="All categories"
-            values={CATEGORY_IDS}
-            labelOf={(id) => CATEGORY_LABELS[id]}
-            value={category}
-            onChange={(picked) => filter({ category: picked })}
-          />
-          <FilterChip
-            title="Month"
-            everything="All months"
-            values={[...months.keys()].reverse()}
-            labelOf={formatMonth}
-            value={month}
-            onChange={(picked) => filter({ month: picked })}
-          />
+          <View style={layout.row}>
+            <SearchField
+              placeholder="Search expenses"
+              value={query}
+              onChange={(text) => filter({ query: text })}
+            />
+            <View style={styles.links}>
+              <Button
+                label="Recurring expenses"
+                icon="repeat"
+                iconOnly
+                kind="plain"
+                onPress={() => navigate.open('Recurring')}
+              />
+              <Button
+                label="Categories"
+                icon="categories"
+                iconOnly
+                kind="plain"
+                onPress={() => navigate.open('Categories')}
+              />
+            </View>
+          </View>
+          <View style={layout.chips}>
+            <FilterChip
+              title="Category"
+              everything="All categories"
+              values={categories.all.map(({ id }) => id)}
+              labelOf={(id) => categories.get(id).name}
+              value={category}
+              onChange={(picked) => filter({ category: picked })}
+            />
+            <FilterChip
+              title="Month"
+              everything="All months"
+              values={[...months.keys()].reverse()}
+              labelOf={formatMonth}
+              value={month}
+              onChange={(picked) => filter({ month: picked })}
+            />
+          </View>
         </View>
       )}
       {hidden > 0 && (
@@ -94,13 +120,23 @@ export function Expenses(): ReactElement {
       )}
       <HistoryList
         // A new filter starts at the top.
-        key={`${category} ${month}`}
+        key={`${category} ${month} ${query}`}
         entries={shown}
-        header={shown.length > 0 ? <Breakdown expenses={shown} display={display} /> : undefined}
-        summarise={(each) => display.spending(inCategory(months.get(each) ?? NONE, category))}
+        header={
+          shown.length > 0 ? (
+            <Breakdown
+              expenses={shown}
+              categories={categories}
+              display={display}
+              brief={isShort || query !== ''}
+            />
+          ) : undefined
+        }
+        summarise={(each) => display.spending(within(monthRange(each), shown))}
         renderRow={(entry, place) => (
           <ExpenseRow
             entry={entry}
+            category={categories.of(entry)}
             outOfOrder={history?.outOfOrder.has(entry) ?? false}
             display={display}
             onPress={edit}
@@ -115,6 +151,12 @@ export function Expenses(): ReactElement {
               message="Log service, insurance, tolls and parking to see where the money goes."
             >
               <Button label="Add expense" onPress={() => navigate.open('Expense')} />
+              <Button
+                label="Recurring expenses"
+                kind="quiet"
+                onPress={() => navigate.open('Recurring')}
+              />
+              <Button label="Categories" kind="quiet" onPress={() => navigate.open('Categories')} />
             </EmptyState>
           ) : (
             <EmptyState
@@ -132,5 +174,6 @@ export function Expenses(): ReactElement {
 }
 
 const useStyles = themedStyles(() => ({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, paddingBottom: space.sm },
+  links: { flexDirection: 'row', marginRight: -space.md },
+  filters: { gap: space.xs, paddingTop: stroke.thin, paddingBottom: space.xs },
 }));

@@ -1,16 +1,21 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { SearchField } from '@/components/fields/SearchField';
 import { HistoryList, type RowPlace } from '@/components/HistoryList';
 import { useNavigate } from '@/components/useNavigate';
 import { outcomeText, wordsFor } from '@/domain/display/fuelWords';
+import { FUEL_TYPE_LABELS } from '@/domain/display/labels';
 import { distanceSinceLast } from '@/domain/distance/distance';
 import { ratingOf } from '@/domain/fuel/consumption';
 import { placeOf, yieldsBefore } from '@/domain/fuel/economy';
 import type { FillUpEntry, ReadingEntry } from '@/domain/garage/entries';
+import { search } from '@/domain/search/search';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplay, selectHistory } from '@/store/selectors';
+import { layout, space, stroke, themedStyles } from '@/styles';
 import { monthRange, within } from '@/utils/dayRange';
 import { insertSorted } from '@/utils/sorted';
 
@@ -20,6 +25,9 @@ import { ReadingRow } from './ReadingRow';
 type Item = FillUpEntry | ReadingEntry;
 
 const isReading = (item: Item): item is ReadingEntry => item.record.kind === 'reading';
+const isFillUp = (item: Item): item is FillUpEntry => !isReading(item);
+const labelOf = (item: Item): string =>
+  isReading(item) ? 'Reading' : FUEL_TYPE_LABELS[item.record.fuelType];
 
 export function FillUps(): ReactElement | null {
   const navigate = useNavigate();
@@ -37,6 +45,9 @@ export function FillUps(): ReactElement | null {
       ),
     [fillUps, readings],
   );
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const found = useMemo(() => search(query, items, labelOf), [query, items]);
   if (!history) return null;
   const { log, outcomes, outOfOrder } = history;
   const { fuelType, secondFuelType } = log.vehicle;
@@ -73,19 +84,42 @@ export function FillUps(): ReactElement | null {
   };
 
   return (
-    <HistoryList
-      entries={items}
-      summarise={(month) => display.spending(within(monthRange(month), log.fillUps))}
-      renderRow={renderRow}
-      empty={
-        <EmptyState
-          icon={fuelType === 'electric' ? 'charge' : 'fuel'}
-          title={`No ${fillUp}s yet`}
-          message={`Each ${fillUp} you log is listed here with its economy.`}
-        >
-          <Button label={`Add ${fillUp}`} onPress={() => navigate.open('FillUp')} />
-        </EmptyState>
-      }
-    />
+    <>
+      {items.length > 0 && (
+        <View style={[layout.content, layout.row, styles.search]}>
+          <SearchField placeholder={`Search ${fillUp}s`} value={query} onChange={setQuery} />
+        </View>
+      )}
+      <HistoryList
+        // A new search starts at the top.
+        key={query}
+        entries={found}
+        summarise={(month) => display.spending(within(monthRange(month), found).filter(isFillUp))}
+        renderRow={renderRow}
+        empty={
+          items.length > 0 ? (
+            <EmptyState
+              icon="missing"
+              title="Nothing matches"
+              message="Search looks in notes, fuels and totals."
+            >
+              <Button label="Show all" kind="secondary" onPress={() => setQuery('')} />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              icon={fuelType === 'electric' ? 'charge' : 'fuel'}
+              title={`No ${fillUp}s yet`}
+              message={`Each ${fillUp} you log is listed here with its economy.`}
+            >
+              <Button label={`Add ${fillUp}`} onPress={() => navigate.open('FillUp')} />
+            </EmptyState>
+          )
+        }
+      />
+    </>
   );
 }
+
+const useStyles = themedStyles(() => ({
+  search: { paddingTop: stroke.thin, paddingBottom: space.xs },
+}));

@@ -13,11 +13,12 @@ export function fixSubject<Saved extends LiveRecord>(
   draft: ScreenDraft,
   current: Saved | undefined,
   display: Display,
+  idIfNew = newId(),
 ): FormSubject<Saved> {
   const original =
     current &&
     draft.fix('original', current, (kept) => isStoredRecord(kept) && kept.id === current.id);
-  const id = original?.id ?? draft.fix('newId', newId(), isId);
+  const id = original?.id ?? draft.fix('newId', idIfNew, isId);
   const { settings, style } = draft.fix('units', {
     settings: display.settings,
     style: display.style,

@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import type { Trend } from '@/domain/display/trend';
 import { layout, size, space, textPresets, themedStyles } from '@/styles';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Trend {
+  direction: 'up' | 'down' | 'level';
+  tone: 'good' | 'bad' | 'neutral';
+  text: string;
+}
 
 export function TrendLine({ trend }: { trend: Trend }): ReactElement {
   const styles = useStyles();

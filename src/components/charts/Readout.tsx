@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { layout, space, themedStyles } from '@/styles';
+
+import { Button } from '../Button';
+import { Text } from '../Text';
+
+export interface Reading {
+  when: string;
+  text: string;
+}
+
+interface Props extends Reading {
+  /** The chart's, which tells its buttons from another's. */
+  name: string;
+  index: number;
+  count: number;
+  onPick: (index: number) => void;
+}
+
+/** The picked value, with steps for a keyboard, a screen reader, or marks too fine for a finger. */
+export function Readout({ when, text, name, index, count, onPick }: Props): ReactElement {
+  const styles = useStyles();
+  const step = (word: string, icon: 'back' | 'forward', to: number): ReactElement => (
+    <Button
+      label={`${name}: ${word}`}
+      icon={icon}
+      iconOnly
+      kind="quiet"
+      repeats
+      disabled={to < 0 || to >= count}
+      onPress={() => onPick(to)}
+    />
+  );
+  return (
+    <View style={styles.row}>
+      <View accessible aria-live="polite" style={layout.fill}>
+        <Text preset="detail" color="muted">
+          {when}
+        </Text>
+        <Text preset="strong" testID="chart-value">
+          {text}
+        </Text>
+      </View>
+      {count > 1 && step('earlier', 'back', index - 1)}
+      {count > 1 && step('later', 'forward', index + 1)}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+}));

@@ -1,0 +1,83 @@
+import { scaleLinear } from 'd3-scale';
+
+import { CRAMPED_TEXT_SCALE, figureWidth, size, space } from '@/styles';
+import type { Day } from '@/utils/calendar';
+import type { DayRange } from '@/utils/dayRange';
+import { MS_PER_DAY } from '@/utils/timestamp';
+import { timeTicks } from '@/utils/timeTicks';
+
+const VALUE_TICKS = 3;
+const THOUSANDS = [
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'k'],
+] as const;
+
+export interface Tick {
+  at: number;
+  label: string;
+}
+
+/** Where a chart's times and values are drawn. */
+export interface Frame {
+  /** Of the plot, which is the chart without its labels. */
+  width: number;
+  x: (time: number) => number;
+  timeAt: (x: number) => number;
+  y: (value: number) => number;
+  times: Tick[];
+  values: Tick[];
+}
+
+export interface FrameProps {
+  range: DayRange;
+  width: number;
+  /** Writes a plain decimal in the driver's style. */
+  spell: (plain: string) => string;
+}
+
+export const startOf = (day: Day): number => Date.parse(day);
+export const endOf = (day: Day): number => Date.parse(day) + MS_PER_DAY;
+
+function labelsFor(ticks: number[], spell: FrameProps['spell']): string[] {
+  const step = ticks[1]! - ticks[0]!;
+  const largest = Math.max(...ticks.map(Math.abs));
+  const [unit, suffix] = THOUSANDS.find(([each]) => largest >= 10 * each && step >= each) ?? [
+    1,
+    '',
+  ];
+  const places = Math.max(-Math.floor(Math.log10(step / unit) + 1e-9), 0);
+  return ticks.map((tick) =>
+    tick === 0 ? '0' : spell((tick / unit).toFixed(places)).replace('-', '−') + suffix,
+  );
+}
+
+export function frameFor(
+  { range, width: whole, spell }: FrameProps,
+  [low, high]: [number, number],
+  fontScale: number,
+): Frame {
+  // Nearly equal values are given some room, or their noise would fill the chart.
+  const room = Math.max((Math.abs(high) || 100) * 0.02 - (high - low), 0) / 2;
+  const y = scaleLinear(
+    [low === 0 ? 0 : low - room, high + room],
+    [size.chartHeight - space.sm, space.sm],
+  ).nice(VALUE_TICKS);
+  const ticks = y.ticks(VALUE_TICKS);
+  const values = ticks.length > 1 ? ticks : y.domain();
+  const labels = labelsFor(values, spell);
+
+  const scale = Math.min(fontScale, CRAMPED_TEXT_SCALE);
+  const axis = Math.max(...labels.map((label) => figureWidth(label, 'caption', scale)));
+  const width = whole - axis - space.sm;
+  const x = scaleLinear([startOf(range.from), endOf(range.to)], [0, width]).clamp(true);
+  const most = Math.max(Math.floor(width / (size.chartTick * scale)), 2);
+  return {
+    width,
+    x,
+    timeAt: x.invert,
+    y,
+    times: timeTicks(range, most).map(({ day, label }) => ({ at: x(startOf(day)), label })),
+    values: values.map((value, at) => ({ at: y(value), label: labels[at]! })),
+  };
+}

@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { layout, size, textPresets, themedStyles, useTheme } from '@/styles';
+
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { useInputBox } from './Field';
+
+const LONGEST = 100;
+
+interface Props {
+  placeholder: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+/** Fills the row that it stands in. */
+export function SearchField({ placeholder, value, onChange }: Props): ReactElement {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const box = useInputBox(focused, false);
+  return (
+    <View style={[box, layout.fill, styles.box]}>
+      <Icon name="search" color="muted" size={size.iconSmall} />
+      <TextInput
+        role="searchbox"
+        aria-label="Search"
+        placeholder={placeholder}
+        value={value}
+        onChangeText={onChange}
+        maxLength={LONGEST}
+        returnKeyType="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardAppearance={scheme}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <Button
+          label="Clear search"
+          icon="close"
+          iconOnly
+          kind="quiet"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: { minHeight: size.touch, paddingRight: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    padding: 0,
+    fontSize: textPresets.body.fontSize,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

@@ -1,0 +1,36 @@
+import { allOf, amend, type ChangeBuilder, following, tombstoneOf } from '../garage/changes';
+import { entryRecordsOf, type Garage } from '../garage/garage';
+import type { CategoryRecord, Expense, Recurring } from '../records';
+import { categoriesOf } from './categories';
+
+/** The expenses and recurring expenses of a category, in every vehicle. */
+export function filedUnder(id: string, garage: Garage): (Expense | Recurring)[] {
+  const categories = categoriesOf(garage.records.category);
+  if (!categories.has(id)) return [];
+  return [
+    ...entryRecordsOf(garage).filter((record) => record.kind === 'expense'),
+    ...garage.records.recurring,
+  ].filter(({ categoryId }) => categories.get(categoryId) === categories.get(id));
+}
+
+export function deleteCategory(id: string, movedTo: string): ChangeBuilder {
+  return (context) => ({
+    records: [
+      ...categoriesOf(context.garage.records.category)
+        .recordsOf(id)
+        .map((record) => tombstoneOf(record, context)),
+      ...filedUnder(id, context.garage).map((record) => following(record, { categoryId: movedTo })),
+    ],
+  });
+}
+
+/** Gives an edit to the other records of its name, or a rename would split them. */
+export function editNamesakes({ id, name, color, icon }: CategoryRecord): ChangeBuilder {
+  return (context) =>
+    allOf(
+      ...categoriesOf(context.garage.records.category)
+        .recordsOf(id)
+        .filter((record) => record.id !== id)
+        .map((record) => amend(record, { name, color, icon })),
+    )(context);
+}

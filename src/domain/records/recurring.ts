@@ -1,0 +1,26 @@
+import { categoryId } from './category';
+import { payment, PAYMENT_FIELDS } from './expense';
+import { choice, day, id, note, optional } from './fields';
+import { defineKind } from './kind';
+
+export const INTERVALS = ['month', 'year'] as const;
+export type Interval = (typeof INTERVALS)[number];
+
+/** A rule that makes expenses. It is in no history, but moves and goes with its vehicle. */
+export const recurring = defineKind({
+  label: 'recurring expense',
+  scope: 'garage',
+  fields: {
+    vehicleId: id,
+    categoryId,
+    ...payment,
+    note,
+    every: choice(INTERVALS),
+    /** The first due day, from which the others count. */
+    startsOn: day,
+    endsOn: optional(day),
+    /** The last due day that has had its entry. A file has no tombstones to say so. */
+    madeThrough: optional(day),
+  },
+  together: [PAYMENT_FIELDS, ['every', 'startsOn']],
+});

@@ -1,0 +1,125 @@
+import * as fc from 'fast-check';
+
+import { contextOf, displayWith, logOf, NOW, rule, vehicle } from '@tests/support/records';
+import { addDays } from '@/utils/dayRange';
+
+import { readRecurring, recurringDraft } from '../forms/recurringForm';
+import { deleteRecord } from '../garage/changes';
+import { mergeVehicles } from '../garage/mergeVehicles';
+import { isId, isStoredRecord } from '../records';
+import { derivedId, dueDays, makeDueExpenses } from './schedule';
+
+const applied = (records, build) => [
+  ...new Map(
+    [...records, ...build(contextOf(records)).records].map((each) => [each.id, each]),
+  ).values(),
+];
+const datesIn = (records) => records.flatMap(({ date }) => date ?? []);
+const made = (records, today) => datesIn(applied(records, makeDueExpenses(today)));
+
+test.each([
+  [{}, '2026-04-29', ['2026-01-31', '2026-02-28', '2026-03-31']],
+  [{}, '2026-01-30', []],
+  [{ endsOn: '2026-02-28' }, '2027-01-01', ['2026-01-31', '2026-02-28']],
+  [{ madeThrough: '2026-02-28' }, '2026-03-31', ['2026-03-31']],
+  [
+    { every: 'year', startsOn: '2024-02-29', madeThrough: '2026-02-28' },
+    '2028-03-01',
+    ['2027-02-28', '2028-02-29'],
+  ],
+])('%j by %s falls on %j', (more, today, dates) => {
+  expect(made([vehicle(), rule(more)], today)).toEqual(dates);
+});
+
+test('a vehicle makes none after its sale, or once it is deleted, or before it has arrived', () => {
+  expect(made([vehicle({ saleDate: '2026-03-01' }), rule()], '2026-06-01')).toHaveLength(2);
+  expect(made(applied([vehicle(), rule()], deleteRecord(vehicle())), '2026-06-01')).toEqual([]);
+  expect(made([rule()], '2026-06-01')).toEqual([]);
+});
+
+test('a deleted entry stays deleted, also where its tombstone or the rule’s progress is missing', () => {
+  const caughtUp = applied([vehicle(), rule()], makeDueExpenses('2026-03-01'));
+  const records = applied(caughtUp, deleteRecord(caughtUp.at(-1)));
+  const dates = ['2026-01-31', '2026-03-31'];
+  expect(
+    made(
+      records.filter(({ deleted }) => !deleted),
+      '2026-04-01',
+    ),
+  ).toEqual(dates);
+  expect(made([...records.filter(({ id }) => id !== 'rule'), rule()], '2026-04-01')).toEqual(dates);
+});
+
+test('however often the app is opened, the same valid entries are made', () => {
+  const anyDay = fc.nat(1500).map((count) => addDays('2024-01-01', count));
+  fc.assert(
+    fc.property(
+      anyDay,
+      fc.constantFrom('month', 'year'),
+      fc.array(anyDay, { minLength: 1 }),
+      (startsOn, every, opened) => {
+        const first = [vehicle(), rule({ startsOn, every })];
+        const records = opened.reduce((all, day) => applied(all, makeDueExpenses(day)), first);
+        expect(datesIn(records)).toEqual(dueDays(first[1], opened.sort().at(-1)));
+        expect(records.every(isStoredRecord)).toBe(true);
+      },
+    ),
+  );
+});
+
+test('the longest ids give ids that fit, and differ', () => {
+  const ids = ['a', 'b'].map((last) => derivedId('x'.repeat(63) + last, '2026-01-31'));
+  expect(ids.every(isId)).toBe(true);
+  expect(ids[0]).not.toBe(ids[1]);
+});
+
+test('merging two vehicles with the same rule leaves one rule, and one of each entry', () => {
+  const both = [
+    vehicle(),
+    vehicle({ id: 'twin' }),
+    rule(),
+    rule({ id: 'again', vehicleId: 'twin' }),
+  ];
+  const merged = applied(
+    applied(both, makeDueExpenses('2026-02-01')),
+    mergeVehicles('car', 'twin'),
+  );
+  expect(made(merged, '2026-03-01')).toEqual(['2026-01-31', '2026-02-28']);
+});
+
+describe('the form', () => {
+  function read(original, typed, now = NOW) {
+    const subject = { id: 'rule', original, display: displayWith() };
+    const log = logOf([]);
+    return readRecurring({ ...recurringDraft(subject, log, '2026-06-15'), ...typed }, subject, {
+      log,
+      now,
+    });
+  }
+  const running = rule({ madeThrough: '2026-05-31' });
+
+  test('a new amount keeps a rule on the 31st', () => {
+    expect(read(running, { amount: '120' })).toMatchObject({
+      record: { amount: '120.00', startsOn: '2026-01-31' },
+      questions: [],
+    });
+  });
+
+  test('it refuses a day that has had its entry, and an end before the start', () => {
+    expect(read(running, { nextDue: '2026-05-31' }).errors.nextDue).toMatch(/after the last entry/);
+    expect(read(undefined, { endsOn: '2026-06-14' }).errors).toEqual({
+      amount: 'Enter the amount.',
+      categoryId: 'Choose a category.',
+      endsOn: 'The end cannot be before 15 Jun 2026.',
+    });
+  });
+
+  test('it asks before it adds earlier expenses', () => {
+    const { questions } = read(undefined, {
+      amount: '5',
+      categoryId: 'tolls',
+      nextDue: '2026-04-01',
+    });
+    expect(questions).toMatchObject([{ title: 'Add 3 earlier expenses?' }]);
+  });
+});

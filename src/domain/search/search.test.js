@@ -1,0 +1,38 @@
+import { E, F, logOf } from '@tests/support/records';
+
+import { search } from './search';
+
+const { expenses, fillUps } = logOf([
+  E('tolls', 1250, '2026-01-01', { id: 'a', note: 'Péage A7 (north)' }),
+  E('parking', 120.5, '2026-01-02', { id: 'b', note: 'Airport' }),
+  E('service', 3000, '2026-01-03', { id: 'c', note: 'Oil, near the airport' }),
+  E('other', 1.25, '2026-01-04', {
+    id: 'd',
+    currency: 'EUR',
+    homeAmount: '110.00',
+    homeCurrency: 'INR',
+  }),
+  F(1000, 30, { id: 'f' }),
+]);
+
+test.each([
+  ['  ', 'abcdf'],
+  ['AIRPORT', 'bc'],
+  ['peage', 'a'],
+  ['airport park', 'b'],
+  ['(north', 'a'],
+  ['.*', ''],
+  ['₹1,250', 'a'],
+  ['1,250.00', 'a'],
+  ['3,00', 'cf'],
+  ['3.000', 'cf'],
+  ['120,5', 'b'],
+  ['120.50', 'b'],
+  ['120.0', ''],
+  ['1.25', 'd'],
+  ['110', 'd'],
+  ['250', ''],
+])('“%s” finds %s', (query, ids) => {
+  const found = search(query, [...expenses, ...fillUps], ({ record }) => record.categoryId ?? '');
+  expect(found.map(({ record }) => record.id).join('')).toBe(ids);
+});

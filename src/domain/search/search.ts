@@ -1,0 +1,54 @@
+import { readNumber } from '@/utils/readNumber';
+
+import type { Entry } from '../garage/entries';
+
+/** Without letter case or Latin accents, so that `peage` finds `Péage`. */
+function plain(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** How the amounts that a word may mean begin, as they are stored. `₹1,250` is `1250` or `1.250`. */
+function amountsMeant(word: string): string[] {
+  const digits = word.replace(/^[^\da-z.,]+|[^\da-z]+$/g, '');
+  const reading = readNumber(digits);
+  if (reading.kind === 'invalid') return [];
+  const asTyped = digits.replace(',', '.');
+  if (reading.kind === 'ambiguous') return [reading.asGrouped, asTyped];
+  if (!/^\d+[.,]\d+$/.test(digits)) return [reading.value];
+  // Zeros after the sign count, and `3,00` is also on its way to `3,000`.
+  return digits.includes(',') ? [asTyped, digits.replace(',', '')] : [asTyped];
+}
+
+function amountsIn({ record }: Entry): (string | undefined)[] {
+  if (record.kind === 'reading') return [];
+  return [record.kind === 'fillUp' ? record.total : record.amount, record.homeAmount];
+}
+
+/**
+ * The entries in which every word is found: in the note, in what `labelOf` calls the entry, or at
+ * the start of its amount.
+ */
+export function search<T extends Entry>(
+  query: string,
+  entries: readonly T[],
+  labelOf: (entry: T) => string,
+): readonly T[] {
+  let found = entries;
+  for (const word of plain(query).split(/\s+/).filter(Boolean)) {
+    const amounts = amountsMeant(word);
+    // Labels and most notes repeat, and are read once.
+    const answers = new Map([['', false]]);
+    const holds = (text: string): boolean =>
+      answers.get(text) ?? answers.set(text, plain(text).includes(word)).get(text)!;
+    found = found.filter(
+      (entry) =>
+        holds(entry.record.note) ||
+        holds(labelOf(entry)) ||
+        amounts.some((start) => amountsIn(entry).some((amount) => amount?.startsWith(start))),
+    );
+  }
+  return found;
+}

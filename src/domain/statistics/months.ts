@@ -1,0 +1,61 @@
+import { monthOf } from '@/utils/calendar';
+import { type DayRange, monthsIn, within } from '@/utils/dayRange';
+import { groupByMonth } from '@/utils/grouping';
+import { compareText } from '@/utils/sorted';
+
+import { type Categories, type Category, FUEL } from '../categories/categories';
+import { addTo, type CategorySpend, sharesOf } from '../categories/shares';
+import { addSpends, costIn, type Spend, spendOf } from '../costs/spend';
+import type { CostEntry } from '../garage/entries';
+import type { VehicleLog } from '../garage/garage';
+
+export interface MonthCost {
+  /** The month's days that are in the range. */
+  days: DayRange;
+  entryCount: number;
+  spend: Spend;
+  totals: Map<Category, number>;
+}
+
+export interface Costs {
+  /** In order, each once, the empty ones too. */
+  months: MonthCost[];
+  shares: CategorySpend[];
+}
+
+export function costsFor(
+  range: DayRange,
+  logs: readonly VehicleLog[],
+  currency: string,
+  categories: Categories,
+): Costs {
+  const [fillUps, expenses] = (['fillUps', 'expenses'] as const).map((list) =>
+    groupByMonth(
+      ([] as CostEntry[]).concat(...logs.map((log) => within<CostEntry>(range, log[list]))),
+    ),
+  );
+  const whole = new Map<Category, number>();
+  const months = monthsIn(range).map((days) => {
+    const [bought = [], paid = []] = [fillUps!, expenses!].map((by) => by.get(monthOf(days.from)));
+    const fuel = spendOf(currency, bought);
+    const totals = new Map([[FUEL, fuel.total ?? 0]]);
+    for (const entry of paid) addTo(totals, categories.of(entry), costIn(currency, entry) ?? 0);
+    totals.forEach((total, category) => addTo(whole, category, total));
+    const spend = addSpends(fuel, spendOf(currency, paid));
+    return { days, entryCount: bought.length + paid.length, spend, totals };
+  });
+  return { months, shares: sharesOf(whole) };
+}
+
+/** What a slice or a bar is made of, oldest first. */
+export function entriesBehind(
+  range: DayRange,
+  logs: readonly VehicleLog[],
+  categories: Categories,
+  category?: Category,
+): CostEntry[] {
+  return logs
+    .flatMap((log) => [...within(range, log.fillUps), ...within(range, log.expenses)])
+    .filter((entry) => !category || categories.of(entry) === category)
+    .sort((a, b) => compareText(a.day, b.day) || (a.instant ?? 0) - (b.instant ?? 0));
+}

@@ -1,0 +1,70 @@
+import { addMonths, type Day, formatDay, formatMonth, isDay, monthOf } from '@/utils/calendar';
+import { type DayRange, monthRange, yearRange } from '@/utils/dayRange';
+
+import { timelineOf } from '../distance/distance';
+import { isInUse, type VehicleLog } from '../garage/garage';
+
+export const PRESETS = ['3m', '12m', 'All'] as const;
+export type Preset = (typeof PRESETS)[number];
+
+/** A number is a calendar year. */
+export type Period = Preset | number | DayRange;
+
+/** Time zones can put a list's earliest or latest day a few places from its end. */
+const ZONE_PLACES = 50;
+
+function endDays(list: readonly { day: Day }[]): Day[] {
+  const nearEnds = [...list.slice(0, ZONE_PLACES), ...list.slice(-ZONE_PLACES)];
+  return nearEnds.map(({ day }) => day);
+}
+
+/** Whole months, from the first entry until today or, once all are sold, the last entry. */
+function wholeHistory(logs: readonly VehicleLog[], today: Day): DayRange {
+  const days = logs.flatMap((log) => [
+    ...[log.fillUps, log.expenses, log.readings].flatMap(endDays),
+    ...[timelineOf(log)?.first.day ?? []].flat(),
+    ...(isInUse(log) ? [today] : []),
+  ]);
+  const [first = today, last = first] = [days.sort()[0], days.at(-1)];
+  return { from: monthRange(monthOf(first)).from, to: monthRange(monthOf(last)).to };
+}
+
+export function rangeOf(period: Period, logs: readonly VehicleLog[], today: Day): DayRange {
+  if (typeof period === 'object') return period;
+  if (period === 'All') return wholeHistory(logs, today);
+  const month = monthOf(today);
+  const { to } = monthRange(month);
+  if (typeof period === 'string')
+    return { from: monthRange(addMonths(month, period === '3m' ? -2 : -11)).from, to };
+  // Months to come are not drawn as 0.
+  const year = yearRange(period);
+  return year.from <= to && to < year.to ? { ...year, to } : year;
+}
+
+/** Newest first. */
+export function yearsOf(logs: readonly VehicleLog[], today: Day): number[] {
+  const { from, to } = wholeHistory(logs, today);
+  const [first, last] = [parseInt(from, 10), parseInt(to, 10)];
+  return Array.from({ length: last - first + 1 }, (_, back) => last - back);
+}
+
+/** `March 2026`, `Feb 2026 – Jan 2027`, `5 Mar 2026 – 9 Apr 2026` */
+export function rangeName({ from, to }: DayRange): string {
+  const isWhole = from.endsWith('-01') && to === monthRange(monthOf(to)).to;
+  if (from === to) return formatDay(from);
+  if (!isWhole) return `${formatDay(from)} – ${formatDay(to)}`;
+  if (monthOf(from) === monthOf(to)) return formatMonth(monthOf(from));
+  return [from, to].map((day) => formatDay(day).replace(/^\d+ /, '')).join(' – ');
+}
+
+/** The messages for dates that the driver chose. */
+export function rangeErrors(range: DayRange, today: Day): Partial<DayRange> {
+  const errors: Partial<DayRange> = {};
+  for (const end of ['from', 'to'] as const) {
+    if (!isDay(range[end])) errors[end] = 'Enter a complete date.';
+    else if (range[end] > today) errors[end] = 'The date cannot be in the future.';
+  }
+  if (!errors.from && !errors.to && range.to < range.from)
+    errors.to = 'The range cannot end before it starts.';
+  return errors;
+}

@@ -1,0 +1,169 @@
+import { type DayRange, within } from '@/utils/dayRange';
+import { MS_PER_DAY } from '@/utils/timestamp';
+
+import { averagePrice, type Rate } from '../costs/rates';
+import { costIn } from '../costs/spend';
+import { type Consumption, type Span, totalConsumption, yieldOf } from '../fuel/consumption';
+import { economyOf, spansOfFuel } from '../fuel/economy';
+import type { FillUpEntry } from '../garage/entries';
+import type { VehicleLog } from '../garage/garage';
+import { FUEL_TYPES, type FuelType } from '../records';
+import { MEASURE_SCALE, MONEY_SCALE } from '../records/quantities';
+import type { Settings } from '../records/settings';
+import { economyUnit, fuelUnit, measureOf, UNIT_SIZE } from '../records/units';
+import { addRates } from './totals';
+
+/** `value` is in the driver's units, and only places the point. Its text comes from `Display`. */
+export interface FuelPoint {
+  time: number;
+  value: number;
+  /** Something is missing between this point and the one before. */
+  afterGap: boolean;
+  entry: FillUpEntry;
+}
+
+export interface EconomyPoint extends FuelPoint {
+  consumption: Consumption;
+}
+
+export interface PricePoint extends FuelPoint {
+  /** Per stored unit. */
+  price: number;
+}
+
+export interface Line<Point> {
+  log: VehicleLog;
+  points: Point[];
+  estimated?: boolean;
+}
+
+/** The fuels bought in a range, the vehicles' main ones first. */
+export function fuelsIn(range: DayRange, logs: readonly VehicleLog[]): FuelType[] {
+  const bought = new Set<FuelType>();
+  for (const log of logs)
+    for (const { record } of within(range, log.fillUps)) bought.add(record.fuelType);
+  const main = logs.map(({ vehicle }) => vehicle.fuelType);
+  const fuels = [...new Set([...main, ...FUEL_TYPES])].filter((fuel) => bought.has(fuel));
+  return fuels.length > 0 ? fuels : main.slice(0, 1);
+}
+
+/** One leg says little, so an estimate's point covers ten fill-ups, as the Dashboard's does. */
+const ESTIMATE_LEGS = 9;
+
+/** `legs` is all of an estimate's, where the spans are some of those. */
+export function economyPoints(
+  spans: readonly Span[],
+  { economyFormat }: Settings,
+  legs?: readonly Span[],
+): EconomyPoint[] {
+  if (!spans[0]) return [];
+  const { per100, distance, fuel } = economyUnit(economyFormat, spans[0].measure);
+  const factor = Number(UNIT_SIZE[fuel]) / Number(UNIT_SIZE[distance]);
+  const offset = legs?.indexOf(spans[0]) ?? 0;
+  return spans.map((span, at) => {
+    const end = offset + at + 1;
+    const consumption = legs
+      ? totalConsumption(legs.slice(Math.max(end - ESTIMATE_LEGS, 0), end))!
+      : span;
+    const far = yieldOf(consumption) * factor;
+    return {
+      time: span.end.instant,
+      value: per100 ? 100 / far : far,
+      afterGap: at > 0 && span.firstPaid !== spans[at - 1]!.lastPaid + 1,
+      entry: span.end,
+      consumption,
+    };
+  });
+}
+
+export interface EconomySeries {
+  lines: Line<EconomyPoint>[];
+  total: Consumption | null;
+  estimated: boolean;
+  /** How many were measured, and with two or more, the best and the worst. */
+  tanks: number;
+  best?: Span;
+  worst?: Span;
+}
+
+/** From the spans that end in the range or, for a vehicle with none, the estimate's legs that do. */
+export function economySeries(
+  range: DayRange,
+  logs: readonly VehicleLog[],
+  fuel: FuelType,
+  settings: Settings,
+): EconomySeries {
+  const lines: Line<EconomyPoint>[] = [];
+  let measured: Span[] = [];
+  let guessed: Span[] = [];
+  const own = (spans: readonly Span[]): Span[] => spansOfFuel(within(range, spans), fuel);
+  for (const log of logs) {
+    const { spans, secondSpans, estimate } = economyOf(log);
+    const tanks = own(spans).concat(own(secondSpans));
+    const legs = tanks.length === 0 && estimate ? own(estimate.legs) : [];
+    measured = measured.concat(tanks);
+    guessed = guessed.concat(legs);
+    if (tanks.length > 0) lines.push({ log, points: economyPoints(tanks, settings) });
+    else if (legs.length > 0)
+      lines.push({ log, points: economyPoints(legs, settings, estimate!.legs), estimated: true });
+  }
+  const extreme = (sign: number): Span | undefined =>
+    measured.length > 1
+      ? measured.reduce((a, b) => (sign * yieldOf(b) >= sign * yieldOf(a) ? b : a))
+      : undefined;
+  return {
+    lines,
+    total: totalConsumption(measured.concat(guessed)),
+    estimated: guessed.length > 0,
+    tanks: measured.length,
+    best: extreme(1),
+    worst: extreme(-1),
+  };
+}
+
+/** Over a longer time, a line between two prices would be made up. */
+const PRICE_GAP = 92 * MS_PER_DAY;
+
+/** The pump's price where it is in this currency, and otherwise what the fuel came to at home. */
+function pricePerStoredUnit(entry: FillUpEntry, currency: string): number | null {
+  const { record, volume } = entry;
+  if (record.unitPrice && record.currency === currency && !record.free)
+    return Number(record.unitPrice);
+  const cost = costIn(currency, entry);
+  return cost && volume ? cost / MONEY_SCALE / (volume / MEASURE_SCALE) : null;
+}
+
+export interface PriceSeries {
+  lines: Line<PricePoint>[];
+  average: Rate | null;
+  leftOut: number;
+}
+
+export function priceSeries(
+  range: DayRange,
+  logs: readonly VehicleLog[],
+  fuel: FuelType,
+  { currency, volumeUnit }: Settings,
+): PriceSeries {
+  const factor = Number(UNIT_SIZE[fuelUnit(measureOf(fuel), volumeUnit)]);
+  const each = logs.map((log) => {
+    const fillUps = within(range, log.fillUps).filter(({ record }) => record.fuelType === fuel);
+    const points: PricePoint[] = [];
+    let skipped = false;
+    let last = Infinity;
+    for (const entry of fillUps) {
+      const price = pricePerStoredUnit(entry, currency);
+      const time = entry.instant;
+      const afterGap = skipped || entry.record.missedPrevious || time - last > PRICE_GAP;
+      skipped = price === null;
+      last = time;
+      if (price !== null) points.push({ time, value: price * factor, afterGap, entry, price });
+    }
+    return { log, points, ...averagePrice(fillUps, currency) };
+  });
+  return {
+    lines: each.filter(({ points }) => points.length > 0),
+    average: addRates(each.flatMap(({ price }) => price ?? [])),
+    leftOut: each.reduce((sum, { leftOut }) => sum + leftOut, 0),
+  };
+}

@@ -1,0 +1,104 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { CategoryIcon } from '@/components/CategoryBadge';
+import { Chip } from '@/components/fields/Chip';
+import { TextField } from '@/components/fields/TextField';
+import { FormPage } from '@/components/form/FormPage';
+import { useForm } from '@/components/form/useForm';
+import { GonePage } from '@/components/sheets/GonePage';
+import {
+  type CategoryDraft,
+  categoryDraft,
+  readCategory,
+  suggestionsFor,
+} from '@/domain/forms/categoryForm';
+import type { Acceptance } from '@/domain/forms/form';
+import { type CategoryRecord, isId } from '@/domain/records';
+import { CATEGORY_COLORS, CATEGORY_ICONS } from '@/domain/records/category';
+import { selectCategories } from '@/store/categories';
+import { useAppSelector, useGetState } from '@/store/hooks';
+import { selectGarage } from '@/store/selectors';
+import { useRecordEditor } from '@/store/useRecordEditor';
+import { layout, radius, size, themedStyles, useTheme } from '@/styles';
+import { oneOf } from '@/utils/shape';
+
+import { TileField } from './TileField';
+import { useCategoryDeletion } from './useCategoryDeletion';
+
+interface Props {
+  /** The category to edit. */
+  id?: string;
+  /** The id for a new one, from a form that waits to choose it. */
+  newId?: string;
+}
+
+export function CategoryForm({ id, newId }: Props): ReactElement {
+  const getState = useGetState();
+  const [original] = useState(() =>
+    selectGarage(getState()).records.category.find((record) => record.id === id),
+  );
+  if (id && !original) return <GonePage noun="category" />;
+  return <CategoryFields original={original} newId={isId(newId) ? newId : undefined} />;
+}
+
+function CategoryFields({
+  original,
+  newId,
+}: Pick<Props, 'newId'> & { original?: CategoryRecord }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const categories = useAppSelector(selectCategories);
+  const editor = useRecordEditor(original, newId);
+  const form = useForm<CategoryDraft, Acceptance<CategoryDraft, CategoryRecord>>({
+    initial: () => categoryDraft(categories, editor.subject.original),
+    keeper: editor.keeper,
+    checks: { color: oneOf(CATEGORY_COLORS), icon: oneOf(CATEGORY_ICONS) },
+    read: (draft) => readCategory(draft, editor.subject, categories),
+    save: editor.save,
+  });
+  const { name, color, icon } = form.draft;
+  const suggestions = original || name ? [] : suggestionsFor(categories);
+
+  return (
+    <FormPage noun="category" form={form} deletion={useCategoryDeletion(original)}>
+      <TextField
+        label="Name"
+        autoFocus={!original}
+        onSubmitEditing={form.submit}
+        {...form.text('name')}
+      />
+      {suggestions.length > 0 && (
+        <View style={layout.chips}>
+          {suggestions.map((draft) => (
+            <Chip
+              key={draft.name}
+              role="button"
+              label={draft.name}
+              selected={false}
+              onPress={() => form.update(() => draft)}
+            />
+          ))}
+        </View>
+      )}
+      <TileField
+        label="Colour"
+        options={CATEGORY_COLORS}
+        value={color}
+        onChange={form.set('color')}
+        draw={(each) => <View style={[styles.paint, { backgroundColor: colors[each] }]} />}
+      />
+      <TileField
+        label="Icon"
+        options={CATEGORY_ICONS}
+        value={icon}
+        onChange={form.set('icon')}
+        draw={(each) => <CategoryIcon icon={each} color={each === icon ? color : 'muted'} />}
+      />
+    </FormPage>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  paint: { width: size.icon, height: size.icon, borderRadius: radius.round },
+}));

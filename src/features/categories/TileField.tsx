@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Field } from '@/components/fields/Field';
+import { groupKeys } from '@/components/groupKeys';
+import { radius, size, space, stroke, themedStyles } from '@/styles';
+import { capitalised } from '@/utils/text';
+
+interface Props<T> {
+  label: string;
+  options: readonly T[];
+  value: T;
+  onChange: (value: T) => void;
+  draw: (option: T) => ReactNode;
+}
+
+/** One choice among pictures. */
+export function TileField<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  draw,
+}: Props<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Field label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.tiles}>
+        {options.map((option) => (
+          <Pressable
+            key={option}
+            role="radio"
+            aria-label={capitalised(option)}
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            {...groupKeys(() => onChange(option), 'choose')}
+            style={({ pressed }) => [
+              styles.tile,
+              option === value && styles.chosen,
+              pressed && styles.pressed,
+            ]}
+          >
+            {draw(option)}
+          </Pressable>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    borderWidth: stroke.medium,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  chosen: { borderColor: colors.text },
+  pressed: { backgroundColor: colors.pressed },
+}));

@@ -1,0 +1,56 @@
+import { OptionList } from '@/components/fields/OptionList';
+import type { Deletion } from '@/components/form/FormPage';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
+import { useSheets } from '@/components/sheets/SheetHost';
+import { deleteCategory, filedUnder } from '@/domain/categories/changes';
+import type { CategoryRecord } from '@/domain/records';
+import { selectCategories } from '@/store/categories';
+import { commitConfirmed } from '@/store/confirmed';
+import { useAppDispatch, useGetState } from '@/store/hooks';
+import { selectDisplay, selectGarage } from '@/store/selectors';
+
+/** Asks where a category's expenses go, if it has any, and then whether to delete it. */
+export function useCategoryDeletion(record: CategoryRecord | undefined): Deletion | undefined {
+  const dispatch = useAppDispatch();
+  const getState = useGetState();
+  const sheets = useSheets();
+  if (!record) return undefined;
+  const { id, name } = record;
+
+  const askWhere = (): Promise<string | null> =>
+    new Promise((resolve) => {
+      const categories = selectCategories(getState());
+      const options = categories.all
+        .filter((each) => each !== categories.get(id))
+        .map((each) => ({ value: each.id, label: each.name }));
+      sheets.open(
+        (close) => (
+          <BottomSheet title="Move its expenses to" onClose={close}>
+            <OptionList
+              label="Move its expenses to"
+              options={options}
+              value=""
+              onChange={(picked) => {
+                resolve(picked);
+                close();
+              }}
+            />
+          </BottomSheet>
+        ),
+        () => resolve(null),
+      );
+    });
+
+  return async (confirm) => {
+    const movedTo =
+      filedUnder(id, selectGarage(getState())).length > 0 ? await askWhere() : 'other';
+    if (!movedTo) return null;
+    return dispatch(
+      commitConfirmed(deleteCategory(id, movedTo), async (garage) => {
+        const { length } = filedUnder(id, garage);
+        const moved = `${selectDisplay(getState()).count(length, 'expense')} will move from ${name} to ${selectCategories(getState()).get(movedTo).name}.`;
+        return (await confirm(length > 0 ? moved : `${name} has no expenses.`)) === true;
+      }),
+    );
+  };
+}

@@ -1,0 +1,17 @@
+import { useNavigate } from '@/components/useNavigate';
+
+const LABELS = {
+  economy: 'Chart of economy',
+  price: 'Chart of prices',
+  cost: 'Chart of monthly cost',
+  distance: 'Chart of monthly distance',
+  categories: 'Chart of categories',
+};
+
+export type ChartName = keyof typeof LABELS;
+
+/** For a card that opens its chart. */
+export function useChartLink(chart: ChartName): { label: string; open: () => void } {
+  const navigate = useNavigate();
+  return { label: LABELS[chart], open: () => navigate.open('Chart', { chart }) };
+}

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { DateField } from '@/components/fields/DateField';
+import { TextField } from '@/components/fields/TextField';
+import { FormPage } from '@/components/form/FormPage';
+import { useForm } from '@/components/form/useForm';
+import { GonePage } from '@/components/sheets/GonePage';
+import { INTERVAL_LABELS } from '@/domain/display/expenseText';
+import type { Acceptance } from '@/domain/forms/form';
+import {
+  currencyOf,
+  readRecurring,
+  type RecurringDraft,
+  recurringDraft,
+} from '@/domain/forms/recurringForm';
+import { activeLog, findLog } from '@/domain/garage/garage';
+import { isId, type Recurring } from '@/domain/records';
+import { INTERVALS } from '@/domain/records/recurring';
+import { useAppSelector, useGetState } from '@/store/hooks';
+import { selectGarage, selectToday } from '@/store/selectors';
+import { useRecordEditor } from '@/store/useRecordEditor';
+import { currencySymbol } from '@/utils/currency';
+import { nullable, oneOf } from '@/utils/shape';
+
+import { CategoryInput } from './CategoryInput';
+import type { EntryFormProps } from './EntryRoute';
+import { EndInput } from './repeatFields';
+
+const NOUN = 'recurring expense';
+const KEPT = 'It will make no more expenses. Those that it has made stay.';
+
+/** Edits the rule with this id, or else makes one for the active vehicle. */
+export function RecurringForm({ id }: { id?: string }): ReactElement {
+  const getState = useGetState();
+  const [{ log, original }] = useState(() => {
+    const garage = selectGarage(getState());
+    const rule = garage.records.recurring.find((each) => each.id === id);
+    return { original: rule, log: id ? findLog(garage, rule?.vehicleId) : activeLog(garage) };
+  });
+  return log ? (
+    <RecurringFields log={log} original={original} />
+  ) : (
+    <GonePage noun={id ? NOUN : 'vehicle'} />
+  );
+}
+
+function RecurringFields({ log, original }: EntryFormProps<Recurring>): ReactElement {
+  const today = useAppSelector(selectToday);
+  const editor = useRecordEditor(original);
+  const { subject } = editor;
+  const form = useForm<RecurringDraft, Acceptance<RecurringDraft, Recurring>>({
+    initial: () => recurringDraft(subject, log, today),
+    keeper: editor.keeper,
+    checks: { categoryId: nullable(isId), every: oneOf(INTERVALS) },
+    read: (draft) => readRecurring(draft, subject, editor.entryContext(draft.vehicleId)),
+    save: editor.save,
+  });
+  const { draft } = form;
+  return (
+    <FormPage
+      noun={NOUN}
+      subtitle={log.vehicle.name}
+      form={form}
+      deletion={
+        original &&
+        ((confirm) => editor.remove(original, async () => (await confirm(KEPT)) === true))
+      }
+    >
+      <TextField
+        label="Amount"
+        hint={original && (original.refund ? 'Paid back to you' : 'For future expenses')}
+        numeric
+        unit={currencySymbol(currencyOf(subject))}
+        autoFocus={!original}
+        {...form.text('amount')}
+      />
+      <CategoryInput
+        value={draft.categoryId}
+        onChange={form.set('categoryId')}
+        {...form.field('categoryId')}
+      />
+      <ChoiceField
+        label="Repeat"
+        options={INTERVALS}
+        labels={INTERVAL_LABELS}
+        value={draft.every}
+        onChange={form.set('every')}
+      />
+      <DateField
+        label={original ? 'Next due' : 'First due'}
+        mode="date"
+        due
+        value={draft.nextDue}
+        onChange={form.set('nextDue')}
+        {...form.field('nextDue')}
+      />
+      <EndInput value={draft.endsOn} onChange={form.set('endsOn')} {...form.field('endsOn')} />
+      <TextField label="Note" hint="Optional" multiline {...form.text('note')} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { DateField, type DateFieldProps } from '@/components/fields/DateField';
+import type { Form } from '@/components/form/useForm';
+import { useNavigate } from '@/components/useNavigate';
+import { INTERVAL_LABELS } from '@/domain/display/expenseText';
+import type { ExpenseDraft } from '@/domain/forms/expenseForm';
+import type { Expense } from '@/domain/records';
+import { INTERVALS } from '@/domain/records/recurring';
+import { useAppSelector } from '@/store/hooks';
+import { selectGarage } from '@/store/selectors';
+import { layout } from '@/styles';
+
+export const REPEATS = ['never', ...INTERVALS] as const;
+
+export function EndInput(field: Omit<DateFieldProps, 'label' | 'mode'>): ReactElement {
+  return <DateField label="Ends on" hint="Optional" mode="date" due {...field} />;
+}
+
+/** Makes an expense recur or, if it does, leads to its rule. */
+export function RepeatInputs({
+  form,
+  original,
+}: {
+  form: Form<ExpenseDraft>;
+  original?: Expense;
+}): ReactElement {
+  const navigate = useNavigate();
+  const rule = useAppSelector(selectGarage).records.recurring.find(
+    ({ id }) => id === original?.recurringId,
+  );
+  if (rule)
+    return (
+      <Button
+        label="Change future expenses"
+        icon="repeat"
+        kind="secondary"
+        onPress={() => navigate.open('Rule', { id: rule.id })}
+      />
+    );
+  return (
+    <View style={layout.stack}>
+      <ChoiceField
+        label="Repeat"
+        options={REPEATS}
+        labels={{ never: 'Never', ...INTERVAL_LABELS }}
+        value={form.draft.every}
+        onChange={form.set('every')}
+      />
+      {form.draft.every !== 'never' && (
+        <EndInput
+          value={form.draft.endsOn}
+          onChange={form.set('endsOn')}
+          {...form.field('endsOn')}
+        />
+      )}
+    </View>
+  );
+}

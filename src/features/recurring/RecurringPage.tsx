@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { CostRow } from '@/components/CostRow';
+import { EmptyState } from '@/components/EmptyState';
+import { ScrollPage } from '@/components/ScrollPage';
+import { GonePage } from '@/components/sheets/GonePage';
+import { Page } from '@/components/sheets/Page';
+import { useNavigate } from '@/components/useNavigate';
+import { costText } from '@/domain/display/entryText';
+import { INTERVAL_LABELS, namesOf } from '@/domain/display/expenseText';
+import { nextDue } from '@/domain/recurring/schedule';
+import { selectCategories } from '@/store/categories';
+import { useAppSelector } from '@/store/hooks';
+import { selectActiveLog, selectDisplay, selectGarage } from '@/store/selectors';
+import { formatDay } from '@/utils/calendar';
+import { ALL_DAYS } from '@/utils/dayRange';
+import { compareText } from '@/utils/sorted';
+
+export function RecurringPage(): ReactElement {
+  const navigate = useNavigate();
+  const display = useAppSelector(selectDisplay);
+  const categories = useAppSelector(selectCategories);
+  const { recurring } = useAppSelector(selectGarage).records;
+  const vehicle = useAppSelector(selectActiveLog)?.vehicle;
+  if (!vehicle) return <GonePage noun="vehicle" />;
+
+  const rules = recurring
+    .filter(({ vehicleId }) => vehicleId === vehicle.id)
+    .map((rule) => ({ rule, next: vehicle.saleDate ? null : nextDue(rule) }))
+    .sort((a, b) => compareText(a.next ?? ALL_DAYS.to, b.next ?? ALL_DAYS.to));
+
+  return (
+    <Page title="Recurring expenses" subtitle={vehicle.name}>
+      <ScrollPage>
+        {rules.length === 0 ? (
+          <EmptyState
+            icon="repeat"
+            title="Nothing recurs yet"
+            message={
+              vehicle.saleDate
+                ? 'A sold vehicle gets no recurring expenses.'
+                : 'Add a loan, insurance or a permit once. It is logged on each due day.'
+            }
+          />
+        ) : (
+          <View>
+            {rules.map(({ rule, next }, at) => {
+              const category = categories.get(rule.categoryId);
+              const { title, kind } = namesOf(rule.note, category);
+              const sample = { ...rule, kind: 'expense', date: rule.startsOn } as const;
+              return (
+                <CostRow
+                  key={rule.id}
+                  testID="recurring-row"
+                  badge={category}
+                  title={title}
+                  cost={costText(sample, display)}
+                  details={[
+                    kind,
+                    INTERVAL_LABELS[rule.every],
+                    next ? `Next ${formatDay(next)}` : 'Ended',
+                    next && rule.endsOn && `Until ${formatDay(rule.endsOn)}`,
+                  ]}
+                  first={at === 0}
+                  last={at === rules.length - 1}
+                  onPress={() => navigate.open('Rule', { id: rule.id })}
+                />
+              );
+            })}
+          </View>
+        )}
+      </ScrollPage>
+      {!vehicle.saleDate && (
+        <ActionBar>
+          <Button label="Add recurring expense" icon="add" onPress={() => navigate.open('Rule')} />
+        </ActionBar>
+      )}
+    </Page>
+  );
+}

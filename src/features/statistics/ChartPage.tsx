@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { CARD_INSET } from '@/components/Card';
+import { Footnote } from '@/components/Footnote';
+import { ScrollPage } from '@/components/ScrollPage';
+import { GonePage } from '@/components/sheets/GonePage';
+import { Page } from '@/components/sheets/Page';
+import { rangeName } from '@/domain/statistics/period';
+import { useContentSize } from '@/styles';
+
+import { CategoryCard, MonthlyCostCard } from './costCards';
+import { DistanceCard } from './DistanceCard';
+import { EconomyCard, PriceCard } from './fuelCards';
+import { RangeBar } from './RangeBar';
+import { useView } from './view';
+
+const CHARTS = {
+  economy: { title: 'Economy', cards: [EconomyCard] },
+  price: { title: 'Fuel price', cards: [PriceCard] },
+  distance: { title: 'Monthly distance', cards: [DistanceCard] },
+  cost: { title: 'Monthly cost', cards: [MonthlyCostCard, CategoryCard] },
+  categories: { title: 'Cost by category', cards: [CategoryCard, MonthlyCostCard] },
+};
+
+/** The chart behind one of the Dashboard's cards. */
+export function ChartPage({ chart }: { chart: keyof typeof CHARTS }): ReactElement {
+  // That card's figure is for the whole history.
+  const controls = useView(chart === 'categories' ? 'All' : undefined);
+  const room = useContentSize().width - CARD_INSET;
+  const { view } = controls;
+  if (view.logs.length === 0) return <GonePage noun="vehicle" />;
+  const { title, cards } = CHARTS[chart];
+  return (
+    <Page
+      title={title}
+      subtitle={view.logs.length > 1 ? 'All vehicles' : view.logs[0]!.vehicle.name}
+    >
+      <ScrollPage>
+        <RangeBar {...controls} />
+        <Footnote>{rangeName(view.range)}</Footnote>
+        {cards.map((ChartCard, at) => (
+          <ChartCard key={at} view={view} room={room} />
+        ))}
+      </ScrollPage>
+    </Page>
+  );
+}

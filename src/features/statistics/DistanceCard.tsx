@@ -1,0 +1,59 @@
+import { memo, type ReactElement, useMemo } from 'react';
+
+import { Card } from '@/components/Card';
+import { BarChart } from '@/components/charts/BarChart';
+import { Footnote } from '@/components/Footnote';
+import { figureText } from '@/domain/display/display';
+import { MEASURE_SCALE } from '@/domain/records/quantities';
+import { UNIT_SIZE } from '@/domain/records/units';
+import { rangeName } from '@/domain/statistics/period';
+import { drivenIn } from '@/domain/statistics/totals';
+import { monthsIn } from '@/utils/dayRange';
+
+import { NoChart } from './NoChart';
+import type { CardProps } from './view';
+
+export const DistanceCard = memo(function DistanceCard({
+  view: { range, logs, display, spell },
+  room,
+}: CardProps): ReactElement {
+  const unit = display.settings.distanceUnit;
+  const bars = useMemo(
+    () =>
+      monthsIn(range).map((days) => {
+        const driven = drivenIn(days, logs);
+        const value = (driven?.km ?? 0) / MEASURE_SCALE / Number(UNIT_SIZE[unit]);
+        return { days, driven, parts: driven && [{ color: 'accent' as const, value }] };
+      }),
+    [range, logs, unit],
+  );
+
+  function detail(at: number): ReactElement {
+    const { days, driven } = bars[at]!;
+    const covered = driven && rangeName(driven.covered);
+    return (
+      <Footnote>
+        {covered !== rangeName(days) &&
+          (covered ? `Readings cover ${covered}` : 'No readings cover it')}
+      </Footnote>
+    );
+  }
+
+  return (
+    <Card title={`Monthly distance, in ${unit}`}>
+      {bars.some(({ driven }) => driven) ? (
+        <BarChart
+          name="Monthly distance"
+          {...{ bars, range, spell, detail }}
+          width={room}
+          read={(at) => ({
+            when: rangeName(bars[at]!.days),
+            text: figureText(display.driven(bars[at]!.driven)),
+          })}
+        />
+      ) : (
+        <NoChart>No odometer readings cover these dates. Distance needs two.</NoChart>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,82 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { CostRow } from '@/components/CostRow';
+import { EmptyState } from '@/components/EmptyState';
+import { HistoryList } from '@/components/HistoryList';
+import { Page } from '@/components/sheets/Page';
+import { useNavigate } from '@/components/useNavigate';
+import { FUEL } from '@/domain/categories/categories';
+import { costText, homeCostText } from '@/domain/display/entryText';
+import { namesOf } from '@/domain/display/expenseText';
+import { FUEL_TYPE_LABELS } from '@/domain/display/labels';
+import { entriesBehind } from '@/domain/statistics/months';
+import { rangeName } from '@/domain/statistics/period';
+import { selectCategories } from '@/store/categories';
+import { useAppSelector } from '@/store/hooks';
+import { selectLogs, selectSettingsDisplay } from '@/store/selectors';
+import { formatShortDay, isDay } from '@/utils/calendar';
+import { ALL_DAYS, monthRange, within } from '@/utils/dayRange';
+
+interface Props {
+  from: string;
+  to: string;
+  /** Ids. Without one, it lists all. */
+  vehicle?: string;
+  category?: string;
+}
+
+/** The entries behind a slice or a bar. */
+export function EntriesPage({ from, to, vehicle, category: id }: Props): ReactElement {
+  const navigate = useNavigate();
+  const display = useAppSelector(selectSettingsDisplay);
+  const categories = useAppSelector(selectCategories);
+  const all = useAppSelector(selectLogs);
+  const category = id === undefined ? undefined : id === FUEL.id ? FUEL : categories.get(id);
+  const isRange = isDay(from) && isDay(to);
+  const entries = useMemo(() => {
+    const logs = all.filter((log) => !vehicle || log.vehicle.id === vehicle);
+    return entriesBehind(isRange ? { from, to } : ALL_DAYS, logs, categories, category);
+  }, [all, vehicle, isRange, from, to, categories, category]);
+  const when = isRange ? rangeName({ from, to }) : 'All dates';
+
+  return (
+    <Page
+      title={category?.name ?? when}
+      subtitle={[display.spending(entries).total, category && when].filter(Boolean).join(' · ')}
+    >
+      <HistoryList
+        entries={entries}
+        summarise={(month) => display.spending(within(monthRange(month), entries))}
+        renderRow={(entry, place) => {
+          const { record } = entry;
+          const own = categories.of(entry);
+          const name = record.kind === 'fillUp' ? FUEL_TYPE_LABELS[record.fuelType] : own.name;
+          const { title, kind } = namesOf(record.note, { ...own, name });
+          const owner = !vehicle && all.find((log) => log.vehicle.id === record.vehicleId);
+          return (
+            <CostRow
+              testID="entry-row"
+              badge={own}
+              title={title}
+              cost={costText(record, display)}
+              lacksCost={entry.cost === null}
+              details={[
+                kind,
+                formatShortDay(entry.day),
+                owner && owner.vehicle.name,
+                homeCostText(record, display),
+              ]}
+              onPress={() =>
+                navigate.open(record.kind === 'fillUp' ? 'FillUp' : 'Expense', { id: record.id })
+              }
+              {...place}
+            />
+          );
+        }}
+        empty={
+          <EmptyState icon="filter" title="No entries" message="They have been moved or deleted." />
+        }
+      />
+    </Page>
+  );
+}

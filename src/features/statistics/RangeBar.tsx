@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/fields/Chip';
+import { useOptionSheet } from '@/components/fields/useOptionSheet';
+import { useSheets } from '@/components/sheets/SheetHost';
+import { PRESETS, yearsOf } from '@/domain/statistics/period';
+import { useAppSelector } from '@/store/hooks';
+import { selectLogs, selectToday } from '@/store/selectors';
+import { layout } from '@/styles';
+
+import { DatesSheet } from './DatesSheet';
+import type { useView } from './view';
+
+const DATES = 0;
+
+export function RangeBar({
+  view,
+  choice: { period, allVehicles },
+  choose,
+}: ReturnType<typeof useView>): ReactElement {
+  const pick = useOptionSheet();
+  const sheets = useSheets();
+  const today = useAppSelector(selectToday);
+  const hasSeveral = useAppSelector(selectLogs).length > 1;
+  const other = typeof period === 'string' ? null : typeof period === 'number' ? period : DATES;
+
+  const chooseDates = (): void =>
+    sheets.open((close) => (
+      <DatesSheet
+        initial={view.range}
+        today={today}
+        onChoose={(range) => choose({ period: range })}
+        onClose={close}
+      />
+    ));
+  const chooseOther = (): void =>
+    pick({
+      label: 'Year or dates',
+      options: [
+        { value: DATES, label: 'Choose dates' },
+        ...yearsOf(view.logs, today).map((year) => ({ value: year, label: String(year) })),
+      ],
+      value: other,
+      onChange: (year) => (year ? choose({ period: year }) : chooseDates()),
+    });
+  const chooseVehicles = (): void =>
+    pick({
+      label: 'Vehicles',
+      options: [
+        { value: false, label: 'This vehicle' },
+        { value: true, label: 'All vehicles' },
+      ],
+      value: allVehicles,
+      onChange: (all) => choose({ allVehicles: all }),
+    });
+
+  return (
+    <View style={layout.chips}>
+      <View role="radiogroup" aria-label="Range" style={layout.row}>
+        {PRESETS.map((each) => (
+          <Chip
+            key={each}
+            role="radio"
+            label={each}
+            selected={each === period}
+            onPress={() => choose({ period: each })}
+          />
+        ))}
+      </View>
+      <Chip
+        role="button"
+        name="Year or dates"
+        label={other === null ? 'Year' : String(other || 'Dates')}
+        selected={other !== null}
+        trailingIcon="expand"
+        onPress={chooseOther}
+      />
+      {hasSeveral && (
+        <Chip
+          role="button"
+          label={allVehicles ? 'All vehicles' : 'This vehicle'}
+          selected={allVehicles}
+          trailingIcon="expand"
+          onPress={chooseVehicles}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { CARD_INSET } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ScrollPage } from '@/components/ScrollPage';
+import { useNavigate } from '@/components/useNavigate';
+import { wordsFor } from '@/domain/display/fuelWords';
+import { useAppSelector } from '@/store/hooks';
+import { selectLogs } from '@/store/selectors';
+import { layout, size, space, themedStyles } from '@/styles';
+
+import { CategoryCard, MonthlyCostCard } from './costCards';
+import { DistanceCard } from './DistanceCard';
+import { EconomyCard, PriceCard } from './fuelCards';
+import { RangeBar } from './RangeBar';
+import { Summary } from './Summary';
+import { useView } from './view';
+import { YearCard } from './YearCard';
+
+export function Statistics(): ReactElement {
+  const styles = useStyles();
+  const navigate = useNavigate();
+  const controls = useView();
+  const { view } = controls;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isEmpty = useAppSelector(selectLogs).every(
+    ({ fillUps, expenses, readings }) => fillUps.length + expenses.length + readings.length === 0,
+  );
+
+  if (isEmpty) {
+    const { fillUp } = wordsFor(view.logs[0]?.vehicle.fuelType ?? 'petrol');
+    return (
+      <ScrollPage>
+        <EmptyState
+          icon="statistics"
+          title="Nothing to chart yet"
+          message={`Your ${fillUp}s and expenses show here as costs, economy and distance.`}
+        >
+          <Button label={`Add ${fillUp}`} onPress={() => navigate.open('FillUp')} />
+        </EmptyState>
+      </ScrollPage>
+    );
+  }
+
+  const isWide = windowWidth >= size.twoColumns * fontScale;
+  const width = Math.min(windowWidth, isWide ? size.wideContent : size.content) - 2 * space.lg;
+  const card = { view, room: (isWide ? (width - space.md) / 2 : width) - CARD_INSET };
+  const content = [layout.content, isWide && styles.wide];
+  const column = [layout.stack, isWide && layout.fill];
+  return (
+    <>
+      <View style={[content, styles.bar]}>
+        <RangeBar {...controls} />
+      </View>
+      <ScrollView
+        contentContainerStyle={[content, layout.stack, styles.page, isWide && styles.columns]}
+      >
+        <View style={column}>
+          <Summary {...card} />
+          <MonthlyCostCard {...card} />
+          <CategoryCard {...card} />
+        </View>
+        <View style={column}>
+          <EconomyCard {...card} />
+          <PriceCard {...card} />
+          <DistanceCard {...card} />
+          <YearCard logs={view.logs} display={view.display} />
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  wide: { maxWidth: size.wideContent },
+  bar: { paddingBottom: space.sm },
+  page: { paddingBottom: space.lg },
+  columns: { flexDirection: 'row' },
+}));

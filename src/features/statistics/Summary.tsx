@@ -1,0 +1,64 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BigFigure } from '@/components/BigFigure';
+import { Card } from '@/components/Card';
+import { Footnote } from '@/components/Footnote';
+import { ValueRow } from '@/components/ValueRow';
+import { about, figureText } from '@/domain/display/display';
+import { wordsFor } from '@/domain/display/fuelWords';
+import { rangeName } from '@/domain/statistics/period';
+import { totalsFor } from '@/domain/statistics/totals';
+import { capitalised, listOf } from '@/utils/text';
+
+import type { CardProps } from './view';
+
+export const Summary = memo(function Summary({
+  view: { range, logs, display },
+  room,
+}: CardProps): ReactElement {
+  const totals = totalsFor(range, logs, display.settings.currency);
+  const { spend, driven, terms, early, undriven, unrated } = totals;
+  const rate = `Cost per ${display.distanceName}`;
+  const isElectric = logs.every(({ vehicle }) => vehicle.fuelType === 'electric');
+  const { fillUp } = wordsFor(isElectric ? 'electric' : 'petrol');
+  return (
+    <Card title={`Spent, ${rangeName(range)}`}>
+      <BigFigure hero figure={display.money(spend.total)} room={room} testID="stat-spend" />
+      <Footnote>{display.leftOut(spend)}</Footnote>
+      <View>
+        <ValueRow
+          label={rate}
+          value={figureText(about(display.costPerDistance(terms), totals.estimated))}
+          testID="stat-cost-per-distance"
+        />
+        <ValueRow
+          label="Distance"
+          value={figureText(display.driven(driven))}
+          testID="stat-distance"
+        />
+        <ValueRow
+          label={`${capitalised(fillUp)}s`}
+          value={display.number(totals.fillUps)}
+          testID="stat-fill-ups"
+        />
+        <ValueRow label="Expenses" value={display.number(totals.expenses)} testID="stat-expenses" />
+      </View>
+      <Footnote>
+        {terms
+          ? unrated.length > 0 &&
+            `${rate} leaves out ${listOf(unrated, 'and')}, with no economy figure in these dates`
+          : `${rate} needs an economy figure in these dates, with its cost in ${display.settings.currency}`}
+      </Footnote>
+      <Footnote>
+        {early > 0 &&
+          `${rate} leaves out ${display.count(early, 'expense')} from before the first reading`}
+      </Footnote>
+      <Footnote>
+        {driven !== null &&
+          undriven.length > 0 &&
+          `Distance leaves out ${listOf(undriven, 'and')}, with no readings for these dates`}
+      </Footnote>
+    </Card>
+  );
+});

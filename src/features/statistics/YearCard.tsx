@@ -1,0 +1,86 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Footnote } from '@/components/Footnote';
+import { Text } from '@/components/Text';
+import { TrendLine } from '@/components/TrendLine';
+import { ValueRow } from '@/components/ValueRow';
+import { addSpends, isWhole } from '@/domain/costs/spend';
+import { about, type Figure, figureText } from '@/domain/display/display';
+import { trendBetween } from '@/domain/display/trend';
+import { type Totals, totalsFor, yearRanges } from '@/domain/statistics/totals';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
+import { layout } from '@/styles';
+import { formatShortDay } from '@/utils/calendar';
+
+import type { View as StatisticsView } from './view';
+
+/** Whatever range is chosen. */
+export const YearCard = memo(function YearCard({
+  logs,
+  display,
+}: Pick<StatisticsView, 'logs' | 'display'>): ReactElement {
+  const today = useAppSelector(selectToday);
+  const ranges = yearRanges(today);
+  const [current, before, last] = [ranges.current, ranges.before, ranges.last].map((range) =>
+    totalsFor(range, logs, display.settings.currency),
+  ) as [Totals, Totals, Totals];
+  const year = parseInt(today, 10);
+  const periods = [
+    { key: 'this-year', label: `${year}, to ${formatShortDay(today)}`, totals: current },
+    {
+      key: 'same-days',
+      label: `${year - 1}, to ${formatShortDay(ranges.before.to)}`,
+      totals: before,
+    },
+    { key: 'last-year', label: `All of ${year - 1}`, totals: last },
+  ];
+
+  function section(
+    title: string,
+    id: string,
+    figureOf: (totals: Totals) => Figure | null,
+    comparable: boolean,
+  ): ReactElement {
+    const trend =
+      comparable &&
+      trendBetween(figureOf(current), figureOf(before), 'down', `the same days of ${year - 1}`);
+    return (
+      <View>
+        <Text preset="strong">{title}</Text>
+        {periods.map(({ key, label, totals }) => (
+          <ValueRow
+            key={key}
+            label={label}
+            value={figureText(figureOf(totals))}
+            testID={`${key}-${id}`}
+          />
+        ))}
+        {trend && <TrendLine trend={trend} />}
+      </View>
+    );
+  }
+
+  // A sum that leaves entries out would make a false trend.
+  const whole = isWhole(before.spend) && isWhole(current.spend);
+  return (
+    <Card title="This year against last" style={layout.stack}>
+      {section(
+        'Spent',
+        'spend',
+        ({ spend }) => display.money(spend.total),
+        whole && before.spend.counted > 0,
+      )}
+      {section('Distance', 'distance', ({ driven }) => display.driven(driven), false)}
+      {section(
+        `Cost per ${display.distanceName}`,
+        'rate',
+        ({ terms, estimated }) => about(display.costPerDistance(terms), estimated),
+        whole && !current.estimated && !before.estimated,
+      )}
+      <Footnote>{display.leftOut(addSpends(current.spend, last.spend))}</Footnote>
+    </Card>
+  );
+});
