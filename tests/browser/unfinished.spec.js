@@ -9,6 +9,7 @@ async function newTab(context) {
 async function startExpense(tab, amount) {
   await tab.tap('Add');
   await tab.tap('Expense');
+  await tab.choose('Tolls');
   await tab.type({ Amount: amount });
 }
 
