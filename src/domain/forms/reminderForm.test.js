@@ -13,7 +13,8 @@ import {
 import { doneDraft, readDone } from './doneForm';
 import { expenseDraft } from './expenseForm';
 import { linkedTo, nextDueDraft, readNextDue } from './nextDue';
-import { PRESETS, readReminder, reminderDraft, withPreset } from './reminderForm';
+import { readReminder, reminderDraft } from './reminderForm';
+import { movedReminder, PRESETS, withPreset } from './reminderPresets';
 
 const display = displayWith();
 const fillUp = F(12000);
@@ -59,6 +60,24 @@ describe('a reminder', () => {
   test.each(PRESETS)('from the preset $title can be saved as it is', (preset) => {
     const { record } = read(withPreset(reminderDraft(subject, log), preset, log, '2026-06-15'));
     expect(record).toMatchObject({ title: preset.title, repeatMonths: String(preset.months) });
+  });
+
+  test('keeps what was typed under a preset, and nothing of another preset', () => {
+    const pick = (draft, at) => withPreset(draft, PRESETS[at], log, '2026-06-15');
+    const typed = { ...reminderDraft(subject, log), dueDate: '2026-09-09' };
+    expect(pick(pick(typed, 0), 1)).toMatchObject({
+      dueDate: '2026-09-09',
+      dueOdometer: '',
+      repeatTime: '12',
+      repeatDistance: '',
+    });
+  });
+
+  test('from a preset counts from the odometer of the vehicle that it is moved to', () => {
+    const bike = logOf([], vehicle({ id: 'bike', startOdometerKm: '300' }));
+    const draft = withPreset(reminderDraft(subject, log), PRESETS[0], log, '2026-06-15');
+    const move = (each) => movedReminder(each, subject, [log, bike], '2026-06-15').dueOdometer;
+    expect([move(draft), move({ ...draft, dueOdometer: '900' })]).toEqual(['5300', '900']);
   });
 
   test('from a preset is in the vehicle’s own unit', () => {

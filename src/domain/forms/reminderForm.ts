@@ -1,6 +1,3 @@
-import type { Day } from '@/utils/calendar';
-import { Decimal } from '@/utils/decimal';
-import { monthsAfter } from '@/utils/monthsAfter';
 import { localDay } from '@/utils/timestamp';
 
 import type { Display } from '../display/display';
@@ -14,7 +11,7 @@ import {
   REPEAT_DISTANCE,
   REPEAT_MONTHS,
 } from '../records/reminder';
-import { type DistanceUnit, UNIT_SIZE } from '../records/units';
+import type { DistanceUnit } from '../records/units';
 import { odometerNow } from '../reminders/completion';
 import { repeatInDays } from '../reminders/status';
 import { dueOdometerField, readDueDay } from './dueFields';
@@ -70,44 +67,6 @@ export function reminderDraft({ original, display }: Subject, log: VehicleLog): 
     repeatTime: original?.repeatMonths ?? original?.repeatDays ?? '',
     repeatUnit: original?.repeatDays && !original.repeatMonths ? 'days' : 'months',
     repeatDistance: repeatField(own).textOf(original?.repeatKm),
-  };
-}
-
-export interface Preset {
-  title: string;
-  type: ReminderType;
-  months: number;
-  /** In the vehicle's own unit. */
-  distance?: number;
-  leadDays?: number;
-}
-
-export const PRESETS: readonly Preset[] = [
-  { title: 'Oil change', type: 'service', months: 6, distance: 5_000 },
-  { title: 'Insurance renewal', type: 'insurance', months: 12, leadDays: 30 },
-  { title: 'Inspection (PUC, MOT)', type: 'document', months: 12, leadDays: 30 },
-];
-
-/** Filled in for a round that starts today. */
-export function withPreset(
-  draft: ReminderDraft,
-  { title, type, months, distance, leadDays }: Preset,
-  log: VehicleLog,
-  today: Day,
-): ReminderDraft {
-  const km = odometerNow(log);
-  const reading = km && new Decimal(km).div(UNIT_SIZE[draft.distanceUnit]);
-  return {
-    ...draft,
-    title,
-    type,
-    dueDate: monthsAfter(today, months),
-    dueOdometer: reading && distance ? reading.plus(distance).toFixed(0) : '',
-    leadDays: String(leadDays ?? ''),
-    leadDistance: '',
-    repeatTime: String(months),
-    repeatUnit: 'months',
-    repeatDistance: String(distance ?? ''),
   };
 }
 

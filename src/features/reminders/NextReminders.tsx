@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -33,7 +33,7 @@ const Rows = memo(function Rows({ garage, inFront }: Props): ReactElement {
   const today = useAppSelector(selectToday);
   const display = useAppSelector(selectSettingsDisplay);
   const permission = useAppSelector(selectPermission);
-  const active = garage ? activeReminders(garage, today) : [];
+  const active = useMemo(() => (garage ? activeReminders(garage, today) : []), [garage, today]);
   const next = active.slice(0, SHOWN);
   const isSilent = permission === 'denied' || permission === 'askable';
   const hint =
@@ -80,11 +80,27 @@ const Rows = memo(function Rows({ garage, inFront }: Props): ReactElement {
   );
 });
 
+/** Follows a value a frame late. `useDeferredValue` often renders before the paint. */
+function useAfterPaint<T>(value: T): T {
+  const [shown, setShown] = useState(value);
+  useEffect(() => {
+    if (value === shown) return;
+    let timer: ReturnType<typeof setTimeout>;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setShown(value))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [value, shown]);
+  return shown;
+}
+
 /** The Dashboard's next two, of every vehicle. They are drawn after a save is, not with it. */
 export function NextReminders(): ReactElement {
   const garage = useAppSelector((state) =>
     selectGarage(state).records.reminder.length > 0 ? selectGarage(state) : null,
   );
   const inFront = useInFront() && garage !== null;
-  return <Rows garage={useDeferredValue(garage)} inFront={useDeferredValue(inFront)} />;
+  const wasInFront = useAfterPaint(inFront);
+  return <Rows garage={useAfterPaint(garage)} inFront={inFront && wasInFront} />;
 }

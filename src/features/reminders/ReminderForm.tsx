@@ -12,13 +12,12 @@ import { useToast } from '@/components/toast/useToast';
 import { useNavigate } from '@/components/useNavigate';
 import type { Acceptance } from '@/domain/forms/form';
 import {
-  PRESETS,
   readReminder,
   type ReminderDraft,
   reminderDraft,
   REPEAT_UNITS,
-  withPreset,
 } from '@/domain/forms/reminderForm';
+import { movedReminder, PRESETS, withPreset } from '@/domain/forms/reminderPresets';
 import { findLog, isInUse, type VehicleLog } from '@/domain/garage/garage';
 import type { Reminder } from '@/domain/records';
 import { REMINDER_TYPES } from '@/domain/records/reminder';
@@ -80,11 +79,8 @@ export function ReminderForm(props: { original?: Reminder; log: VehicleLog }): R
       label: 'Vehicle',
       options: vehicles.map((each) => ({ value: each.id, label: each.name, detail: each.plate })),
       value: draft.vehicleId,
-      onChange: (vehicleId) => {
-        const vehicle = vehicles.find(({ id }) => id === vehicleId)!;
-        const { distanceUnit } = subject.display.withUnits(vehicle).settings;
-        form.update((old) => ({ ...old, vehicleId, distanceUnit }));
-      },
+      onChange: (id) =>
+        form.update((old) => movedReminder(old, subject, [log, findLog(garage, id)!], today)),
     });
 
   const stored = findReminder(garage, original?.id);

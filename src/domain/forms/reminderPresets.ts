@@ -1,0 +1,78 @@
+import type { Day } from '@/utils/calendar';
+import { Decimal } from '@/utils/decimal';
+import { monthsAfter } from '@/utils/monthsAfter';
+
+import type { VehicleLog } from '../garage/garage';
+import type { Reminder, ReminderType } from '../records';
+import { type DistanceUnit, UNIT_SIZE } from '../records/units';
+import { odometerNow } from '../reminders/completion';
+import type { FormSubject } from './form';
+import type { ReminderDraft } from './reminderForm';
+
+export interface Preset {
+  title: string;
+  type: ReminderType;
+  months: number;
+  /** In the vehicle's own unit. */
+  distance?: number;
+  leadDays?: number;
+}
+
+type PresetTexts = Pick<
+  ReminderDraft,
+  'dueDate' | 'dueOdometer' | 'leadDays' | 'repeatTime' | 'repeatDistance'
+>;
+
+export const PRESETS: readonly Preset[] = [
+  { title: 'Oil change', type: 'service', months: 6, distance: 5_000 },
+  { title: 'Insurance renewal', type: 'insurance', months: 12, leadDays: 30 },
+  { title: 'Inspection (PUC, MOT)', type: 'document', months: 12, leadDays: 30 },
+];
+
+/** For a round that starts today. */
+function textsOf(preset: Preset, unit: DistanceUnit, log: VehicleLog, today: Day): PresetTexts {
+  const { months, distance, leadDays } = preset;
+  const km = odometerNow(log);
+  const reading = km && new Decimal(km).div(UNIT_SIZE[unit]);
+  return {
+    dueDate: monthsAfter(today, months),
+    dueOdometer: reading && distance ? reading.plus(distance).toFixed(0) : '',
+    leadDays: String(leadDays ?? ''),
+    repeatTime: String(months),
+    repeatDistance: String(distance ?? ''),
+  };
+}
+
+/** Fills in what is empty or came from another preset, and keeps what the driver typed. */
+export function withPreset(
+  draft: ReminderDraft,
+  preset: Preset,
+  log: VehicleLog,
+  today: Day,
+): ReminderDraft {
+  const last = PRESETS.find(({ title }) => title === draft.title);
+  const before = last && textsOf(last, draft.distanceUnit, log, today);
+  const texts = textsOf(preset, draft.distanceUnit, log, today);
+  const filled = { ...draft, title: preset.title, type: preset.type };
+  for (const name of Object.keys(texts) as (keyof PresetTexts)[]) {
+    if (draft[name] !== '' && draft[name] !== before?.[name]) continue;
+    filled[name] = texts[name];
+    if (name === 'repeatTime') filled.repeatUnit = 'months';
+  }
+  return filled;
+}
+
+/** What was typed stays, in the other vehicle's unit. A preset's reading counts from its odometer. */
+export function movedReminder(
+  draft: ReminderDraft,
+  { display }: FormSubject<Reminder>,
+  [from, to]: readonly [VehicleLog, VehicleLog],
+  today: Day,
+): ReminderDraft {
+  const { distanceUnit } = display.withUnits(to.vehicle).settings;
+  const moved = { ...draft, vehicleId: to.vehicle.id, distanceUnit };
+  const preset = PRESETS.find(({ title }) => title === draft.title);
+  if (!preset || textsOf(preset, draft.distanceUnit, from, today).dueOdometer !== draft.dueOdometer)
+    return moved;
+  return { ...moved, dueOdometer: textsOf(preset, distanceUnit, to, today).dueOdometer };
+}
