@@ -7,9 +7,9 @@ import { type ColorName, size, space, stroke, themedStyles, useTheme } from '@/s
 const CENTRE = size.donut / 2;
 const RADIUS = CENTRE - stroke.donut / 2;
 const TURN = 2 * Math.PI;
-const GAP = stroke.medium / RADIUS;
+const GAP = stroke.fine / RADIUS;
 /** Even the smallest slice is drawn this wide, so that it can be seen. */
-const LEAST_SWEEP = GAP + space.xs / RADIUS;
+const LEAST_SWEEP = GAP + stroke.fine / RADIUS;
 
 /** The width that fits inside the ring. */
 export const DONUT_HOLE = size.donut - 2 * stroke.donut - space.lg;

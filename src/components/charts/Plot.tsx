@@ -39,15 +39,16 @@ export function Plot({ frame, summary, onTouch, children, overlay }: Props): Rea
   const styles = useStyles();
   const { colors } = useTheme();
   const { width, times, values } = frame;
-  const grid = [
-    ...values.map(({ at }) => `M0 ${at}H${width}`),
-    ...times.map(({ at }) => `M${at + stroke.thin / 2} ${size.chartHeight}v${-space.sm}`),
-  ];
+  const grid = values.map(({ at }) => `M0 ${at}H${width}`);
+  const ticks = times.map(({ at }) => `M${at + stroke.thin / 2} ${size.chartHeight}v${-space.sm}`);
   return (
     <View accessible role="img" aria-label={summary} style={styles.plot}>
       <View style={{ width }}>
         <Svg width={width} height={size.chartHeight}>
           <Path d={grid.join('')} stroke={colors.divider} strokeWidth={stroke.thin} />
+          {ticks.length > 0 && (
+            <Path d={ticks.join('')} stroke={colors.outline} strokeWidth={stroke.thin} />
+          )}
           {children}
         </Svg>
         <Scrubber onTouch={onTouch} />

@@ -1,6 +1,6 @@
-import { addMonths, type Day, dayOfMonth, monthOf, monthsBetween } from '@/utils/calendar';
+import { type Day, monthsBetween } from '@/utils/calendar';
 import { checksum } from '@/utils/checksum';
-import { monthRange } from '@/utils/dayRange';
+import { monthsAfter } from '@/utils/monthsAfter';
 import { MS_PER_DAY } from '@/utils/timestamp';
 
 import { type ChangeBuilder, following } from '../garage/changes';
@@ -21,8 +21,7 @@ export function derivedId(id: string, ending: string): string {
 /** The first due day that has no entry yet. Each counts from the start, so the 31st comes back. */
 export function nextDue({ every, startsOn, endsOn, madeThrough }: Schedule): Day | null {
   const step = every === 'year' ? 12 : 1;
-  const due = (count: number): Day =>
-    monthRange(addMonths(monthOf(startsOn), count * step), dayOfMonth(startsOn)).to;
+  const due = (count: number): Day => monthsAfter(startsOn, count * step);
   let day = startsOn;
   if (madeThrough && madeThrough >= startsOn) {
     const count = Math.floor(monthsBetween(startsOn, madeThrough) / step);

@@ -1,5 +1,6 @@
-import { type Day, dayOfMonth } from '@/utils/calendar';
-import { type DayRange, monthRange, within, yearRange } from '@/utils/dayRange';
+import type { Day } from '@/utils/calendar';
+import { type DayRange, within, yearRange } from '@/utils/dayRange';
+import { monthsAfter } from '@/utils/monthsAfter';
 
 import { costPerDistance, type Rate } from '../costs/rates';
 import { addSpends, type Spend, spendOf } from '../costs/spend';
@@ -74,6 +75,6 @@ export function totalsFor(range: DayRange, logs: readonly VehicleLog[], currency
 export function yearRanges(today: Day): Record<'current' | 'before' | 'last', DayRange> {
   const year = parseInt(today, 10);
   const last = yearRange(year - 1);
-  const sameDay = monthRange(`${year - 1}${today.slice(4, 7)}`, dayOfMonth(today)).to;
+  const sameDay = monthsAfter(today, -12);
   return { current: { ...yearRange(year), to: today }, before: { ...last, to: sameDay }, last };
 }

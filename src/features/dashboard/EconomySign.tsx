@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { BigFigure } from '@/components/BigFigure';
 import { Text } from '@/components/Text';
@@ -15,6 +15,7 @@ import { economyUnit } from '@/domain/records/units';
 import {
   type ColorName,
   layout,
+  opacity,
   radius,
   space,
   stroke,
@@ -23,6 +24,8 @@ import {
   useTheme,
 } from '@/styles';
 import { type Day, formatDay } from '@/utils/calendar';
+
+import { useChartLink } from './useChartLink';
 
 interface Sign {
   title: string;
@@ -94,6 +97,7 @@ function estimated(legs: readonly Span[], display: Display): Sign {
 export function EconomySign({ log, display }: { log: VehicleLog; display: Display }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { open } = useChartLink('economy');
   const { width } = useContentSize();
   const { estimate } = economyOf(log);
   const { title, ground, figure, day, trend, note } = estimate
@@ -101,7 +105,17 @@ export function EconomySign({ log, display }: { log: VehicleLog; display: Displa
     : measured(log, display);
 
   return (
-    <View style={[styles.sign, { backgroundColor: colors[ground] }]}>
+    // Screen readers have the same link on the average's card.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={open}
+      style={({ pressed }) => [
+        styles.sign,
+        { backgroundColor: colors[ground] },
+        pressed && styles.pressed,
+      ]}
+    >
       <View style={styles.face}>
         <View style={layout.spread}>
           <Text preset="label" color="onSign" role="heading" aria-level={2}>
@@ -132,12 +146,13 @@ export function EconomySign({ log, display }: { log: VehicleLog; display: Displa
           </Text>
         )}
       </View>
-    </View>
+    </Pressable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   sign: { padding: space.xs, borderRadius: radius.lg },
+  pressed: { opacity: opacity.pressed },
   face: {
     padding: space.md,
     gap: space.xs,

@@ -68,7 +68,11 @@ function LastMonthCard({
   display: Display;
 }): ReactElement {
   return (
-    <Card title={`All of ${monthName(last.month)}`} style={FULL_ROW}>
+    <Card
+      title={`All of ${monthName(last.month)}`}
+      link={useChartLink('cost', 'Chart of earlier months')}
+      style={FULL_ROW}
+    >
       <View>
         <ValueRow
           label="Spent"

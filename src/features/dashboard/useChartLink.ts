@@ -11,7 +11,10 @@ const LABELS = {
 export type ChartName = keyof typeof LABELS;
 
 /** For a card that opens its chart. */
-export function useChartLink(chart: ChartName): { label: string; open: () => void } {
+export function useChartLink(
+  chart: ChartName,
+  label = LABELS[chart],
+): { label: string; open: () => void } {
   const navigate = useNavigate();
-  return { label: LABELS[chart], open: () => navigate.open('Chart', { chart }) };
+  return { label, open: () => navigate.open('Chart', { chart }) };
 }

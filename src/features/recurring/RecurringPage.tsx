@@ -19,6 +19,10 @@ import { formatDay } from '@/utils/calendar';
 import { ALL_DAYS } from '@/utils/dayRange';
 import { compareText } from '@/utils/sorted';
 
+/** Never breaks across lines. */
+const dated = (word: string, day: string): string =>
+  `${word} ${formatDay(day)}`.replace(/ /g, '\u00a0');
+
 export function RecurringPage(): ReactElement {
   const navigate = useNavigate();
   const display = useAppSelector(selectDisplay);
@@ -61,8 +65,8 @@ export function RecurringPage(): ReactElement {
                   details={[
                     kind,
                     INTERVAL_LABELS[rule.every],
-                    next ? `Next ${formatDay(next)}` : 'Ended',
-                    next && rule.endsOn && `Until ${formatDay(rule.endsOn)}`,
+                    next ? dated('Next', next) : 'Ended',
+                    next && rule.endsOn && dated('Until', rule.endsOn),
                   ]}
                   first={at === 0}
                   last={at === rules.length - 1}

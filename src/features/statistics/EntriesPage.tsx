@@ -52,7 +52,8 @@ export function EntriesPage({ from, to, vehicle, category: id }: Props): ReactEl
           const own = categories.of(entry);
           const name = record.kind === 'fillUp' ? FUEL_TYPE_LABELS[record.fuelType] : own.name;
           const { title, kind } = namesOf(record.note, { ...own, name });
-          const owner = !vehicle && all.find((log) => log.vehicle.id === record.vehicleId);
+          const owner =
+            !vehicle && all.length > 1 && all.find((log) => log.vehicle.id === record.vehicleId);
           return (
             <CostRow
               testID="entry-row"

@@ -45,11 +45,11 @@ export const YearCard = memo(function YearCard({
     comparable: boolean,
   ): ReactElement {
     const trend =
-      comparable &&
-      trendBetween(figureOf(current), figureOf(before), 'down', `the same days of ${year - 1}`);
+      comparable && trendBetween(figureOf(current), figureOf(before), 'down', 'a year ago');
     return (
       <View>
         <Text preset="strong">{title}</Text>
+        {trend && <TrendLine trend={trend} />}
         {periods.map(({ key, label, totals }) => (
           <ValueRow
             key={key}
@@ -58,7 +58,6 @@ export const YearCard = memo(function YearCard({
             testID={`${key}-${id}`}
           />
         ))}
-        {trend && <TrendLine trend={trend} />}
       </View>
     );
   }

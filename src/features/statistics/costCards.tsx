@@ -7,9 +7,11 @@ import { Card } from '@/components/Card';
 import { BarChart } from '@/components/charts/BarChart';
 import { Donut, DONUT_HOLE } from '@/components/charts/Donut';
 import { ShareRow } from '@/components/charts/ShareRow';
+import { Disclosure } from '@/components/Disclosure';
 import { Footnote } from '@/components/Footnote';
 import { useNavigate } from '@/components/useNavigate';
 import { ValueRow } from '@/components/ValueRow';
+import type { Categories } from '@/domain/categories/categories';
 import { sharesOf } from '@/domain/categories/shares';
 import { addSpends } from '@/domain/costs/spend';
 import { figureText } from '@/domain/display/display';
@@ -26,11 +28,12 @@ import { oncePer } from '@/utils/memo';
 import { NoChart } from './NoChart';
 import type { CardProps, View as StatisticsView } from './view';
 
+/** The smaller categories fold away. */
+const LEGEND_ROWS = 7;
+
 /** The donut and the bars share one pass over the entries. */
 const costsOf = oncePer(({ range, logs, display }: StatisticsView) =>
-  oncePer((categories: Parameters<typeof costsFor>[3]) =>
-    costsFor(range, logs, display.settings.currency, categories),
-  ),
+  oncePer((categories: Categories) => costsFor(range, logs, display.settings.currency, categories)),
 );
 
 function useCosts(
@@ -49,10 +52,22 @@ export const CategoryCard = memo(function CategoryCard({ view }: CardProps): Rea
   const { months, shares, open } = useCosts(view);
   const spend = addSpends(...months.map((month) => month.spend));
   const { lines, ...donut } = shareLines(shares, display);
+  const shown = lines.length > LEGEND_ROWS + 1 ? LEGEND_ROWS : lines.length;
+  const rows = (some: typeof lines): ReactElement[] =>
+    some.map(({ id, color, text, label, share }) => (
+      <ShareRow
+        key={id}
+        swatch={color}
+        label={label}
+        share={share}
+        value={text}
+        onPress={() => open(range, id)}
+      />
+    ));
   return (
     <Card title="Where the money went" style={layout.stack}>
       {lines.length === 0 ? (
-        <NoChart>Nothing was spent in these dates.</NoChart>
+        <NoChart>No spending to show for these dates.</NoChart>
       ) : (
         <>
           <Donut {...donut} onPress={(id) => open(range, id)}>
@@ -64,16 +79,12 @@ export const CategoryCard = memo(function CategoryCard({ view }: CardProps): Rea
             <Footnote>{display.count(spend.counted, 'entry', 'entries')}</Footnote>
           </Donut>
           <View>
-            {lines.map(({ id, color, text, label, share }) => (
-              <ShareRow
-                key={id}
-                swatch={color}
-                label={label}
-                share={share}
-                value={text}
-                onPress={() => open(range, id)}
-              />
-            ))}
+            {rows(lines.slice(0, shown))}
+            {lines.length > shown && (
+              <Disclosure label={`${lines.length - shown} more categories`}>
+                <View>{rows(lines.slice(shown))}</View>
+              </Disclosure>
+            )}
           </View>
         </>
       )}
@@ -124,16 +135,20 @@ export const MonthlyCostCard = memo(function MonthlyCostCard({
 
   return (
     <Card title={`Monthly cost, in ${display.settings.currency}`}>
-      <BarChart
-        name="Monthly cost"
-        {...{ bars, range, spell, detail }}
-        width={room}
-        read={(at) => ({
-          when: rangeName(months[at]!.days),
-          text: figureText(display.money(months[at]!.spend.total)),
-        })}
-        onOpen={(at) => months[at]!.entryCount > 0 && open(months[at]!.days)}
-      />
+      {months.some(({ entryCount }) => entryCount > 0) ? (
+        <BarChart
+          name="Monthly cost"
+          {...{ bars, range, spell, detail }}
+          width={room}
+          read={(at) => ({
+            when: rangeName(months[at]!.days),
+            text: figureText(display.money(months[at]!.spend.total)),
+          })}
+          onOpen={(at) => months[at]!.entryCount > 0 && open(months[at]!.days)}
+        />
+      ) : (
+        <NoChart>No entries in these dates.</NoChart>
+      )}
     </Card>
   );
 });
