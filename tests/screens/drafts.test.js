@@ -132,3 +132,15 @@ test('with no storage for drafts, a fill-up is still saved', async () => {
   await launchWithTwoTanks();
   expect(figure('last-economy')).toHaveTextContent('15.0 km/l');
 });
+
+test('a draft that comes back the next day keeps the time at which it was typed', async () => {
+  await launchWithTwoTanks();
+  await wait(120_000);
+  await typeFillUp();
+  jest.setSystemTime(new Date(2026, 2, 21, 9));
+  await launch();
+  expect(screen.getByText('20 Mar 2026, 12:02')).toBeVisible();
+  await tap('Save');
+  await tab('Fill-ups');
+  expect(screen.getAllByTestId('fill-up-row')[0]).toHaveTextContent(/^20 Mar.*12,930 km/);
+});

@@ -20,6 +20,7 @@ import { RepeatInputs, REPEATS } from './repeatFields';
 import { type EntryRules, useEntryForm } from './useEntryForm';
 
 const RULES: EntryRules<ExpenseDraft, Expense> = {
+  dateMode: 'date',
   draftOf: expenseDraft,
   read: readExpense,
   movedTo: withVehicle,
@@ -59,7 +60,7 @@ function ExpenseFields(props: EntryFormProps<Expense>): ReactElement {
         onChange={form.set('categoryId')}
         {...form.field('categoryId')}
       />
-      <DateInput entry={entry} mode="date" />
+      <DateInput entry={entry} />
       <OdometerInput entry={entry} optional />
       <NextDueFields entry={entry} />
       <NoteInput entry={entry} />

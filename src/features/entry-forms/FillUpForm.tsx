@@ -29,6 +29,7 @@ import { PumpInputs } from './PumpInputs';
 import { type EntryRules, useEntryForm } from './useEntryForm';
 
 const RULES: EntryRules<FillUpDraft, FillUp> = {
+  dateMode: 'datetime',
   draftOf: fillUpDraft,
   read: readFillUp,
   movedTo: fillUpFor,
@@ -127,7 +128,7 @@ function FillUpFields(props: EntryFormProps<FillUp>): ReactElement {
         value={draft.missedPrevious}
         onChange={form.set('missedPrevious')}
       />
-      <DateInput entry={entry} mode="datetime" />
+      <DateInput entry={entry} />
       <NoteInput entry={entry} />
       <FillUpExtras entry={entry} onMarket={onMarket} />
     </EntryPage>

@@ -12,6 +12,7 @@ import { type EntryFormProps, EntryRoute } from './EntryRoute';
 import { type EntryRules, useEntryForm } from './useEntryForm';
 
 const RULES: EntryRules<EntryDraft, OdometerReading> = {
+  dateMode: 'datetime',
   draftOf: entryDraft,
   read: readReading,
   movedTo: withVehicle,
@@ -34,7 +35,7 @@ function ReadingFields(props: EntryFormProps<OdometerReading>): ReactElement {
         autoFocus={!props.original}
         onSubmitEditing={entry.form.submit}
       />
-      <DateInput entry={entry} mode="datetime" />
+      <DateInput entry={entry} />
       <NoteInput entry={entry} />
     </EntryPage>
   );

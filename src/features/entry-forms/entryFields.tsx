@@ -14,9 +14,7 @@ import {
 } from '@/domain/forms/entryDraft';
 import type { EntryRecord } from '@/domain/garage/lists';
 import type { Expense, FillUp } from '@/domain/records';
-import { dayOf } from '@/utils/calendar';
 import { currencySymbol } from '@/utils/currency';
-import { localTimestamp, wallTimeOf } from '@/utils/timestamp';
 
 import type { EntryForm } from './useEntryForm';
 
@@ -50,14 +48,11 @@ export function OdometerInput<Draft extends EntryDraft, Saved extends EntryRecor
   );
 }
 
-export function DateInput<Draft extends EntryDraft, Saved extends EntryRecord>({
+export function DateInput<Draft extends EntryDraft, Saved>({
   entry,
-  mode,
-}: Props<Draft, Saved> & { mode: 'date' | 'datetime' }): ReactElement {
+}: Props<Draft, Saved>): ReactElement {
   const form = common(entry);
-  const untouched = (mode === 'date' ? dayOf : wallTimeOf)(
-    entry.subject.original?.date ?? localTimestamp(entry.openedAt),
-  );
+  const { mode, untouched } = entry.date;
   return (
     <DateField
       label="Date"

@@ -12,7 +12,9 @@ import { DISTANCE_UNITS } from '@/domain/records/units';
 import { useGetState } from '@/store/hooks';
 import { selectActiveLog, selectGarage } from '@/store/selectors';
 import { type RecordEditor, useRecordEditor } from '@/store/useRecordEditor';
+import { dayOf } from '@/utils/calendar';
 import { oneOf } from '@/utils/shape';
+import { localTimestamp, wallTimeOf } from '@/utils/timestamp';
 
 import type { EntryFormProps } from './EntryRoute';
 
@@ -34,6 +36,7 @@ export interface EntryRules<Draft, Saved> {
     garage: Garage,
   ) => [what: string, ...details: string[]];
   onSaved?: (record: Saved) => void;
+  dateMode: 'date' | 'datetime';
   checks?: Checks<Draft>;
   bookkeeping?: (keyof Draft)[];
 }
@@ -46,8 +49,13 @@ export interface EntryForm<Draft, Saved> {
   log: VehicleLog;
   display: Display;
   openedAt: number;
+  /** For its date field: the mode, and what it shows until a date is picked. */
+  date: { mode: 'date' | 'datetime'; untouched: string };
   moveTo: (log: VehicleLog) => void;
 }
+
+/** A draft that comes back after this long keeps the time at which it was typed. */
+const OLD_DRAFT_MS = 1_800_000;
 
 export function useEntryForm<Draft extends EntryDraft, Saved extends EntryRecord>(
   props: EntryFormProps<Saved>,
@@ -57,7 +65,14 @@ export function useEntryForm<Draft extends EntryDraft, Saved extends EntryRecord
   const getState = useGetState();
   const editor = useRecordEditor(props.original);
   const { subject } = editor;
-  const [openedAt] = useState(Date.now);
+  const shownAs = rules.dateMode === 'date' ? dayOf : wallTimeOf;
+  const [{ openedAt, typedOn }] = useState(() => {
+    const now = Date.now();
+    const typedAt = editor.keeper.fix('typedAt', now);
+    const isOld = !subject.original && now - typedAt > OLD_DRAFT_MS;
+    return { openedAt: now, typedOn: isOld ? shownAs(localTimestamp(typedAt)) : null };
+  });
+  const dated = (draft: Draft): Draft => ({ ...draft, date: draft.date ?? typedOn });
 
   // A vehicle may be deleted elsewhere while its form is open. The entry is then set aside.
   const logOf = (vehicleId: string): VehicleLog =>
@@ -68,7 +83,8 @@ export function useEntryForm<Draft extends EntryDraft, Saved extends EntryRecord
     keeper: editor.keeper,
     checks: { distanceUnit: oneOf(DISTANCE_UNITS), ...rules.checks } as Checks<Draft>,
     bookkeeping: rules.bookkeeping,
-    read: (draft) => rules.read(draft, subject, { log: logOf(draft.vehicleId), now: Date.now() }),
+    read: (draft) =>
+      rules.read(dated(draft), subject, { log: logOf(draft.vehicleId), now: Date.now() }),
     save: async (accepted: Acceptance<Draft, Saved>) => {
       await editor.save(accepted);
       const log = logOf(accepted.record.vehicleId);
@@ -92,6 +108,10 @@ export function useEntryForm<Draft extends EntryDraft, Saved extends EntryRecord
     log,
     display: displayOf(form.draft, subject, log),
     openedAt,
+    date: {
+      mode: rules.dateMode,
+      untouched: typedOn ?? shownAs(subject.original?.date ?? localTimestamp(openedAt)),
+    },
     moveTo: (other) => form.update((draft) => rules.movedTo(draft, subject, other)),
   };
 }
