@@ -1,9 +1,10 @@
 import { saveRecord } from '../garage/changes';
 import type { VehicleLog } from '../garage/garage';
 import type { Expense, Recurring } from '../records';
+import { derivedId } from '../records/derivedId';
 import { moneyIn } from '../records/quantities';
 import type { Interval } from '../records/recurring';
-import { derivedId, termsOf } from '../recurring/schedule';
+import { termsOf } from '../recurring/schedule';
 import { readDay } from './dateFields';
 import { afterSale, type PaidDraft, paidDraft, paymentOf, readHomeAmount } from './entryDraft';
 import {

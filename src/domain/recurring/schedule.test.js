@@ -7,7 +7,8 @@ import { readRecurring, recurringDraft } from '../forms/recurringForm';
 import { deleteRecord } from '../garage/changes';
 import { mergeVehicles } from '../garage/mergeVehicles';
 import { isId, isStoredRecord } from '../records';
-import { derivedId, dueDays, makeDueExpenses } from './schedule';
+import { derivedId } from '../records/derivedId';
+import { dueDays, makeDueExpenses } from './schedule';
 
 const applied = (records, build) => [
   ...new Map(

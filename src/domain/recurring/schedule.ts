@@ -1,22 +1,13 @@
 import { type Day, monthsBetween } from '@/utils/calendar';
-import { checksum } from '@/utils/checksum';
 import { monthsAfter } from '@/utils/monthsAfter';
 import { MS_PER_DAY } from '@/utils/timestamp';
 
 import { type ChangeBuilder, following } from '../garage/changes';
 import { findLog, type Garage } from '../garage/garage';
 import type { Expense, Recurring, StoredRecord } from '../records';
+import { derivedId } from '../records/derivedId';
 
 type Schedule = Pick<Recurring, 'every' | 'startsOn' | 'endsOn' | 'madeThrough'>;
-
-const MAX_ID_LENGTH = 64;
-
-/** The same on every device, and within the length of an id. */
-export function derivedId(id: string, ending: string): string {
-  const room = MAX_ID_LENGTH - ending.length - 1;
-  const mark = checksum(id).toString(36);
-  return `${id.length <= room ? id : id.slice(0, room - mark.length) + mark}.${ending}`;
-}
 
 /** The first due day that has no entry yet. Each counts from the start, so the 31st comes back. */
 export function nextDue({ every, startsOn, endsOn, madeThrough }: Schedule): Day | null {

@@ -1,5 +1,4 @@
 import { type Day, dayOfMonth } from '@/utils/calendar';
-import { checksum } from '@/utils/checksum';
 import { addDays } from '@/utils/dayRange';
 import { Decimal, fromScaled } from '@/utils/decimal';
 import { monthsAfter } from '@/utils/monthsAfter';
@@ -14,6 +13,7 @@ import {
 } from '../garage/changes';
 import { logForEntry, type VehicleLog } from '../garage/garage';
 import { faultIn, isLive, type Reminder, type ReminderType, type StoredRecord } from '../records';
+import { derivedId } from '../records/derivedId';
 import { MEASURE_SCALE } from '../records/quantities';
 import { accountOf } from '../sync/account';
 import { revived } from '../sync/merge';
@@ -22,14 +22,10 @@ import { knownOdometer } from './status';
 export type Done = Pick<Reminder, 'doneOdometerKm' | 'expenseId'> & { doneDate: Day };
 export type DuePoint = Pick<Reminder, 'dueDate' | 'dueOdometerKm'>;
 
-/** Leaves room for the round's number in an id's 64 characters. */
-const STEM_LENGTH = 48;
-
 /** The same on every device, so that two which mark a reminder done make one successor. */
 export function nextId(id: string): string {
   const [, root = id, round = '0'] = /^(.+)\.next(\d{1,9})$/.exec(id) ?? [];
-  const stem = root.length > STEM_LENGTH ? `${root.slice(0, 36)}-${checksum(root)}` : root;
-  return `${stem}.next${Number(round) + 1}`;
+  return derivedId(root, `next${Number(round) + 1}`);
 }
 
 /** As a record stores it. */
