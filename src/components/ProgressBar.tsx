@@ -44,5 +44,5 @@ export function ProgressBar({ label, done }: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
   whole: { gap: space.sm },
   track: { borderRadius: radius.round, backgroundColor: colors.divider, overflow: 'hidden' },
-  bar: { height: size.bar },
+  bar: { height: size.bar, minWidth: size.bar },
 }));

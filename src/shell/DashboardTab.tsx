@@ -9,5 +9,11 @@ const Chart = later('RecentEconomy')();
 
 /** The Dashboard, with the cards that other features give it. */
 export function DashboardTab(): ReactElement {
-  return <Dashboard Chart={Chart} reminders={<NextReminders />} />;
+  return (
+    <Dashboard
+      Chart={Chart}
+      dueReminders={<NextReminders pressing />}
+      reminders={<NextReminders />}
+    />
+  );
 }

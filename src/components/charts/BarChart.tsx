@@ -113,7 +113,12 @@ export function BarChart({
 
   return (
     <View>
-      <Plot frame={frame} summary={`${name} chart. ${summary}`} onTouch={touch}>
+      <Plot
+        frame={frame}
+        summary={`${name} chart. ${summary}`}
+        onTouch={touch}
+        labelsBars={frame.times.length === bars.length}
+      >
         {bars.length > 1 && (
           <Rect
             x={frame.x(startOf(from))}

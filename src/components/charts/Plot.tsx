@@ -32,10 +32,19 @@ interface Props {
   children: ReactNode;
   /** Views over it. */
   overlay?: ReactNode;
+  /** For a chart with a label for each bar, which then stands under it. */
+  labelsBars?: boolean;
 }
 
 /** A chart's axes, around its marks. A time's label starts at its tick. */
-export function Plot({ frame, summary, onTouch, children, overlay }: Props): ReactElement {
+export function Plot({
+  frame,
+  summary,
+  onTouch,
+  children,
+  overlay,
+  labelsBars,
+}: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { width, times, values } = frame;
@@ -59,8 +68,18 @@ export function Plot({ frame, summary, onTouch, children, overlay }: Props): Rea
           {label}
         </Text>
       ))}
-      {times.map(({ at, label }) => (
-        <Text key={at} {...LABEL} numberOfLines={1} style={[styles.time, { left: at }]}>
+      {times.map(({ at, label }, index) => (
+        <Text
+          key={at}
+          {...LABEL}
+          numberOfLines={1}
+          align={labelsBars ? 'center' : undefined}
+          style={[
+            styles.time,
+            { left: at },
+            labelsBars && { width: (times[index + 1]?.at ?? width) - at },
+          ]}
+        >
           {label}
         </Text>
       ))}

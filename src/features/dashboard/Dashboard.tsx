@@ -17,10 +17,11 @@ import { SecondFuelCard } from './SecondFuelCard';
 
 interface Props {
   Chart: EconomyChart;
+  dueReminders: ReactNode;
   reminders: ReactNode;
 }
 
-export function Dashboard({ Chart, reminders }: Props): ReactElement | null {
+export function Dashboard({ Chart, dueReminders, reminders }: Props): ReactElement | null {
   const navigate = useNavigate();
   const display = useAppSelector(selectDisplay);
   const history = useAppSelector(selectHistory);
@@ -43,6 +44,7 @@ export function Dashboard({ Chart, reminders }: Props): ReactElement | null {
             message={`${icon === 'charge' ? 'Charge the battery' : 'Fill the tank'} and note the odometer. Your economy follows from there.`}
           />
         )}
+        {dueReminders}
         {hasEntries && !vehicle.saleDate && <MonthCards />}
         {reminders}
         {hasFillUps && <AverageCard Chart={Chart} economy={history} display={display} />}

@@ -60,10 +60,10 @@ function ExpenseFields(props: EntryFormProps<Expense>): ReactElement {
         onChange={form.set('categoryId')}
         {...form.field('categoryId')}
       />
+      <NoteInput entry={entry} />
       <DateInput entry={entry} />
       <OdometerInput entry={entry} optional />
       <NextDueFields entry={entry} />
-      <NoteInput entry={entry} />
       <Disclosure
         label="More"
         hint="Repeat, free, refund, currency"

@@ -78,7 +78,7 @@ export function NextDueFields({
     <>
       <DateField
         label="Next due"
-        hint="Optional. Sets a reminder"
+        hint="Optional · Sets a reminder"
         mode="date"
         due
         value={draft.nextDate}

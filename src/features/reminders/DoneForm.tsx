@@ -73,7 +73,8 @@ export function DoneForm(props: { reminder: Reminder; log: VehicleLog }): ReactE
       ) : (
         <TextField
           label="Amount"
-          hint="Optional. Saved as an expense"
+          hint="Optional · Saved as an expense"
+          autoFocus
           numeric
           unit={currencySymbol(draft.currency)}
           onSubmitEditing={form.submit}
@@ -92,7 +93,7 @@ export function DoneForm(props: { reminder: Reminder; log: VehicleLog }): ReactE
       {!next?.doneDate && (
         <Button
           label="Reopen reminder"
-          kind="plain"
+          kind="link"
           onPress={() => form.task.run('Not reopened.', takeBack)}
         />
       )}

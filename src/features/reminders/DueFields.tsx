@@ -33,6 +33,7 @@ export function DueFields({ form, log, display }: Props): ReactElement {
     <>
       <DateField
         label="Due date"
+        hint="Date, odometer or both"
         mode="date"
         due
         value={draft.dueDate}
@@ -55,7 +56,7 @@ export function DueFields({ form, log, display }: Props): ReactElement {
         />
       </View>
       <Footnote>
-        How early you are told. Left empty, it is up to 14 days or 500 km (about 310 miles).
+        {`How early you are told. Left empty, it is a fifth of the wait, up to 14 days or ${draft.distanceUnit === 'km' ? '500 km' : 'about 310 miles'}.`}
       </Footnote>
       <View style={layout.columns}>
         <TextField

@@ -26,15 +26,17 @@ interface Props {
   garage: Garage | null;
   /** Under the list, its rows would be taken for the list's own. */
   inFront: boolean;
+  pressing: boolean;
 }
 
-const Rows = memo(function Rows({ garage, inFront }: Props): ReactElement {
+const Rows = memo(function Rows({ garage, inFront, pressing }: Props): ReactElement | null {
   const navigate = useNavigate();
   const today = useAppSelector(selectToday);
   const display = useAppSelector(selectSettingsDisplay);
   const permission = useAppSelector(selectPermission);
   const active = useMemo(() => (garage ? activeReminders(garage, today) : []), [garage, today]);
   const next = active.slice(0, SHOWN);
+  if (next.some(({ state }) => state !== 'upcoming') !== pressing) return null;
   const isSilent = permission === 'denied' || permission === 'askable';
   const hint =
     next.length === 0
@@ -95,12 +97,17 @@ function useAfterPaint<T>(value: T): T {
   return shown;
 }
 
-/** The Dashboard's next two, of every vehicle. They are drawn after a save is, not with it. */
-export function NextReminders(): ReactElement {
+/**
+ * The Dashboard's next two, of every vehicle. They are drawn after a save is, not with it. The
+ * Dashboard has two places for them, and the `pressing` one is for when any is due.
+ */
+export function NextReminders({ pressing = false }: { pressing?: boolean }): ReactElement {
   const garage = useAppSelector((state) =>
     selectGarage(state).records.reminder.length > 0 ? selectGarage(state) : null,
   );
   const inFront = useInFront() && garage !== null;
   const wasInFront = useAfterPaint(inFront);
-  return <Rows garage={useAfterPaint(garage)} inFront={inFront && wasInFront} />;
+  return (
+    <Rows garage={useAfterPaint(garage)} inFront={inFront && wasInFront} pressing={pressing} />
+  );
 }

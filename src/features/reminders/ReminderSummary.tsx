@@ -75,7 +75,7 @@ export function ReminderSummary(props: Props): ReactElement {
             <Text preset="label" color={state === 'upcoming' ? 'text' : ink} style={layout.shrink}>
               {remainingText(status, display)}
             </Text>
-            <Text preset="detail" color="muted">{`${percent}%`}</Text>
+            {state !== 'overdue' && <Text preset="detail" color="muted">{`${percent}%`}</Text>}
           </View>
         </>
       )}

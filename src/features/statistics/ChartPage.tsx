@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { CARD_INSET } from '@/components/Card';
 import { Footnote } from '@/components/Footnote';
@@ -12,6 +13,7 @@ import { CategoryCard, MonthlyCostCard } from './costCards';
 import { DistanceCard } from './DistanceCard';
 import { EconomyCard, PriceCard } from './fuelCards';
 import { RangeBar } from './RangeBar';
+import { VehiclesChip } from './VehiclesChip';
 import { useView } from './view';
 
 const CHARTS = {
@@ -36,7 +38,10 @@ export function ChartPage({ chart }: { chart: keyof typeof CHARTS }): ReactEleme
       subtitle={view.logs.length > 1 ? 'All vehicles' : view.logs[0]!.vehicle.name}
     >
       <ScrollPage>
-        <RangeBar {...controls} />
+        <View>
+          <RangeBar {...controls} />
+          <VehiclesChip {...controls} />
+        </View>
         <Footnote>{rangeName(view.range)}</Footnote>
         {cards.map((ChartCard, at) => (
           <ChartCard key={at} view={view} room={room} />

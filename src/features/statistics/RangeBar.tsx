@@ -6,7 +6,7 @@ import { useOptionSheet } from '@/components/fields/useOptionSheet';
 import { useSheets } from '@/components/sheets/SheetHost';
 import { PRESETS, yearsOf } from '@/domain/statistics/period';
 import { useAppSelector } from '@/store/hooks';
-import { selectLogs, selectToday } from '@/store/selectors';
+import { selectToday } from '@/store/selectors';
 import { layout } from '@/styles';
 
 import { DatesSheet } from './DatesSheet';
@@ -16,13 +16,12 @@ const DATES = 0;
 
 export function RangeBar({
   view,
-  choice: { period, allVehicles },
+  choice: { period },
   choose,
 }: ReturnType<typeof useView>): ReactElement {
   const pick = useOptionSheet();
   const sheets = useSheets();
   const today = useAppSelector(selectToday);
-  const hasSeveral = useAppSelector(selectLogs).length > 1;
   const other = typeof period === 'string' ? null : typeof period === 'number' ? period : DATES;
 
   const chooseDates = (): void =>
@@ -44,17 +43,6 @@ export function RangeBar({
       value: other,
       onChange: (year) => (year ? choose({ period: year }) : chooseDates()),
     });
-  const chooseVehicles = (): void =>
-    pick({
-      label: 'Vehicles',
-      options: [
-        { value: false, label: 'This vehicle' },
-        { value: true, label: 'All vehicles' },
-      ],
-      value: allVehicles,
-      onChange: (all) => choose({ allVehicles: all }),
-    });
-
   return (
     <View style={layout.chips}>
       <View role="radiogroup" aria-label="Range" style={layout.row}>
@@ -76,15 +64,6 @@ export function RangeBar({
         trailingIcon="expand"
         onPress={chooseOther}
       />
-      {hasSeveral && (
-        <Chip
-          role="button"
-          label={allVehicles ? 'All vehicles' : 'This vehicle'}
-          selected={allVehicles}
-          trailingIcon="expand"
-          onPress={chooseVehicles}
-        />
-      )}
     </View>
   );
 }

@@ -7,8 +7,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScrollPage } from '@/components/ScrollPage';
 import { useNavigate } from '@/components/useNavigate';
 import { wordsFor } from '@/domain/display/fuelWords';
-import { useAppSelector } from '@/store/hooks';
-import { selectLogs } from '@/store/selectors';
 import { layout, size, space, themedStyles } from '@/styles';
 
 import { CategoryCard, MonthlyCostCard } from './costCards';
@@ -16,6 +14,7 @@ import { DistanceCard } from './DistanceCard';
 import { EconomyCard, PriceCard } from './fuelCards';
 import { RangeBar } from './RangeBar';
 import { Summary } from './Summary';
+import { VehiclesChip } from './VehiclesChip';
 import { useView } from './view';
 import { YearCard } from './YearCard';
 
@@ -25,7 +24,7 @@ export function Statistics(): ReactElement {
   const controls = useView();
   const { view } = controls;
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const isEmpty = useAppSelector(selectLogs).every(
+  const isEmpty = view.logs.every(
     ({ fillUps, expenses, readings }) => fillUps.length + expenses.length + readings.length === 0,
   );
 
@@ -33,6 +32,7 @@ export function Statistics(): ReactElement {
     const { fillUp } = wordsFor(view.logs[0]?.vehicle.fuelType ?? 'petrol');
     return (
       <ScrollPage>
+        <VehiclesChip {...controls} />
         <EmptyState
           icon="statistics"
           title="Nothing to chart yet"
@@ -58,6 +58,7 @@ export function Statistics(): ReactElement {
         contentContainerStyle={[content, layout.stack, styles.page, isWide && styles.columns]}
       >
         <View style={column}>
+          <VehiclesChip {...controls} />
           <Summary {...card} />
           <MonthlyCostCard {...card} />
           <CategoryCard {...card} />

@@ -23,7 +23,7 @@ export const Summary = memo(function Summary({
   const isElectric = logs.every(({ vehicle }) => vehicle.fuelType === 'electric');
   const { fillUp } = wordsFor(isElectric ? 'electric' : 'petrol');
   return (
-    <Card title={`Spent, ${rangeName(range)}`}>
+    <Card title={`Spent${logs.length > 1 ? ' on all vehicles' : ''}, ${rangeName(range)}`}>
       <BigFigure hero figure={display.money(spend.total)} room={room} testID="stat-spend" />
       <Footnote>{display.leftOut(spend)}</Footnote>
       <View>
