@@ -1,11 +1,14 @@
 // The "Next due" of a service or insurance expense.
 import type { Day } from '@/utils/calendar';
+import { daysBetween } from '@/utils/dayRange';
+import { compareText } from '@/utils/sorted';
 
 import type { Display } from '../display/display';
 import { allOf, amend, type ChangeBuilder, deleteRecord, saveRecord } from '../garage/changes';
 import { scaled } from '../garage/entries';
 import type { Garage, VehicleLog } from '../garage/garage';
 import type { Expense, Reminder } from '../records';
+import { REPEAT_MONTHS } from '../records/reminder';
 import { complete, type DuePoint, nextId, odometerNow, sameDue } from '../reminders/completion';
 import { findReminder, openReminders } from '../reminders/status';
 import { REMINDER_TYPE_LABELS } from '../reminders/wording';
@@ -14,6 +17,7 @@ import type { ExpenseDraft } from './expenseForm';
 import { collect, type Refusal, retype } from './form';
 
 export const NO_REMINDER = '';
+const DAYS_IN_A_MONTH = 365.25 / 12;
 
 export interface NextDueDraft {
   nextDate: string;
@@ -48,27 +52,54 @@ export function nextDueDraft({ next }: Linked, display: Display): NextDueDraft {
   };
 }
 
+/** How the stated Next due stands against a reminder's, in each measure that both have. */
+function comparedWith(
+  { dueDate, dueOdometerKm }: Reminder,
+  draft: Draft,
+  display: Display,
+): number[] {
+  const km = dueOdometerField(display).readOptional(draft.nextOdometer, dueOdometerKm).value;
+  return [
+    ...(dueDate && draft.nextDate ? [compareText(draft.nextDate, dueDate)] : []),
+    ...(dueOdometerKm && km ? [scaled(km) - scaled(dueOdometerKm)] : []),
+  ];
+}
+
 /**
- * The open reminders that the expense could complete, and the one that it will. Until the driver
- * chooses, a "Next due" completes the only one of its type, or else the most urgent that is due.
+ * The reminders that the expense could complete, and the one that it will. Until the driver chooses,
+ * a "Next due" is the bill for one that was marked done and gave that same due point. Otherwise it
+ * completes the most urgent that is due, or the only one of its type if it moves that on.
  */
 export function completable(
   draft: Draft,
   { done, next }: Linked,
   garage: Garage,
   today: Day,
+  display: Display,
 ): { options: Reminder[]; chosen?: Reminder } {
   if (done || next) return { options: [] };
   const open = openReminders(garage, today).filter(
     ({ reminder }) =>
       reminder.vehicleId === draft.vehicleId && reminder.type === reminderTypeOf(draft),
   );
-  const options = open.map(({ reminder }) => reminder);
+  const restated = open.find(({ reminder }) => {
+    const compared = comparedWith(reminder, draft, display);
+    return compared.length > 0 && compared.every((difference) => difference === 0);
+  });
+  const unbilled = garage.records.reminder.filter(
+    ({ id, doneDate, expenseId }) => doneDate && !expenseId && nextId(id) === restated?.reminder.id,
+  );
+  const options = [...unbilled, ...open.map(({ reminder }) => reminder)];
   if (draft.completes !== null)
     return { options, chosen: options.find(({ id }) => id === draft.completes) };
-  const likely = open.length === 1 || open[0]?.state !== 'upcoming' ? options[0] : undefined;
-  const isLater = (draft.date ?? today) >= (likely?.fromDate ?? '');
-  return { options, chosen: isLater && draft.nextDate + draft.nextOdometer ? likely : undefined };
+  if (restated || !open[0] || !(draft.nextDate + draft.nextOdometer))
+    return { options, chosen: unbilled[0] };
+
+  const { reminder, state } = open[0];
+  const movesOn = comparedWith(reminder, draft, display).every((difference) => difference > 0);
+  const isLater = (draft.date ?? today) >= (reminder.fromDate ?? '');
+  const isLikely = isLater && (state !== 'upcoming' || (open.length === 1 && movesOn));
+  return { options, chosen: isLikely ? reminder : undefined };
 }
 
 interface Context {
@@ -122,7 +153,7 @@ export function readNextDue(
   const km = expense.odometerKm ?? done?.doneOdometerKm ?? odometerNow(log);
   const moved = expense.date !== original?.date || expense.odometerKm !== original.odometerKm;
 
-  const completed = done ?? completable(draft, linked, garage, today).chosen;
+  const completed = done ?? completable(draft, linked, garage, today, context.display).chosen;
   if (completed && findReminder(garage, completed.id) && (!done || moved || changed)) {
     const how = { doneDate: expense.date, doneOdometerKm: km, expenseId: expense.id };
     const change = complete(completed.id, how, stated);
@@ -133,8 +164,15 @@ export function readNextDue(
   const round = { ...stated, fromDate: expense.date, fromOdometerKm: stated.dueOdometerKm && km };
   if (next) return { change: amend(next, { ...round, vehicleId, dueDayOfMonth: undefined }) };
   const common = { kind: 'reminder', id: nextId(expense.id), updatedAt, deleted: false } as const;
+  // A policy renews for the same term.
+  const term =
+    type === 'insurance' && stated.dueDate ? daysBetween(expense.date, stated.dueDate) : 0;
+  const months = Math.round(term / DAYS_IN_A_MONTH);
+  const repeatMonths = months > 0 && months < REPEAT_MONTHS.below ? String(months) : undefined;
   const title = REMINDER_TYPE_LABELS[type!];
-  return { change: saveRecord({ ...common, vehicleId, title, type: type!, ...round }) };
+  return {
+    change: saveRecord({ ...common, vehicleId, title, type: type!, ...round, repeatMonths }),
+  };
 }
 
 function withOnly(id: string, build: ChangeBuilder): ChangeBuilder {

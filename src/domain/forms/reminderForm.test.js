@@ -155,6 +155,29 @@ describe('an expense’s Next due', () => {
     ]);
   });
 
+  test('completes the only one if it moves that on, and not if it is for other work', () => {
+    expect(save({ nextDate: '2027-12-01' }, [tyres])[0]).toMatchObject({
+      id: 'tyres',
+      expenseId: 'cost',
+    });
+    expect(save({ nextDate: '2026-09-01' }, [tyres])).toMatchObject([{ id: 'cost.next1' }]);
+  });
+
+  test('that restates what Mark done made is that job’s cost, and no second completion', () => {
+    const done = { ...oil, doneDate: '2026-06-10' };
+    const next = { ...oil, id: 'oil.next1', fromDate: '2026-06-10', dueDate: '2026-12-10' };
+    expect(save({ nextDate: '2026-12-10' }, [done, next])).toMatchObject([
+      { id: 'oil', expenseId: 'cost' },
+      { id: 'oil.next1', dueDate: '2026-12-10' },
+    ]);
+  });
+
+  test('on insurance repeats for the same term', () => {
+    expect(save({ categoryId: 'insurance', nextDate: '2027-06-09' })).toMatchObject([
+      { repeatMonths: '12' },
+    ]);
+  });
+
   test('leaves several that are not due alone, unless one is chosen', () => {
     const later = [{ ...oil, dueDate: '2026-10-01' }, tyres];
     expect(save({ nextDate: '2026-11-01' }, later)).toMatchObject([{ id: 'cost.next1' }]);

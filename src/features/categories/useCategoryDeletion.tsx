@@ -3,11 +3,13 @@ import type { Deletion } from '@/components/form/FormPage';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { useSheets } from '@/components/sheets/SheetHost';
 import { deleteCategory, filedUnder } from '@/domain/categories/changes';
-import type { CategoryRecord } from '@/domain/records';
+import { type CategoryRecord, labelOf } from '@/domain/records';
 import { selectCategories } from '@/store/categories';
 import { commitConfirmed } from '@/store/confirmed';
 import { useAppDispatch, useGetState } from '@/store/hooks';
 import { selectDisplay, selectGarage } from '@/store/selectors';
+import { groupBy } from '@/utils/grouping';
+import { listOf } from '@/utils/text';
 
 /** Asks where a category's expenses go, if it has any, and then whether to delete it. */
 export function useCategoryDeletion(record: CategoryRecord | undefined): Deletion | undefined {
@@ -47,9 +49,14 @@ export function useCategoryDeletion(record: CategoryRecord | undefined): Deletio
     if (!movedTo) return null;
     return dispatch(
       commitConfirmed(deleteCategory(id, movedTo), async (garage) => {
-        const { length } = filedUnder(id, garage);
-        const moved = `${selectDisplay(getState()).count(length, 'expense')} will move from ${name} to ${selectCategories(getState()).get(movedTo).name}.`;
-        return (await confirm(length > 0 ? moved : `${name} has no expenses.`)) === true;
+        const filed = groupBy(filedUnder(id, garage), ({ kind }) => kind);
+        const counts = Array.from(
+          filed,
+          ([kind, { length }]) =>
+            `${selectDisplay(getState()).number(length)} ${labelOf(kind, length)}`,
+        );
+        const moved = `${listOf(counts, 'and')} will move from ${name} to ${selectCategories(getState()).get(movedTo).name}.`;
+        return (await confirm(filed.size > 0 ? moved : `${name} has no expenses.`)) === true;
       }),
     );
   };

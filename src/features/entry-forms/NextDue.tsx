@@ -73,7 +73,7 @@ export function NextDueFields({
   const type = reminderTypeOf(draft);
   const linked = linkedTo(entry.subject.id, garage);
   if (!type || linked.next?.doneDate) return null;
-  const { options, chosen } = completable(draft, linked, garage, today);
+  const { options, chosen } = completable(draft, linked, garage, today, entry.display);
   return (
     <>
       <DateField
@@ -101,7 +101,9 @@ export function NextDueFields({
           options={[NO_REMINDER, ...options.map(({ id }) => id)]}
           labels={{
             [NO_REMINDER]: 'None',
-            ...Object.fromEntries(options.map(({ id, title }) => [id, title])),
+            ...Object.fromEntries(
+              options.map(({ id, title, doneDate }) => [id, doneDate ? `${title} (done)` : title]),
+            ),
           }}
           value={chosen?.id ?? NO_REMINDER}
           onChange={form.set('completes')}

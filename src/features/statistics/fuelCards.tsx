@@ -78,7 +78,7 @@ export const EconomyCard = memo(function EconomyCard({ view, room }: CardProps):
             testID="stat-economy"
           />
           <Footnote>
-            {`${estimated ? `Estimated from ${words.partial}s, over` : `Over ${display.count(tanks, words.span)} and`} ${figureText(display.distance(total.distance))}`}
+            {`${estimated ? `Estimated from ${words.partial}s, over` : `Over ${display.count(tanks, words.span)} and`} ${figureText(display.driven({ km: total.distance, shared: view.logs.length > 1 }))}`}
           </Footnote>
           <FuelChart
             name="Economy"
