@@ -11,11 +11,13 @@ export interface HeaderProps {
   subtitle?: string;
   /** Makes the subtitle a choice, which a tap on the titles opens. */
   picker?: { name: string; open: () => void };
+  /** Spans content that has two columns. */
+  wide?: boolean;
   /** Buttons, at the right. */
   children?: ReactNode;
 }
 
-export function Header({ title, subtitle, picker, children }: HeaderProps): ReactElement {
+export function Header({ wide, title, subtitle, picker, children }: HeaderProps): ReactElement {
   const styles = useStyles();
   const titles = (
     <>
@@ -38,7 +40,7 @@ export function Header({ title, subtitle, picker, children }: HeaderProps): Reac
     </>
   );
   return (
-    <View style={[layout.content, styles.header]}>
+    <View style={[layout.content, wide && layout.wide, styles.header]}>
       {picker ? (
         <Pressable
           role="button"

@@ -12,6 +12,7 @@ import { pickFile } from '@/services/files';
 import { selectAccount, selectFetchingFirst, selectOpensOnSignIn } from '@/store/account/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveLog, selectStatus } from '@/store/selectors';
+import { useTwoColumns } from '@/styles';
 
 import { Tabs } from './Tabs';
 import type { TabKey } from './tabTable';
@@ -30,6 +31,7 @@ export function Home({ tab = 'dashboard' }: { tab?: TabKey }): ReactElement | nu
       <SetAsideBanner />
     </>
   );
+  const twoColumns = useTwoColumns();
   const startImport = useImport(pickFile);
 
   if (status.kind === 'loading') return null;
@@ -38,7 +40,7 @@ export function Home({ tab = 'dashboard' }: { tab?: TabKey }): ReactElement | nu
   if (!log) return fetchingFirst ? <FirstSync /> : <EmptyGarage>{banner}</EmptyGarage>;
   return (
     <Screen toBottomEdge>
-      <VehicleHeader log={log} />
+      <VehicleHeader log={log} wide={twoColumns && tab === 'statistics'} />
       {banner}
       {/* Keyed, so that another vehicle starts at the top and unfiltered. */}
       <Tabs key={log.vehicle.id} tab={tab} />

@@ -11,8 +11,10 @@ import { selectDisplay } from '@/store/selectors';
 
 export const VehicleHeader = memo(function VehicleHeader({
   log,
+  wide,
 }: {
   log: VehicleLog;
+  wide: boolean;
 }): ReactElement {
   const navigate = useNavigate();
   const display = useAppSelector(selectDisplay);
@@ -20,7 +22,11 @@ export const VehicleHeader = memo(function VehicleHeader({
   const { plate, saleDate } = log.vehicle;
   const details = [km > 0 && figureText(display.distance(km)), plate, saleDate && 'Sold'];
   return (
-    <Header title={log.vehicle.name} subtitle={details.filter(Boolean).join(' · ') || undefined}>
+    <Header
+      wide={wide}
+      title={log.vehicle.name}
+      subtitle={details.filter(Boolean).join(' · ') || undefined}
+    >
       <Button
         label="Garage"
         icon="garage"

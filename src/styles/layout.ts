@@ -25,10 +25,17 @@ export const layout = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.lg,
   },
+  /** After `content`, for two columns. */
+  wide: { maxWidth: size.wideContent },
 });
 
 /** The room inside `layout.content`, and how much the driver has enlarged text. */
 export function useContentSize(): { width: number; fontScale: number } {
   const { width, fontScale } = useWindowDimensions();
   return { width: Math.min(width, size.content) - 2 * space.lg, fontScale };
+}
+
+export function useTwoColumns(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width >= size.twoColumns * fontScale;
 }

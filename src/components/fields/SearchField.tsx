@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { layout, size, textPresets, themedStyles, useTheme } from '@/styles';
+import { layout, size, themedStyles, useTheme } from '@/styles';
 
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { useInputBox } from './Field';
+import { useInputStyles } from './TextField';
 
 const LONGEST = 100;
 
@@ -20,6 +21,7 @@ export function SearchField({ placeholder, value, onChange }: Props): ReactEleme
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
+  const { input } = useInputStyles();
   const box = useInputBox(focused, false);
   return (
     <View style={[box, layout.fill, styles.box]}>
@@ -40,7 +42,7 @@ export function SearchField({ placeholder, value, onChange }: Props): ReactEleme
         cursorColor={colors.accent}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={styles.input}
+        style={input}
       />
       {value !== '' && (
         <Button
@@ -55,16 +57,6 @@ export function SearchField({ placeholder, value, onChange }: Props): ReactEleme
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles(() => ({
   box: { minHeight: size.touch, paddingRight: 0 },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.touch,
-    padding: 0,
-    fontSize: textPresets.body.fontSize,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
 }));

@@ -52,7 +52,7 @@ export function TextField({
   onNext,
   ...input
 }: TextFieldProps): ReactElement {
-  const styles = useStyles();
+  const styles = useInputStyles();
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useInputBox(focused, error !== undefined);
@@ -104,7 +104,7 @@ export function TextField({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+export const useInputStyles = themedStyles((colors) => ({
   // A line height would push the text off centre on iOS.
   input: {
     flex: 1,

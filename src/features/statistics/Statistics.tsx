@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScrollPage } from '@/components/ScrollPage';
 import { useNavigate } from '@/components/useNavigate';
 import { wordsFor } from '@/domain/display/fuelWords';
-import { layout, size, space, themedStyles } from '@/styles';
+import { layout, size, space, themedStyles, useTwoColumns } from '@/styles';
 
 import { CategoryCard, MonthlyCostCard } from './costCards';
 import { DistanceCard } from './DistanceCard';
@@ -23,7 +23,8 @@ export function Statistics(): ReactElement {
   const navigate = useNavigate();
   const controls = useView();
   const { view } = controls;
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const isWide = useTwoColumns();
   const isEmpty = view.logs.every(
     ({ fillUps, expenses, readings }) => fillUps.length + expenses.length + readings.length === 0,
   );
@@ -44,10 +45,9 @@ export function Statistics(): ReactElement {
     );
   }
 
-  const isWide = windowWidth >= size.twoColumns * fontScale;
   const width = Math.min(windowWidth, isWide ? size.wideContent : size.content) - 2 * space.lg;
   const card = { view, room: (isWide ? (width - space.md) / 2 : width) - CARD_INSET };
-  const content = [layout.content, isWide && styles.wide];
+  const content = [layout.content, isWide && layout.wide];
   const column = [layout.stack, isWide && layout.fill];
   return (
     <>
@@ -75,7 +75,6 @@ export function Statistics(): ReactElement {
 }
 
 const useStyles = themedStyles(() => ({
-  wide: { maxWidth: size.wideContent },
   bar: { paddingBottom: space.sm },
   page: { paddingBottom: space.lg },
   columns: { flexDirection: 'row' },
