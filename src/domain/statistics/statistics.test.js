@@ -232,7 +232,7 @@ describe.each(ZONES)('in %s', (zone) => {
     fc.tuple(anyDay, anyDay).map((ends) => days(...ends.sort())),
   );
   const anyLogs = anyRecords.map((records) => garageWith(records).logs);
-  beforeEach(() => setTimeZone(zone));
+  beforeEach(() => globalThis.setTimeZone(zone));
 
   test('bars, slices, cards and the entries behind them agree', () => {
     fc.assert(
